@@ -1,0 +1,18 @@
+import { createContext, use } from 'react';
+import type { StorageService } from './storage';
+
+/** Everything that the app takes from its host. An entry point passes one implementation to `createApp`. */
+export interface Services {
+  readonly storage: StorageService;
+  readonly createUuid: () => string;
+  /** BCP 47 tag. */
+  readonly deviceLocale: string;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}
