@@ -1,0 +1,3 @@
+import type { Graphics } from '../services/graphics';
+
+export const graphics: Graphics = { prepareContext: (gl) => gl };
