@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './harness/browser/launchOptions';
+
+export default defineConfig({
+  testMatch: '**/*.spec.ts',
+  outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // A software rasterizer already uses every core.
+  workers: 1,
+  // Tests wait on simulated time or on state. These timeouts only bound a failure.
+  timeout: 300_000,
+  expect: { timeout: 60_000 },
+  use: { launchOptions: getLaunchOptions() },
+  projects: [
+    { name: 'engine', testDir: 'harness' },
+    {
+      name: 'app',
+      testDir: 'e2e',
+      use: {
+        viewport: { width: 360, height: 640 },
+        locale: 'en-US',
+        actionTimeout: 60_000,
+        screenshot: 'only-on-failure',
+      },
+    },
+  ],
+});
