@@ -1,0 +1,28 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  equation: 'The Navier-Stokes equation',
+  termButton: '{{name}} term',
+  scenes: { dam: 'Dam Break', stir: 'Stir Tank', sphere: 'Flow Past Sphere', still: 'Still Tank' },
+  terms: {
+    dudt: 'Time change',
+    advection: 'Advection',
+    pressure: 'Pressure',
+    viscosity: 'Viscosity',
+    gravity: 'Gravity',
+    stir: 'Stir',
+    divergence: 'Divergence',
+  },
+  units: {
+    acceleration: 'm/s²',
+    degrees: '°',
+    length: 'm',
+    pressure: 'Pa',
+    rate: '1/s',
+    speed: 'm/s',
+    time: 's',
+    viscosity: 'm²/s',
+    volume: 'L',
+  },
+} as const;

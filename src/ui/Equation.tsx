@@ -1,0 +1,60 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../i18n';
+import { TERM_KEYS, type TermKey } from '../model/measurements';
+import { MathText, TermSymbol } from './TermSymbol';
+import { applyOpacity, MIN_TOUCH_SIZE, radii, termColors } from './theme';
+import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
+
+/** The operator before a term. Advection and pressure carry their own minus. */
+const OPERATORS: Readonly<Partial<Record<TermKey, string>>> = { advection: '=', viscosity: '+', gravity: '+' };
+/** The equation's width as a multiple of its font size, touch targets included. */
+const WIDTH_IN_EMS = 18.5;
+
+interface EquationProps {
+  readonly onPressTerm: (term: TermKey) => void;
+  /** Drawn on a tint of their color. */
+  readonly highlightedTerms?: readonly TermKey[];
+  /** Font size in points before scaling. The equation shrinks to fit its width. */
+  readonly maxSize?: number;
+}
+
+/** The momentum equation. Each term is a button named "<name> term". */
+export function Equation({ onPressTerm, highlightedTerms = [], maxSize = 22 }: EquationProps): ReactElement {
+  const { t } = useTranslation();
+  const { scale, fontScale } = useLayout();
+  const [width, setWidth] = useState(280);
+  const size = Math.min(maxSize * scale * fontScale, width / WIDTH_IN_EMS);
+  return (
+    // A covered screen reports a width of 0.
+    <View
+      role="group"
+      aria-label={t('common.equation')}
+      style={styles.equation}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
+    >
+      {TERM_KEYS.map((term) => (
+        <Fragment key={term}>
+          {OPERATORS[term] !== undefined && <MathText size={size}>{OPERATORS[term]}</MathText>}
+          <Touchable
+            aria-label={t('common.termButton', { name: t(`common.terms.${term}`) })}
+            onPress={() => onPressTerm(term)}
+            style={[
+              styles.term,
+              { minHeight: Math.max(MIN_TOUCH_SIZE, 2.6 * size), paddingHorizontal: 0.18 * size },
+              highlightedTerms.includes(term) && { backgroundColor: applyOpacity(termColors[term], 0.15) },
+            ]}
+          >
+            <TermSymbol term={term} size={size} />
+          </Touchable>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  equation: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
+  term: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
+});

@@ -1,0 +1,26 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { getKeyboardProps } from './keyboardProps';
+
+export type TouchableProps = Omit<ComponentProps<typeof Pressable>, 'style' | 'onPress'> & {
+  readonly style?: StyleProp<ViewStyle>;
+  readonly onPress?: () => void;
+};
+
+/** The base of every control: a button by default, with hovered, pressed and disabled states. */
+export function Touchable({ style, role = 'button', onPress, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress?.()}
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+        style,
+        hovered && { opacity: 0.88 },
+        pressed && { opacity: 0.65 },
+        props.disabled && { opacity: 0.45 },
+      ]}
+      {...getKeyboardProps(role, props.disabled ? undefined : onPress)}
+      {...props}
+    />
+  );
+}

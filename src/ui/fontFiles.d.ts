@@ -1,0 +1,10 @@
+/** Metro resolves a font file to an asset reference. */
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.woff2' {
+  const asset: number;
+  export default asset;
+}
