@@ -1,8 +1,18 @@
 import { createContext, use } from 'react';
+import type { Clock } from './clock';
+import type { Graphics } from './graphics';
+import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
+import type { Motion } from './motion';
 import type { StorageService } from './storage';
 
 /** Everything that the app takes from its host. An entry point passes one implementation to `createApp`. */
 export interface Services {
+  readonly clock: Clock;
+  readonly graphics: Graphics;
+  readonly haptics: Haptics;
+  readonly keepAwake: KeepAwake;
+  readonly motion: Motion;
   readonly storage: StorageService;
   readonly createUuid: () => string;
   /** BCP 47 tag. */

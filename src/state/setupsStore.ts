@@ -21,6 +21,10 @@ export function useSavedSetups(): readonly SavedSetup[] {
   return useMemo(() => Object.values(setups).sort(compareNewestFirst), [setups]);
 }
 
+export function useSetupCount(): number {
+  return useUserData((state) => Object.keys(state.data.setups).length);
+}
+
 export function useSetupActions(): SetupActions {
   const { createUuid } = useServices();
   const updateData = useUserData((state) => state.updateData);

@@ -1,1 +1,6 @@
 export { common } from './common';
+export { home } from './home';
+export { settings } from './settings';
+export { setups } from './setups';
+export { shell } from './shell';
+export { terms } from './terms';

@@ -1,0 +1,45 @@
+import type { ExpoConfig } from 'expo/config';
+import { description, version } from './package.json';
+
+const APPLICATION_ID = 'app.fluidlab';
+const BACKGROUND_COLOR = '#0E1524';
+
+/** A development build loads its JavaScript from Metro, and is the only build with network access. */
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+
+const config: ExpoConfig = {
+  name: 'Fluid Lab',
+  slug: 'fluid-lab',
+  description,
+  version,
+  scheme: 'fluidlab',
+  // Tilt maps the sensor's axes to the screen's without a rotation.
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    // An iPad ignores the orientation lock of an app that allows Split View.
+    requireFullScreen: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // Without this permission, Android 12 and later deliver about 5 motion samples per second. It shows no prompt.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    blockedPermissions: [
+      'ACTIVITY_RECOGNITION',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      ...(isDevelopmentBuild ? [] : ['INTERNET', 'SYSTEM_ALERT_WINDOW']),
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
+    ['expo-sensors', { motionPermission: 'Fluid Lab uses motion to tilt the water when you tilt your phone.' }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+import '../src/configureArktype';
+import { registerRootComponent } from 'expo';
+import { getLinkingURL } from 'expo-linking';
+import { createApp } from '../src/createApp';
+import { createDevServices } from './createDevServices';
+
+const launchUrl = new URL(getLinkingURL() ?? 'fluidlab://');
+
+registerRootComponent(createApp(createDevServices(launchUrl.searchParams)));

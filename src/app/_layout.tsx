@@ -1,0 +1,5 @@
+export {
+  RootLayout as default,
+  ErrorBoundary,
+  routerSettings as unstable_settings,
+} from '../features/shell/RootLayout';

@@ -1,0 +1,39 @@
+import { DarkTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { setLocale } from '../../i18n';
+import { useSettings } from '../../state/settingsStore';
+import { colors, ToastHost, useAppFonts } from '../../ui';
+
+export { CrashScreen as ErrorBoundary } from './CrashScreen';
+
+/** Puts Home under every deep link, so that Back always has a target. */
+export const routerSettings = { anchor: 'index' };
+
+const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+/** Android destroys the GL context of a screen that an opaque screen covers, and the water with it. */
+const TERM_PRESENTATION = Platform.OS === 'android' ? 'transparentModal' : 'card';
+
+export function RootLayout(): ReactElement | null {
+  const areFontsLoaded = useAppFonts();
+  const { locale } = useSettings();
+  useEffect(() => setLocale(locale), [locale]);
+  if (!areFontsLoaded) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={THEME}>
+        <StatusBar style="light" />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="index" />
+          {/* On iOS the back swipe would capture drags that orbit and stir. */}
+          <Stack.Screen name="lab" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="terms/[key]" options={{ presentation: TERM_PRESENTATION }} />
+        </Stack>
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
