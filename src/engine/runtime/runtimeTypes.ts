@@ -1,10 +1,19 @@
-import type { Camera, ViewRectangle } from '../../model/camera';
+import type { Camera, Ray, ViewRectangle } from '../../model/camera';
 import type { LegendRange } from '../../model/colorMaps';
 import type { Measurements, ScalarField, TermKey } from '../../model/measurements';
 import type { PhysicsParameters } from '../../model/physics';
-import type { SceneDefinition } from '../../model/sceneDefinition';
+import type { PourInput, SceneDefinition, StirInput } from '../../model/sceneDefinition';
 import type { Vec3 } from '../../model/vector';
-import type { ArrowScales } from '../renderer/rendererTypes';
+import type { Device } from '../gpu/device';
+import type { ArrowScales, Renderer } from '../renderer/rendererTypes';
+import type { Solver } from '../simulationTypes';
+
+/** The programs of one context and one grid size. */
+export interface Engine {
+  readonly device: Device;
+  readonly solver: Solver;
+  readonly renderer: Renderer;
+}
 
 export interface RunDefinition {
   readonly definition: SceneDefinition;
@@ -56,6 +65,36 @@ export interface ViewSettings {
   readonly display: DisplaySettings;
 }
 
+/** An immutable snapshot. Each frame applies what differs from the previous frame's snapshot. */
+export interface RuntimeControls extends ViewSettings {
+  /** Holds the current parameters. A change of definition takes effect with the next `resetCount`. */
+  readonly experiment: Experiment;
+  /** Each increase restarts the experiment. */
+  readonly resetCount: number;
+  /** Single steps requested since the last reset. */
+  readonly singleStepCount: number;
+  readonly isPlaying: boolean;
+  readonly speed: PlaybackSpeed;
+  /** Shared by all runs. */
+  readonly probes: readonly Probe[];
+}
+
+export interface PickRequest {
+  readonly ray: Ray;
+  /** Receives the midpoint of the ray's path through the first run's water, or null when it meets none. */
+  readonly onResult: (position: Vec3 | null) => void;
+}
+
+/** Input that changes continuously. A frame calls each method at most once. */
+export interface LiveInput {
+  /** A vector of length at most 1 that replaces the direction of each run's gravity, or null to keep it. */
+  sampleGravityDirection(): Vec3 | null;
+  /** The stroke since the previous call. Called only by frames that run a step. */
+  sampleStir(): StirInput | null;
+  samplePour(): PourInput | null;
+  takePickRequest(): PickRequest | undefined;
+}
+
 export interface Readouts {
   /** One entry per run. Empty until the experiment's first measurement. */
   readonly measurements: readonly Measurements[];
@@ -83,11 +122,13 @@ export const EMPTY_READOUTS: Readouts = {
   isFinished: false,
 };
 
-export interface RuntimeListener {
+export interface RuntimeHost {
+  readonly input: LiveInput;
+  getControls(): RuntimeControls;
   /** About 10 times per second while playing, and once after each change while paused. */
   onReadouts(readouts: Readouts): void;
-  /** A field held NaN or infinity, and the experiment has restarted. */
+  /** A field held NaN or infinity. The host must restart the experiment. */
   onNonFiniteField(): void;
-  /** Frames have been too slow for SLOW_DURATION. */
+  /** Called repeatedly once frames have been too slow for 3 s. */
   onSlowFrames(): void;
 }

@@ -3,14 +3,16 @@ import type {
   DisplaySettings,
   Experiment,
   PlaybackSpeed,
-  Probe,
   Readouts,
-  ViewSettings,
+  RuntimeControls,
+  ViewSize,
 } from '../../engine/runtime/runtimeTypes';
 import type { Camera, ViewRectangle } from '../../model/camera';
 import type { Measurements } from '../../model/measurements';
 import type { GridSize, PhysicsParameters } from '../../model/physics';
 import type { Vec3 } from '../../model/vector';
+import type { InputState } from './input/inputState';
+import type { PointerHandler } from './input/pointerHandler';
 
 export const TOOLS = ['orbit', 'stir', 'pour'] as const;
 export type Tool = (typeof TOOLS)[number];
@@ -18,16 +20,10 @@ export type Tool = (typeof TOOLS)[number];
 /** Most probes that a user may place. */
 export const MAX_PROBE_COUNT = 3;
 
-/** What the screen and the gestures have set. Each change is published at once. */
-export interface SimulationControls extends ViewSettings {
-  /** Includes the changes made by `setParameters`. */
-  readonly experiment: Experiment;
-  /** Also turns false in the background and at `stopTime`. */
-  readonly isPlaying: boolean;
-  readonly speed: PlaybackSpeed;
+/** What the screen and the gestures have set. `isPlaying` also turns false in the background and at `stopTime`. */
+export interface SimulationControls extends RuntimeControls {
   readonly tool: Tool;
-  /** Shared by all runs. */
-  readonly probes: readonly Probe[];
+  readonly isTiltEnabled: boolean;
   /** The probe that was placed or touched last. Null without probes. */
   readonly selectedProbeId: number | null;
 }
@@ -41,6 +37,13 @@ export interface SimulationReadouts extends Readouts {
   readonly compileProgress: number;
   /** Null until `status` is `running`. */
   readonly gridSize: GridSize | null;
+}
+
+export type Notice = 'probeLimit' | 'noFreeWater' | 'tankFull' | 'flooded' | 'nonFinite' | 'contextLost';
+
+export interface Feedback {
+  readonly playTick: () => void;
+  readonly showNotice: (notice: Notice) => void;
 }
 
 /** Drives a `SimulationView`. Every method may be called at any time, also before the view has a context. */
@@ -79,4 +82,8 @@ export interface SimulationController {
   readonly selectProbe: (id: number) => void;
   /** Calls `listener` with every set of measurements, one entry per run. The first set after a restart is at t = 0. */
   readonly subscribeToMeasurements: (listener: (measurements: readonly Measurements[]) => void) => () => void;
+  /** The remaining members are for `SimulationView`. */
+  readonly input: InputState;
+  readonly pointer: PointerHandler;
+  readonly setViewSize: (viewSize: ViewSize) => void;
 }

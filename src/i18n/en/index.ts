@@ -4,3 +4,4 @@ export { settings } from './settings';
 export { setups } from './setups';
 export { shell } from './shell';
 export { terms } from './terms';
+export { simulation } from './simulation';

@@ -1,0 +1,49 @@
+import type { Clock } from '../../services/clock';
+import { RenderScale } from './renderScale';
+import type { RuntimeControls } from './runtimeTypes';
+import { MAX_FRAME_TIME, StepBudget } from './stepBudget';
+
+/** Times each frame from one readback to the next, and lowers first the render scale, then the step budget. */
+export class FramePacer {
+  readonly renderScale = new RenderScale();
+  stepBudget = new StepBudget();
+  private frameStartTime: number;
+  /** The steps of the frame being timed. Null when its duration says nothing about the cost of an ordinary frame. */
+  private timedStepCount: number | null = null;
+
+  constructor(private readonly clock: Clock) {
+    this.frameStartTime = clock.getTime();
+  }
+
+  /** Discards the time since the last frame. Call when the loop has been idle or suspended. */
+  restartTiming(): void {
+    this.frameStartTime = this.clock.getTime();
+    this.timedStepCount = null;
+  }
+
+  /** The cost of a step depends on the scene. */
+  resetBudget(): void {
+    this.stepBudget = new StepBudget();
+    this.restartTiming();
+  }
+
+  /** Call when the readback has returned. Returns the real time in ms that the new frame must cover. */
+  startFrame({ experiment, viewSize, speed }: RuntimeControls): number {
+    const { renderScale, stepBudget, timedStepCount, frameStartTime } = this;
+    this.restartTiming();
+    const frameTime = this.frameStartTime - frameStartTime;
+    if (timedStepCount === null) return Math.min(frameTime, MAX_FRAME_TIME);
+    if (experiment.isHidden) stepBudget.recordFrame(frameTime, timedStepCount, 1);
+    else {
+      if (renderScale.isAtMinimum || frameTime <= MAX_FRAME_TIME)
+        stepBudget.recordFrame(frameTime, timedStepCount, speed);
+      renderScale.recordFrame(frameTime, viewSize.pixelRatio, stepBudget.isExhausted);
+    }
+    return frameTime;
+  }
+
+  /** Marks the current frame as an ordinary one, which ran `stepCount` steps. */
+  timeFrame(stepCount: number): void {
+    this.timedStepCount = stepCount;
+  }
+}

@@ -1,0 +1,69 @@
+import type { Vec3 } from '../../model/vector';
+import { directGravity, Run } from './run';
+import type { Engine, Experiment, Probe, RuntimeControls } from './runtimeTypes';
+
+/** Keeps the simulations in agreement with the controls. Restarts reuse them, and so allocate no textures. */
+export class RunSet {
+  runs: readonly Run[] = [];
+  probes: readonly Probe[] = [];
+  private resetCount: number | null = null;
+  private singleStepCount = 0;
+
+  constructor(private readonly engine: Engine) {}
+
+  hasFinished(experiment: Experiment): boolean {
+    return this.runs.every((run) => run.hasFinished(experiment));
+  }
+
+  needsRestart({ resetCount }: RuntimeControls): boolean {
+    return resetCount !== this.resetCount;
+  }
+
+  hasPendingStep({ singleStepCount }: RuntimeControls): boolean {
+    return singleStepCount > this.singleStepCount;
+  }
+
+  restartRuns({ experiment, probes, resetCount }: RuntimeControls, gravityDirection: Vec3 | null): void {
+    for (const run of this.runs.slice(experiment.runs.length)) run.dispose();
+    this.runs = experiment.runs.map(({ definition, parameters }, index) => {
+      const runDefinition = { definition, parameters: directGravity(parameters, gravityDirection) };
+      const run = this.runs[index];
+      run?.reset(runDefinition);
+      return run ?? new Run(this.engine, runDefinition);
+    });
+    this.setProbes(probes);
+    this.resetCount = resetCount;
+    this.singleStepCount = 0;
+  }
+
+  /** Applies changed parameters and probes, and returns whether there were any. */
+  applyControls({ experiment, probes }: RuntimeControls, gravityDirection: Vec3 | null): boolean {
+    let hasChanged = probes !== this.probes;
+    if (hasChanged) this.setProbes(probes);
+    experiment.runs.forEach(({ parameters }, index) => {
+      if (this.runs[index]?.updateParameters(directGravity(parameters, gravityDirection))) hasChanged = true;
+    });
+    return hasChanged;
+  }
+
+  /** Runs one requested single step, and returns whether a run advanced. The step waits if it needs a readback first. */
+  advanceSingleStep(controls: RuntimeControls): boolean {
+    if (!this.hasPendingStep(controls)) return false;
+    const { experiment } = controls;
+    const runs = this.runs.filter((run) => !run.hasFinished(experiment));
+    if (!runs.every((run) => run.simulation.canAdvance(run.getNextStopTime(experiment)))) return false;
+    for (const { simulation } of runs) simulation.advanceStep();
+    this.singleStepCount++;
+    return runs.length > 0;
+  }
+
+  discardPendingSteps({ singleStepCount }: RuntimeControls): void {
+    this.singleStepCount = singleStepCount;
+  }
+
+  private setProbes(probes: readonly Probe[]): void {
+    this.probes = probes;
+    const positions = probes.map(({ position }) => position);
+    for (const { simulation } of this.runs) simulation.setProbes(positions);
+  }
+}

@@ -1,0 +1,150 @@
+import type { Clock } from '../../services/clock';
+import { MAX_RENDER_SCALE } from '../renderer/rendererTypes';
+import { FramePacer } from './framePacer';
+import { Playback } from './playback';
+import { Presenter } from './presenter';
+import { ReadoutPublisher } from './readoutPublisher';
+import { RunSet } from './runSet';
+import type { Engine, PickRequest, RuntimeControls, RuntimeHost } from './runtimeTypes';
+import { SpeedMonitor } from './speedMonitor';
+
+export class ContextLostError extends Error {
+  constructor() {
+    super('readback returned no sentinel: the GL context is lost');
+  }
+}
+
+/** Runs the frames of one engine. Each frame makes at most one readback. */
+export class Runtime {
+  private readonly runSet: RunSet;
+  private readonly playback: Playback;
+  private readonly pacer: FramePacer;
+  private readonly presenter: Presenter;
+  private readonly publisher: ReadoutPublisher;
+  private speedMonitor = new SpeedMonitor();
+  private pickRequest: PickRequest | undefined;
+  /** True when GL calls have been issued since the last readback. */
+  private hasUnreadWork = false;
+
+  constructor(
+    private readonly engine: Engine,
+    clock: Clock,
+    private readonly host: RuntimeHost,
+  ) {
+    this.runSet = new RunSet(engine);
+    this.playback = new Playback(host.input);
+    this.pacer = new FramePacer(clock);
+    this.presenter = new Presenter(engine, clock);
+    this.publisher = new ReadoutPublisher(this.runSet, clock, (readouts) => host.onReadouts(readouts));
+  }
+
+  /** Call when frames resume after a gap. A suspended view may also have lost its picture. */
+  resumeFrames(wasSuspended: boolean): void {
+    this.pacer.restartTiming();
+    if (wasSuspended) this.presenter.invalidatePicture();
+  }
+
+  /** Returns whether another frame is needed while the controls stay unchanged. Throws ContextLostError. */
+  runFrame(): boolean {
+    const controls = this.host.getControls();
+    const { runSet } = this;
+    if (runSet.needsRestart(controls)) this.runRestartFrame(controls);
+    else if (controls.isPlaying && !runSet.hasFinished(controls.experiment)) this.runPlayingFrame(controls);
+    else {
+      this.runPausedFrame(controls);
+      return this.hasUnreadWork || this.presenter.hasDraft || runSet.hasPendingStep(controls);
+    }
+    return true;
+  }
+
+  /** Measures and draws t = 0. It is not timed: drivers finish compiling a program at its first use. */
+  private runRestartFrame(controls: RuntimeControls): void {
+    this.playback.stopRuns(this.runSet.runs);
+    this.runSet.restartRuns(controls, this.host.input.sampleGravityDirection());
+    this.publisher.clearReadouts();
+    this.publisher.requestFullMeasurements();
+    if (!this.readResults(controls)) return;
+    this.pacer.resetBudget();
+    this.drawRuns(controls, this.pacer.renderScale.value);
+  }
+
+  /** Reads the previous frame's results first, so that the GPU works on this frame while JavaScript is free. */
+  private runPlayingFrame(controls: RuntimeControls): void {
+    const { runSet, playback, pacer, presenter, publisher } = this;
+    const { experiment } = controls;
+    if (!this.readResults(controls) || runSet.hasFinished(experiment)) return;
+    const frameTime = pacer.startFrame(controls);
+    this.applyControls(controls);
+    runSet.discardPendingSteps(controls);
+
+    const isRenderOnly = pacer.stepBudget.needsRenderTime && !experiment.isHidden;
+    const stepBudget = isRenderOnly ? 0 : pacer.stepBudget.value;
+    const stepCount = playback.advanceRuns(runSet.runs, controls, frameTime / 1000, stepBudget);
+    if (stepCount > 0) this.markChanged();
+    if (publisher.isDue || playback.hasReachedStop) publisher.requestFullMeasurements();
+    else if (stepCount > 0) for (const { simulation } of runSet.runs) simulation.requestMeasurements('clock');
+    this.requestPick();
+
+    const isOutdated = isRenderOnly || presenter.isOutdated(controls, publisher.readouts.legend);
+    const isDrawn = isOutdated && this.drawRuns(controls, pacer.renderScale.value);
+    if (isDrawn || stepCount > 0) pacer.timeFrame(stepCount);
+    this.hasUnreadWork = true;
+    if (experiment.isHidden) return;
+    this.speedMonitor.recordFrame(frameTime, playback.advancedTime, controls.speed);
+    if (this.speedMonitor.isSlow) this.host.onSlowFrames();
+  }
+
+  /** Reads its own results, so that a probe or a single step shows in the same frame. */
+  private runPausedFrame(controls: RuntimeControls): void {
+    const { runSet, pacer, presenter, publisher } = this;
+    this.speedMonitor = new SpeedMonitor();
+    this.applyControls(controls);
+    if (this.playback.stopRuns(runSet.runs)) this.markChanged();
+    if (runSet.advanceSingleStep(controls)) this.markChanged();
+    const isMeasured = publisher.isStale;
+    if (isMeasured) publisher.requestFullMeasurements();
+    this.requestPick();
+
+    const needsReadback =
+      isMeasured || this.hasUnreadWork || this.pickRequest || presenter.isOutdated(controls, publisher.readouts.legend);
+    if (needsReadback && !this.readResults(controls)) return;
+    if (isMeasured) pacer.restartTiming();
+    else pacer.startFrame(controls);
+    if (presenter.isOutdated(controls, publisher.readouts.legend)) {
+      if (this.drawRuns(controls, pacer.renderScale.value)) pacer.timeFrame(0);
+    } else if (presenter.isRefinementDue) this.drawRuns(controls, MAX_RENDER_SCALE);
+  }
+
+  private applyControls(controls: RuntimeControls): void {
+    if (this.runSet.applyControls(controls, this.host.input.sampleGravityDirection())) this.markChanged();
+  }
+
+  private markChanged(): void {
+    this.publisher.isStale = true;
+    this.presenter.invalidatePicture();
+  }
+
+  private requestPick(): void {
+    this.pickRequest ??= this.host.input.takePickRequest();
+    if (this.pickRequest) this.runSet.runs[0]?.view.requestPick(this.pickRequest.ray);
+  }
+
+  /** The frame's one blocking call. Returns false when a field is not finite. */
+  private readResults(controls: RuntimeControls): boolean {
+    if (!this.engine.device.readback.read()) throw new ContextLostError();
+    this.hasUnreadWork = false;
+    const { pickRequest } = this;
+    this.pickRequest = undefined;
+    pickRequest?.onResult(this.runSet.runs[0]?.view.collectPick()?.position ?? null);
+    const isFinite = this.publisher.publishReadouts(controls, this.speedMonitor.realTimeFactor);
+    if (!isFinite) this.host.onNonFiniteField();
+    return isFinite;
+  }
+
+  private drawRuns(controls: RuntimeControls, renderScale: number): boolean {
+    const overlay = { colorField: this.publisher.readouts.legend, stir: this.playback.stir, pour: this.playback.pour };
+    const isDrawn = this.presenter.drawRuns(this.runSet.runs, controls, overlay, renderScale);
+    this.hasUnreadWork ||= isDrawn;
+    return isDrawn;
+  }
+}

@@ -1,0 +1,26 @@
+import type { StirInput } from '../../model/sceneDefinition';
+import { ZERO_VECTOR } from '../../model/vector';
+
+type MutableVec3 = [number, number, number];
+
+function interpolatePosition(output: MutableVec3, { from, to }: StirInput, share: number): void {
+  output[0] = from[0] + share * (to[0] - from[0]);
+  output[1] = from[1] + share * (to[1] - from[1]);
+  output[2] = from[2] + share * (to[2] - from[2]);
+}
+
+/** Divides one frame's stroke among its steps, so that the time a point is stirred does not depend on the frame rate. */
+export class StirSweep {
+  private readonly segment = { from: [0, 0, 0] as MutableVec3, to: [0, 0, 0] as MutableVec3, velocity: ZERO_VECTOR };
+
+  /**
+   * Returns a reused object. `timeRatio` is simulated time per real time, from 0 to 1: as it falls the finger passes in
+   * less simulated time, so each step's segment extends toward the whole stroke.
+   */
+  getSegment(stroke: StirInput, stepIndex: number, stepCount: number, timeRatio: number): StirInput {
+    interpolatePosition(this.segment.from, stroke, (timeRatio * stepIndex) / stepCount);
+    interpolatePosition(this.segment.to, stroke, 1 - timeRatio * (1 - (stepIndex + 1) / stepCount));
+    this.segment.velocity = stroke.velocity;
+    return this.segment;
+  }
+}

@@ -1,0 +1,62 @@
+import { GLView } from 'expo-gl';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, type ViewProps } from 'react-native';
+import { ContextLostError } from '../../engine/runtime/runtime';
+import type { ViewContext } from '../../services/graphics';
+import { useServices } from '../../services/services';
+
+/** A module constant, because GLView recreates its context for each new object. */
+const CONTEXT_ATTRIBUTES: WebGLContextAttributes = {
+  alpha: false,
+  antialias: false,
+  depth: false,
+  powerPreference: 'high-performance',
+};
+
+interface BoundaryProps {
+  readonly onFailure: (error: unknown) => void;
+  readonly children: ReactNode;
+}
+
+/** In a browser without WebGL, GLView throws while it mounts. */
+class SurfaceErrorBoundary extends Component<BoundaryProps, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onFailure(error);
+  }
+
+  override render(): ReactNode {
+    return this.state.hasFailed ? null : this.props.children;
+  }
+}
+
+interface GraphicsSurfaceProps extends Pick<ViewProps, 'onLayout'> {
+  /** Called again, with a new context, when Android shows a screen that was covered. */
+  readonly onContextCreate: (gl: ViewContext) => void;
+  /** Receives a ContextLostError when a browser has lost the context. Phones report no failures. */
+  readonly onFailure: (error: unknown) => void;
+}
+
+/** A GLView that fills its parent. */
+export function GraphicsSurface({ onContextCreate, onFailure, onLayout }: GraphicsSurfaceProps): ReactElement {
+  const { graphics } = useServices();
+  const browserProps = Platform.select({
+    web: { webglContextAttributes: CONTEXT_ATTRIBUTES, onContextLost: () => onFailure(new ContextLostError()) },
+  });
+  return (
+    <SurfaceErrorBoundary onFailure={onFailure}>
+      <GLView
+        style={StyleSheet.absoluteFill}
+        msaaSamples={0}
+        onLayout={onLayout}
+        onContextCreate={(gl) => onContextCreate(graphics.prepareContext(gl))}
+        {...browserProps}
+      />
+    </SurfaceErrorBoundary>
+  );
+}

@@ -1,0 +1,58 @@
+import { createStore } from 'zustand/vanilla';
+import { EMPTY_READOUTS } from '../../engine/runtime/runtimeTypes';
+import { DEFAULT_CAMERA } from '../../model/camera';
+import type { Clock } from '../../services/clock';
+import type { Feedback, SimulationController, SimulationControls, SimulationReadouts } from './controllerTypes';
+import { InputState } from './input/inputState';
+import { PointerHandler } from './input/pointerHandler';
+import { createPlaybackActions } from './playbackActions';
+import { createProbeActions } from './probeActions';
+import { createViewActions } from './viewActions';
+
+const INITIAL_CONTROLS: SimulationControls = {
+  experiment: { runs: [] },
+  resetCount: 0,
+  singleStepCount: 0,
+  isPlaying: false,
+  speed: 1,
+  tool: 'orbit',
+  isTiltEnabled: false,
+  probes: [],
+  selectedProbeId: null,
+  viewSize: { width: 0, height: 0, pixelRatio: 1 },
+  frames: [],
+  camera: DEFAULT_CAMERA,
+  display: { colorField: null, velocityArrows: false, pressureArrows: false, tracers: false, termField: null },
+};
+
+const INITIAL_READOUTS: SimulationReadouts = {
+  ...EMPTY_READOUTS,
+  status: 'compiling',
+  compileProgress: 0,
+  gridSize: null,
+};
+
+export function createSimulationController(clock: Clock, feedback: Feedback): SimulationController {
+  const controls = createStore(() => INITIAL_CONTROLS);
+  const readouts = createStore(() => INITIAL_READOUTS);
+  const input = new InputState(clock, controls.getState);
+  const state = { controls, readouts, input };
+  const controller: Omit<SimulationController, 'pointer'> = {
+    ...state,
+    ...createPlaybackActions(state, feedback),
+    ...createViewActions(controls),
+    ...createProbeActions(state, feedback),
+    setTool: (tool) => controls.setState({ tool }),
+    setTiltEnabled: (isTiltEnabled) => controls.setState({ isTiltEnabled }),
+    subscribeToMeasurements: (listener) =>
+      readouts.subscribe(({ measurements }, previous) => {
+        if (measurements !== previous.measurements && measurements.length > 0) listener(measurements);
+      }),
+  };
+  const pointer = new PointerHandler(controller, clock, feedback);
+  controller.subscribeToMeasurements(() => pointer.checkPourLimit());
+  controls.subscribe(({ isPlaying }) => {
+    if (!isPlaying) input.discardStroke();
+  });
+  return { ...controller, pointer };
+}

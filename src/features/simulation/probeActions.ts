@@ -1,0 +1,69 @@
+import { computeViewRay, projectPosition, TANK_CENTER, type Ray } from '../../model/camera';
+import type { Vec3 } from '../../model/vector';
+import { MAX_PROBE_COUNT, type Feedback, type SimulationController, type SimulationControls } from './controllerTypes';
+import { clampToTank, computeViewDistance, getProjection } from './input/viewGeometry';
+
+export type ProbeActions = Pick<
+  SimulationController,
+  'setProbes' | 'addProbe' | 'moveProbe' | 'removeProbe' | 'selectProbe'
+>;
+
+/** Distance between automatically placed probes, in m. */
+const PROBE_SPACING = 0.25;
+/** Screen offsets (right, down) from the centre of mass in units of PROBE_SPACING, in order of preference. */
+const CANDIDATE_OFFSETS = [0, 1, -1].flatMap((down) => [0, 1, -1].map((right) => ({ right, down })));
+
+/** Rays near `center` that pass no probe. */
+function findFreeRays(controls: SimulationControls, center: Vec3): Ray[] {
+  const projection = getProjection(controls);
+  const { x, y, depth } = projectPosition(projection, center);
+  const spacing = (PROBE_SPACING * projection.focalLength) / depth;
+  return CANDIDATE_OFFSETS.map(({ right, down }) => ({ x: x + right * spacing, y: y + down * spacing }))
+    .filter((point) =>
+      controls.probes.every(({ position }) => computeViewDistance(projection, position, point) > spacing / 2),
+    )
+    .map((point) => computeViewRay(projection, point));
+}
+
+export function createProbeActions(
+  { controls, readouts, input }: Pick<SimulationController, 'controls' | 'readouts' | 'input'>,
+  feedback: Feedback,
+): ProbeActions {
+  function addProbeOnFirstHit([ray, ...otherRays]: Ray[]): void {
+    if (!ray) return feedback.showNotice('noFreeWater');
+    input.requestPick({ ray, onResult: (position) => (position ? addProbe(position) : addProbeOnFirstHit(otherRays)) });
+  }
+
+  function addProbe(position?: Vec3): void {
+    const { probes } = controls.getState();
+    if (probes.length >= MAX_PROBE_COUNT) return feedback.showNotice('probeLimit');
+    if (!position) {
+      const center = readouts.getState().measurements[0]?.centerOfMass ?? TANK_CENTER;
+      return addProbeOnFirstHit(findFreeRays(controls.getState(), center));
+    }
+    let id = 0;
+    while (probes.some((probe) => probe.id === id)) id++;
+    const added = [...probes, { id, position: clampToTank(position) }];
+    controls.setState({ probes: added.sort((a, b) => a.id - b.id), selectedProbeId: id });
+    feedback.playTick();
+  }
+
+  return {
+    addProbe,
+    setProbes: (positions) =>
+      controls.setState({
+        probes: positions.map((position, id) => ({ id, position: clampToTank(position) })),
+        selectedProbeId: positions.length > 0 ? 0 : null,
+      }),
+    moveProbe: (id, position) =>
+      controls.setState(({ probes }) => ({
+        probes: probes.map((probe) => (probe.id === id ? { id, position: clampToTank(position) } : probe)),
+      })),
+    removeProbe: (id) =>
+      controls.setState(({ probes: previous, selectedProbeId }) => {
+        const probes = previous.filter((probe) => probe.id !== id);
+        return { probes, selectedProbeId: selectedProbeId === id ? (probes.at(-1)?.id ?? null) : selectedProbeId };
+      }),
+    selectProbe: (selectedProbeId) => controls.setState({ selectedProbeId }),
+  };
+}
