@@ -35,7 +35,8 @@ const config: ExpoConfig = {
       ...(isDevelopmentBuild ? [] : ['INTERNET', 'SYSTEM_ALERT_WINDOW']),
     ].map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single' },
+  web: { output: 'single', themeColor: BACKGROUND_COLOR },
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   plugins: [
     ['expo-router', { asyncRoutes: false, sitemap: false }],
     ['expo-sensors', { motionPermission: 'Fluid Lab uses motion to tilt the water when you tilt your phone.' }],
