@@ -10,6 +10,8 @@ interface ArrowProps {
   readonly strokeWidth?: number;
   /** Adds a dark outline, for an arrow over the water. */
   readonly isOutlined?: boolean;
+  /** Draws a dashed shaft without a head, for a vector that continues past `to`. */
+  readonly isTruncated?: boolean;
   readonly opacity?: number;
   readonly testID?: string;
 }
@@ -21,6 +23,7 @@ export function Arrow({
   color,
   strokeWidth = 2.5,
   isOutlined = false,
+  isTruncated = false,
   opacity,
   testID,
 }: ArrowProps): ReactElement | null {
@@ -30,9 +33,16 @@ export function Arrow({
   const headLength = Math.min(3 + 2 * strokeWidth, 0.6 * length);
   const getHeadCorner = (offset: number): string =>
     `${to.x - headLength * Math.cos(angle + offset)} ${to.y - headLength * Math.sin(angle + offset)}`;
-  const path = `M${from.x} ${from.y}L${to.x} ${to.y}M${getHeadCorner(0.55)}L${to.x} ${to.y}L${getHeadCorner(-0.55)}`;
+  const shaft = `M${from.x} ${from.y}L${to.x} ${to.y}`;
+  const path = isTruncated ? shaft : `${shaft}M${getHeadCorner(0.55)}L${to.x} ${to.y}L${getHeadCorner(-0.55)}`;
   return (
-    <G fill="none" strokeLinecap="round" strokeLinejoin="round" opacity={opacity}>
+    <G
+      fill="none"
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      opacity={opacity}
+      strokeDasharray={isTruncated ? [4, 8] : undefined}
+    >
       {isOutlined && <Path d={path} stroke={colors.overlay} strokeWidth={strokeWidth + 3} />}
       <Path d={path} stroke={color} strokeWidth={strokeWidth} testID={testID} />
     </G>

@@ -1,6 +1,8 @@
+export { Arrow } from './Arrow';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { ColorLegend } from './ColorLegend';
 export { Dialog } from './Dialog';
 export { Equation } from './Equation';
 export { Icon, type IconComponent } from './Icon';
@@ -17,4 +19,3 @@ export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
 export { getFontFamily, useAppFonts } from './typefaces';
 export { useLayout } from './useLayout';
-export { Arrow } from './Arrow';

@@ -19,7 +19,7 @@ export const common = {
     degrees: '°',
     length: 'm',
     pressure: 'Pa',
-    rate: '1/s',
+    rate: 's⁻¹',
     speed: 'm/s',
     time: 's',
     viscosity: 'm²/s',

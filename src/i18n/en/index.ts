@@ -5,3 +5,4 @@ export { setups } from './setups';
 export { shell } from './shell';
 export { terms } from './terms';
 export { simulation } from './simulation';
+export { lab } from './lab';

@@ -1,0 +1,86 @@
+import { useEffect, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { setDrawerOpen, useLabStore } from '../../state/labStore';
+import { colors, radii, spacing, useLayout } from '../../ui';
+import { PlaybackBar } from './bars/PlaybackBar';
+import { ToolBar } from './bars/ToolBar';
+import { Controls } from './controls/Controls';
+import { useControl, useController } from './labContext';
+import { ProbePanel } from './probes/ProbePanel';
+
+/** Points. The panel's height is fixed, so that a changing reading never moves the tank. */
+const PANEL_HEIGHT = 276;
+/** Shares of the window's height. */
+const MAX_PANEL_SHARE = 0.38;
+const MAX_DRAWER_SHARE = 0.47;
+const MAX_CONTENT_WIDTH = 620;
+
+/** The narrow layout: the tools, the drawer or the live values, and the playback bar. */
+export function BottomSheet(): ReactElement {
+  const { height, fontScale } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const { controls } = useController();
+  const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
+  const hasProbes = useControl(({ probes }) => probes.length > 0);
+  useEffect(
+    () =>
+      controls.subscribe(({ probes }, previous) => {
+        if (probes.length > previous.probes.length) setDrawerOpen(false);
+      }),
+    [controls],
+  );
+  return (
+    <>
+      {!isDrawerOpen && <ToolBar style={styles.tools} />}
+      <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        {isDrawerOpen && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={[styles.scrollArea, { maxHeight: MAX_DRAWER_SHARE * height }]}
+            contentContainerStyle={styles.content}
+          >
+            <Controls />
+          </ScrollView>
+        )}
+        {!isDrawerOpen && hasProbes && (
+          <ScrollView
+            style={[
+              styles.scrollArea,
+              { height: Math.min(PANEL_HEIGHT * Math.max(1, fontScale), MAX_PANEL_SHARE * height) },
+            ]}
+            contentContainerStyle={styles.content}
+          >
+            <ProbePanel />
+          </ScrollView>
+        )}
+        <PlaybackBar
+          style={[styles.content, styles.playback]}
+          isDrawerOpen={isDrawerOpen}
+          onPressControls={() => setDrawerOpen(!isDrawerOpen)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { alignSelf: 'center', marginBottom: spacing.sm },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+    overflow: 'hidden',
+  },
+  scrollArea: { flexGrow: 0, borderBottomWidth: 1, borderColor: colors.card },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  },
+  playback: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,85 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../i18n';
+import { registerOpenLab } from '../../state/labStore';
+import { colors, spacing, useLayout } from '../../ui';
+import { SimulationView } from '../simulation/SimulationView';
+import { useSimulationController } from '../simulation/useSimulationController';
+import { Legends } from './bars/Legends';
+import { PlaybackBar } from './bars/PlaybackBar';
+import { StatusStrip } from './bars/StatusStrip';
+import { ToolBar } from './bars/ToolBar';
+import { TopBar } from './bars/TopBar';
+import { BottomSheet } from './BottomSheet';
+import { connectController } from './connectController';
+import { ControllerContext } from './labContext';
+import { ArrowScaleProvider } from './probes/ArrowScaleProvider';
+import { ProbeAnnouncer } from './probes/ProbeAnnouncer';
+import { ProbeOverlay } from './probes/ProbeOverlay';
+import { SideColumn, useSideColumnWidth, type SideColumnHandle } from './SideColumn';
+import { TankFrame } from './TankFrame';
+import { useLabLink } from './useLabLink';
+
+/** Subscribes to no parameter and no readout: each part below subscribes to what it shows. */
+export function LabScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const controller = useSimulationController();
+  const sideColumnRef = useRef<SideColumnHandle>(null);
+  const sideColumnWidth = useSideColumnWidth();
+  useLabLink();
+  useEffect(() => connectController(controller), [controller]);
+  useEffect(() => registerOpenLab(), []);
+  return (
+    <ControllerContext value={controller}>
+      <ArrowScaleProvider>
+        <View role="main" aria-label={t('lab.title')} style={styles.screen}>
+          <View style={styles.fill}>
+            <SimulationView
+              controller={controller}
+              interaction="tools"
+              accessibilityLabel={t('lab.view')}
+              style={StyleSheet.absoluteFill}
+            >
+              <ProbeOverlay />
+            </SimulationView>
+            <KeyboardAvoidingView behavior="padding" style={[styles.bars, { paddingTop: insets.top }]}>
+              <TopBar />
+              <StatusStrip />
+              <Legends />
+              <TankFrame rightInset={sideColumnWidth} />
+              {isWide ? (
+                <View style={[styles.wideFooter, { paddingBottom: insets.bottom + spacing.lg }]}>
+                  <ToolBar />
+                  <PlaybackBar onPressControls={() => sideColumnRef.current?.scrollToControls()} />
+                </View>
+              ) : (
+                <BottomSheet />
+              )}
+            </KeyboardAvoidingView>
+          </View>
+          {isWide && <SideColumn ref={sideColumnRef} />}
+          <ProbeAnnouncer />
+        </View>
+      </ArrowScaleProvider>
+    </ControllerContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background, overflow: 'hidden' },
+  fill: { flex: 1 },
+  bars: { flex: 1, pointerEvents: 'box-none' },
+  wideFooter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xxl,
+    rowGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+});

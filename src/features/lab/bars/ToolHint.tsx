@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../i18n';
+import { useLabStore } from '../../../state/labStore';
+import { colors, radii, spacing, Text } from '../../../ui';
+import type { SimulationControls, Tool } from '../../simulation/controllerTypes';
+import { useControl, useReadout } from '../labContext';
+
+function selectHint({ tool, usedTools, probes, isPlaying }: SimulationControls): Tool | 'paused' | null {
+  if (tool !== 'orbit' && !isPlaying && probes.length === 0) return 'paused';
+  return usedTools.includes(tool) || (tool === 'orbit' && probes.length > 0) ? null : tool;
+}
+
+/** One line about the selected tool, until it has been used. */
+export function ToolHint(): ReactElement | null {
+  const { t } = useTranslation();
+  const hint = useControl(selectHint);
+  const isRunning = useReadout(({ status }) => status === 'running');
+  const hasHighlight = useLabStore(({ highlightedTerm }) => highlightedTerm !== null);
+  const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
+  if (!hint || !isRunning || hasHighlight || isDrawerOpen) return null;
+  return (
+    <Text variant="caption" maxFontScale={1.4} style={styles.hint}>
+      {t(`lab.hints.${hint}`)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 5,
+    borderRadius: radii.md,
+    backgroundColor: colors.overlay,
+    textAlign: 'center',
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,34 @@
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { getAcceleration } from '../../../model/balance';
+import type { TermKey } from '../../../model/measurements';
+import { computeLength } from '../../../model/vector';
+import { useLabStore } from '../../../state/labStore';
+import { useReadout } from '../labContext';
+import { ARROW_KEYS, MIN_ARROW_SCALE, updateArrowScale } from './arrowGeometry';
+
+const ArrowScaleContext = createContext(MIN_ARROW_SCALE);
+
+/** The magnitude of the reference arrow, in m/s². */
+export function useArrowScale(): number {
+  return use(ArrowScaleContext);
+}
+
+/** The highlighted term, if it has an arrow. */
+export function useHighlightedArrow(): TermKey | null {
+  return useLabStore(({ highlightedTerm }) => (highlightedTerm === 'divergence' ? null : highlightedTerm));
+}
+
+/** Provides one scale for the arrows and bars of all probes. It fits the highlighted term, or else the largest. */
+export function ArrowScaleProvider({ children }: { readonly children: ReactNode }): ReactElement {
+  const highlightedKey = useHighlightedArrow();
+  const [previousScale, setPreviousScale] = useState(MIN_ARROW_SCALE);
+  const keys = highlightedKey ? [highlightedKey] : ARROW_KEYS;
+  const scale = useReadout(({ measurements }) => {
+    const magnitudes = (measurements[0]?.probes ?? []).flatMap((reading) =>
+      reading ? keys.map((key) => computeLength(getAcceleration(reading, key))) : [],
+    );
+    return updateArrowScale(previousScale, Math.max(0, ...magnitudes));
+  });
+  if (scale !== previousScale) setPreviousScale(scale);
+  return <ArrowScaleContext value={scale}>{children}</ArrowScaleContext>;
+}

@@ -1,0 +1,86 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n';
+import { Chip, colors, IconButton, spacing, Text, useLayout } from '../../../ui';
+import { useControl, useController } from '../labContext';
+import { Readout } from '../Readout';
+import { getProbeLetter, selectReading } from './probeSelectors';
+import { formatMeasurement, formatPressure } from './probeText';
+
+const QUANTITIES = [
+  ['speed', formatMeasurement],
+  ['pressure', formatPressure],
+] as const;
+
+interface ProbeHeaderProps {
+  readonly probeId: number;
+  readonly hasReading: boolean;
+}
+
+/** The probe selector, and the selected probe's speed and pressure. */
+export function ProbeHeader({ probeId, hasReading }: ProbeHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, scale, fontScale } = useLayout();
+  const { selectProbe, removeProbe } = useController();
+  const probes = useControl((controls) => controls.probes);
+  const isCrowded = width < 240 + 46 * probes.length;
+  const values = (
+    <View style={[styles.values, isCrowded && styles.stacked]}>
+      {hasReading &&
+        QUANTITIES.map(([quantity, formatValue]) => (
+          <View key={quantity} style={[styles.value, { minWidth: 74 * scale }]}>
+            {!isCrowded && (
+              <Text variant="caption" color={colors.muted}>
+                {t(`lab.probe.${quantity}`)}
+              </Text>
+            )}
+            <Text testID={`probe-${quantity}`} variant="label" color={colors.muted}>
+              <Readout
+                variant={isCrowded ? 'label' : 'heading'}
+                isBold
+                selectText={(readouts) => formatValue(selectReading(readouts, probeId)?.[quantity] ?? NaN)}
+              />{' '}
+              {t(`common.units.${quantity}`)}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+  const hasLargeText = fontScale > 1.15;
+  return (
+    <View>
+      <View style={styles.header}>
+        <View role="radiogroup" aria-label={t('lab.probe.list')} style={styles.probes}>
+          {probes.map(({ id }) => (
+            <Chip
+              key={id}
+              label={getProbeLetter(id)}
+              aria-label={t('lab.probe.name', { letter: getProbeLetter(id) })}
+              isSelected={id === probeId}
+              onPress={() => selectProbe(id)}
+            />
+          ))}
+        </View>
+        {!hasLargeText && values}
+        <IconButton
+          label={t('lab.probe.remove', { letter: getProbeLetter(probeId) })}
+          icon={X}
+          variant="plain"
+          onPress={() => removeProbe(probeId)}
+          style={styles.remove}
+        />
+      </View>
+      {hasLargeText && values}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  probes: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  values: { flexDirection: 'row', justifyContent: 'space-around', columnGap: spacing.sm },
+  stacked: { flexDirection: 'column' },
+  value: { alignItems: 'flex-end' },
+  remove: { marginRight: -spacing.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { useTranslation } from '../../../i18n';
+import { formatRound } from '../../../i18n/format';
+import { clampNumber } from '../../../model/vector';
+import { Arrow, colors, spacing, Text } from '../../../ui';
+import { useControl } from '../labContext';
+import { useArrowScale } from './ArrowScaleProvider';
+import { ProbeMarker } from './ProbeMarker';
+import { useFrame } from './useProbeArrows';
+
+/** The probes with their arrows, and the reference arrow that states the scale. */
+export function ProbeOverlay(): ReactElement | null {
+  const { t } = useTranslation();
+  const probes = useControl((controls) => controls.probes);
+  const frame = useFrame();
+  const arrowScale = useArrowScale();
+  if (probes.length === 0) return null;
+  const referenceLength = clampNumber(0.16 * Math.min(frame.width, frame.height), 32, 120);
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View style={[styles.reference, { left: frame.x + spacing.sm, top: frame.y }]}>
+        <Text testID="arrow-scale" variant="caption" color={colors.muted} isNumeric maxFontScale={1.2}>
+          {formatRound(arrowScale)} {t('common.units.acceleration')}
+        </Text>
+        <Svg width={referenceLength + 2} height={10}>
+          <Arrow from={{ x: 1, y: 5 }} to={{ x: referenceLength + 1, y: 5 }} color={colors.muted} strokeWidth={1.5} />
+        </Svg>
+      </View>
+      {probes.map((probe) => (
+        <ProbeMarker key={probe.id} probe={probe} referenceLength={referenceLength} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ overlay: { overflow: 'hidden' }, reference: { position: 'absolute' } });

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import type { Probe } from '../../../engine/runtime/runtimeTypes';
+import { useTranslation } from '../../../i18n';
+import { classifyBalance } from '../../../model/balance';
+import type { TermKey } from '../../../model/measurements';
+import type { TermPageKey } from '../../../model/termPageKey';
+import { colors, Equation, radii, spacing, Text, useLayout } from '../../../ui';
+import { useControl, useReadout } from '../labContext';
+import { useHighlightedArrow } from './ArrowScaleProvider';
+import { ProbeFooter } from './ProbeFooter';
+import { ProbeHeader } from './ProbeHeader';
+import { selectMedium, selectReading } from './probeSelectors';
+import { TERM_TABLE_HEIGHT, TermTable } from './TermTable';
+
+function openTermPage(term: TermPageKey): void {
+  router.navigate(`/terms/${term}`);
+}
+
+/** Tints the highlighted term, or else the terms that the balance sentence names. */
+function LiveEquation({ probe }: { readonly probe: Probe }): ReactElement {
+  const highlightedKey = useHighlightedArrow();
+  const balanceTerms = useReadout(
+    useShallow((readouts): TermKey[] => {
+      const reading = selectReading(readouts, probe.id);
+      return reading ? classifyBalance(reading).terms.filter((key) => key !== 'stir') : [];
+    }),
+  );
+  return (
+    <Equation
+      highlightedTerms={highlightedKey ? [highlightedKey] : balanceTerms}
+      maxSize={20}
+      onPressTerm={openTermPage}
+    />
+  );
+}
+
+function ProbeValues({ probe }: { readonly probe: Probe }): ReactElement {
+  const { t } = useTranslation();
+  const medium = useReadout((readouts) => selectMedium(readouts, probe.id));
+  const { scale } = useLayout();
+  const hasReading = medium === 'liquid';
+  return (
+    <>
+      <ProbeHeader probeId={probe.id} hasReading={hasReading} />
+      <LiveEquation probe={probe} />
+      {hasReading ? (
+        <TermTable probe={probe} onPressTerm={openTermPage} />
+      ) : (
+        <View style={[styles.notice, { minHeight: TERM_TABLE_HEIGHT * scale }]}>
+          <Text variant="label" color={colors.muted} style={styles.centered}>
+            {t(`lab.probe.${medium}`)}
+          </Text>
+        </View>
+      )}
+      <ProbeFooter probe={probe} hasReading={hasReading} />
+    </>
+  );
+}
+
+/** The live values of the selected probe. */
+export function ProbePanel(): ReactElement {
+  const { t } = useTranslation();
+  const probe = useControl(({ probes, selectedProbeId }) => probes.find(({ id }) => id === selectedProbeId));
+  return (
+    <View role="region" aria-label={t('lab.probe.panel')} style={styles.panel}>
+      {probe ? (
+        <ProbeValues probe={probe} />
+      ) : (
+        <View style={styles.empty}>
+          <Text variant="heading" style={styles.centered}>
+            {t('lab.probe.empty')}
+          </Text>
+          <Equation onPressTerm={openTermPage} />
+          <Text variant="label" color={colors.muted} style={styles.centered}>
+            {t('lab.probe.emptyDetail')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 2 },
+  empty: { gap: spacing.sm, paddingVertical: spacing.md },
+  notice: { justifyContent: 'center', padding: spacing.lg, borderRadius: radii.md, backgroundColor: colors.card },
+  centered: { textAlign: 'center' },
+});

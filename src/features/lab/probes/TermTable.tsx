@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Probe } from '../../../engine/runtime/runtimeTypes';
+import { TERM_KEYS, type TermKey } from '../../../model/measurements';
+import { spacing, useLayout } from '../../../ui';
+import { ARROW_KEYS } from './arrowGeometry';
+import { SumDiagram } from './SumDiagram';
+import { TermRow } from './TermRow';
+import { useProbeArrows } from './useProbeArrows';
+
+/** Points. Six rows fit, so that the stir row does not change the height. */
+export const TERM_TABLE_HEIGHT = 120;
+
+interface TermTableProps {
+  readonly probe: Probe;
+  readonly onPressTerm: (term: TermKey) => void;
+}
+
+/** The head-to-tail sum beside one row per term. */
+export function TermTable({ probe, onPressTerm }: TermTableProps): ReactElement {
+  const { width, scale, fontScale } = useLayout();
+  const arrows = useProbeArrows(probe);
+  const keys = arrows.some(({ key }) => key === 'stir') ? ARROW_KEYS : TERM_KEYS;
+  const height = TERM_TABLE_HEIGHT * scale;
+  const isStacked = fontScale > 1.15;
+  return (
+    <View style={isStacked ? styles.stacked : styles.table}>
+      <SumDiagram arrows={arrows} width={width < 360 && !isStacked ? 72 : 0.84 * height} height={height} />
+      <View role="list" style={[styles.rows, { minHeight: height }]}>
+        {keys.map((key) => (
+          <TermRow
+            key={key}
+            arrowKey={key}
+            arrow={arrows.find((arrow) => arrow.key === key)}
+            onPress={key === 'stir' ? undefined : () => onPressTerm(key)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flexDirection: 'row', gap: spacing.xs },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'center', gap: spacing.sm },
+  rows: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
+});

@@ -1,0 +1,19 @@
+import type { Readouts } from '../../../engine/runtime/runtimeTypes';
+import type { Measurements, ProbeReading } from '../../../model/measurements';
+
+export function getProbeLetter(probeId: number): string {
+  return String.fromCharCode('A'.charCodeAt(0) + probeId);
+}
+
+function findProbeIndex({ probes }: Readouts, probeId: number): number {
+  return probes.findIndex(({ id }) => id === probeId);
+}
+
+/** Null in air, in a solid and before the probe's first measurement. */
+export function selectReading(readouts: Readouts, probeId: number): ProbeReading | null {
+  return readouts.measurements[0]?.probes[findProbeIndex(readouts, probeId)] ?? null;
+}
+
+export function selectMedium(readouts: Readouts, probeId: number): Measurements['probeMedia'][number] | 'pending' {
+  return readouts.measurements[0]?.probeMedia[findProbeIndex(readouts, probeId)] ?? 'pending';
+}

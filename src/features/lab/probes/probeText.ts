@@ -1,0 +1,41 @@
+import { translate } from '../../../i18n';
+import { formatFixed, formatPercent, formatSignificant } from '../../../i18n/format';
+import { classifyBalance, computeHydrostaticResidual } from '../../../model/balance';
+import { TERM_KEYS, type ProbeReading } from '../../../model/measurements';
+import { computeLength } from '../../../model/vector';
+
+/** At most 3 significant figures and 2 decimals, so that noise reads as 0.00. */
+export function formatMeasurement(value: number): string {
+  return Math.abs(value) < 1 ? formatFixed(value, 2) : formatSignificant(value);
+}
+
+/** At most 3 significant figures, in whole pascals. */
+export function formatPressure(pressure: number): string {
+  return Math.abs(pressure) < 100 ? formatFixed(pressure, 0) : formatSignificant(pressure);
+}
+
+export function describeBalance(reading: ProbeReading): string {
+  const {
+    kind,
+    terms: [subject, first, second],
+  } = classifyBalance(reading);
+  return translate(`lab.balance.${second ? 'steadyPair' : kind}`, {
+    subject: subject ? translate(`common.terms.${subject}`) : '',
+    first: first ? translate(`lab.balance.objects.${first}`) : '',
+    second: second ? translate(`lab.balance.objects.${second}`) : '',
+    residual: formatPercent(computeHydrostaticResidual(reading), 1),
+  });
+}
+
+/** The whole reading as sentences, for screen readers. */
+export function describeReading(reading: ProbeReading): string {
+  return [
+    `${translate('lab.probe.speed')} ${formatMeasurement(reading.speed)} ${translate('common.units.speed')}`,
+    `${translate('lab.probe.pressure')} ${formatPressure(reading.pressure)} ${translate('common.units.pressure')}`,
+    ...TERM_KEYS.map((key) => {
+      const name = translate('common.termButton', { name: translate(`common.terms.${key}`) });
+      return `${name} ${formatMeasurement(computeLength(reading.terms[key]))} ${translate('common.units.acceleration')}`;
+    }),
+    describeBalance(reading),
+  ].join('. ');
+}
