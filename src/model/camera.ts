@@ -53,7 +53,8 @@ export interface Ray {
 }
 
 export const DEFAULT_CAMERA: Camera = { yaw: 0.5, pitch: 0.38, zoom: 1 };
-export const MIN_PITCH = -0.2;
+/** Keeps the eye above the ground. */
+export const MIN_PITCH = -0.1;
 export const MAX_PITCH = 1.5;
 export const MIN_ZOOM = 0.6;
 export const MAX_ZOOM = 3;

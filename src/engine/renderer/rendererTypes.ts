@@ -11,9 +11,13 @@ export const MAX_RENDER_SCALE = 2;
 /** Length of a field arrow whose magnitude equals its scale, in m: one square of the floor grid. */
 export const ARROW_UNIT_LENGTH = 0.1;
 
+export interface ColorField extends ValueRange {
+  readonly field: ScalarField;
+}
+
 export interface DisplayOptions {
   /** Null shows plain water. A LegendRange fits. */
-  readonly colorField: ({ readonly field: ScalarField } & ValueRange) | null;
+  readonly colorField: ColorField | null;
   readonly velocityArrows: boolean;
   /** −∇p/ρ. */
   readonly pressureArrows: boolean;

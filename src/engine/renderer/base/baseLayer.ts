@@ -1,0 +1,37 @@
+import { createChangeDetector } from '../changeDetector';
+import type { LayerFactory } from '../layer';
+import { FOAM_GRID_SIZE, type SceneModule } from '../sceneModule';
+import { getAtlasSize } from '../shaders/volumeAtlas';
+import { createFloorLightStage, FLOOR_LIGHT_SIZE } from './floorLight';
+import { createFoamStage } from './foam';
+import { createGroundPass } from './ground';
+import { createSurfaceStage, SURFACE_FORMATS } from './surfaceVolume';
+
+/** Builds and binds the surface, foam and floor light textures that the later layers read, and draws the ground. */
+export function createBaseLayerFactory(scene: SceneModule): LayerFactory {
+  const { uniforms, solver } = scene;
+  const buildSurface = createSurfaceStage(scene);
+  const advanceFoam = createFoamStage(scene);
+  const lightFloor = createFloorLightStage(scene);
+  const groundPass = createGroundPass(scene);
+  return (simulation, pool) => {
+    const surface = pool.createTarget(...getAtlasSize(solver.gridSize), ...SURFACE_FORMATS);
+    const foam = pool.createPair(FOAM_GRID_SIZE ** 2, FOAM_GRID_SIZE, 'RG16F');
+    const floorLight = pool.createTarget(FLOOR_LIGHT_SIZE, FLOOR_LIGHT_SIZE, 'RGBA8');
+    const hasChanged = createChangeDetector();
+    return {
+      update({ stateVersion, display }) {
+        uniforms.surfaceVolume.texture = surface.texture;
+        uniforms.smoothVolume.texture = surface.textures[1] ?? null;
+        uniforms.foamVolume.texture = foam.current.texture;
+        uniforms.floorLight.texture = floorLight.texture;
+        if (!hasChanged(stateVersion)) return;
+        simulation.bindFields();
+        buildSurface(surface);
+        advanceFoam(foam, display, simulation.parameters);
+        lightFloor(floorLight);
+      },
+      draw: ({ region }) => groundPass.draw(region),
+    };
+  };
+}

@@ -1,0 +1,30 @@
+import { createChangeDetector } from '../changeDetector';
+import type { LayerFactory } from '../layer';
+import type { SceneModule } from '../sceneModule';
+import { createTracerStage, TRACER_COUNT, TRAIL_POINT_COUNT } from './tracers';
+import { createTrailStage } from './tracerTrails';
+
+/** Tracers cost nothing while hidden, and are seeded anew when they are shown. */
+export function createTracerLayerFactory(scene: SceneModule): LayerFactory {
+  const advanceTracers = createTracerStage(scene);
+  const drawTrails = createTrailStage(scene);
+  return (simulation, pool) => {
+    const state = pool.createPair(TRACER_COUNT, TRAIL_POINT_COUNT, 'RGBA32UI');
+    const hasRestarted = createChangeDetector();
+    const hasAdvanced = createChangeDetector();
+    let stateTime = 0;
+    return {
+      update({ display, time, stateVersion }) {
+        const isRestart = hasRestarted(display.tracers, simulation.resetCount);
+        if (!display.tracers || !(hasAdvanced(stateVersion) || isRestart)) return;
+        if (isRestart) scene.device.clearTarget(state.current);
+        simulation.bindFields();
+        advanceTracers(state, simulation.definition, isRestart ? time : stateTime, time);
+        stateTime = time;
+      },
+      draw({ display, region }) {
+        if (display.tracers) drawTrails(state.current.texture, stateTime, region);
+      },
+    };
+  };
+}
