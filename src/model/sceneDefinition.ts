@@ -27,6 +27,8 @@ export type Shape =
 export type Solid = Shape & {
   /** The solid is everything outside the shape. */
   readonly inverted?: boolean;
+  /** The surface exerts no friction. */
+  readonly freeSlip?: boolean;
   /** Surface velocity in m/s. */
   readonly velocity?: Vec3;
   /** rad/s, about the shape's `center`, or about the tank's centre for a shape without one. */

@@ -20,6 +20,11 @@ void main() {
   gl_Position = vec4(vec2(gl_VertexID & 1, gl_VertexID >> 1) * 4.0 - 1.0, 0.0, 1.0);
 }`;
 
+/** Wraps GLSL in an include guard, so that a shader may reach it through several modules. */
+export function guardGlsl(guardName: string, glsl: string): string {
+  return `\n#ifndef ${guardName}\n#define ${guardName}\n${glsl}\n#endif\n`;
+}
+
 export function formatFloat(value: number): string {
   return value.toExponential(9);
 }

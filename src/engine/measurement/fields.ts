@@ -1,0 +1,89 @@
+import { DENSITY, TANK_SIZE } from '../../model/physics';
+import { formatFloat, guardGlsl } from '../gpu/glsl';
+import { repeatForAxes } from '../solver/grid/cells';
+import { FACES_GLSL } from '../solver/grid/faces';
+import { PLANE_CUT_GLSL } from '../solver/grid/planeCut';
+import { SOLIDS_GLSL } from '../solver/scene/solids';
+
+/** The functions of `Solver.fields`. */
+export const FIELDS_GLSL = guardGlsl(
+  'FIELDS_GLSL',
+  /* glsl */ `
+${FACES_GLSL}
+${SOLIDS_GLSL}
+${PLANE_CUT_GLSL}
+const float LIQUID_DENSITY = ${formatFloat(DENSITY)}; // kg/m³
+
+float readFraction(ivec3 cell) {
+  return clamp(fetchScalar(fractionField, cell), 0.0, 1.0);
+}
+
+float readOpenVolume(ivec3 cell) {
+  ivec3 wrapped = wrapCell(cell, GRID_SIZE);
+  return dot(fetchCapacity(wrapped & ivec3(-1, -4, -1)), vec4(equal(COLUMN_OFFSETS, ivec4(wrapped.y & 3))));
+}
+
+vec3 readVelocity(ivec3 cell) {
+  ivec3 wrapped = wrapCell(cell, GRID_SIZE);
+  return 0.5 * (fetchVelocity(velocityField, wrapped) + fetchUpperVelocity(velocityField, wrapped));
+}
+
+float sampleVelocityComponent(vec3 gridPosition, vec3 axis) {
+  vec3 coordinate = gridPosition - 0.5 * (1.0 - axis);
+  ivec3 origin = ivec3(floor(coordinate));
+  float sum = 0.0;
+  for (int corner = 0; corner < 8; corner++) {
+    ivec3 cell = origin + ((ivec3(corner) >> ivec3(0, 1, 2)) & 1);
+    vec3 weights = 1.0 - abs(coordinate - vec3(cell));
+    sum += weights.x * weights.y * weights.z * dot(fetchVelocity(velocityField, cell), axis);
+  }
+  return sum;
+}
+
+vec3 sampleVelocity(vec3 position) {
+  vec3 velocity = vec3(0.0);
+  ${repeatForAxes((axis, step) => `velocity.${axis} = sampleVelocityComponent(position / CELL_SIZE, vec3(${step}));`)}
+  return velocity;
+}
+
+// 1/s. One-sided on a wall.
+vec3 differentiateVelocity(ivec3 cell, ivec3 axis) {
+  vec3 hasWalls = vec3(axis) * (1.0 - periodicAxes);
+  float spacing = (2.0 - sumWallValues(cell, hasWalls, hasWalls)) * CELL_SIZE;
+  vec3 upper = fetchVelocity(velocityField, cell + axis) + fetchUpperVelocity(velocityField, cell + axis);
+  vec3 lower = fetchVelocity(velocityField, cell - axis) + fetchUpperVelocity(velocityField, cell - axis);
+  return 0.5 * (upper - lower) / spacing;
+}
+
+vec3 readVorticity(ivec3 cell) {
+  ivec3 wrapped = wrapCell(cell, GRID_SIZE);
+  ${repeatForAxes((axis, step) => `vec3 ${axis}Slope = differentiateVelocity(wrapped, ${step});`)}
+  return vec3(ySlope.z - zSlope.y, zSlope.x - xSlope.z, xSlope.y - ySlope.x);
+}
+
+// p/ρ that a flooded scene keeps out of the solve: 0 at the tank's highest point.
+float computeOmittedPressure(vec3 position) {
+  vec3 balanced = gravityVector - appliedGravity;
+  return dot(balanced, position) - ${formatFloat(TANK_SIZE)} * dot(min(balanced, 0.0), vec3(1.0));
+}
+
+// p/ρ of the same liquid at rest. Above the level at rest it is negative, so its gradient is g everywhere.
+float computeHydrostaticPressure(vec3 position) {
+  float centerHeight = ${formatFloat(TANK_SIZE)} * computeCutDistance(vec4(clamp(readFillRatio(), 0.0, 1.0)), downDirection).x;
+  float depth = dot(downDirection, position - ${formatFloat(TANK_SIZE / 2)}) - centerHeight;
+  return floodedFlag > 0.0 ? computeOmittedPressure(position) : pressureFlag * length(gravityVector) * depth;
+}
+
+float readPressure(ivec3 cell) {
+  vec3 position = getCellPosition(wrapCell(cell, GRID_SIZE));
+  return LIQUID_DENSITY * (fetchScalar(solvedPressureField, cell) + computeOmittedPressure(position));
+}
+
+// A cell whose centre is in the air reads the value on the surface below it.
+float readDynamicPressure(ivec3 cell) {
+  vec3 steepness = abs(downDirection);
+  float height = max(fetchScalar(levelSetField, cell), 0.0) * max(steepness.x, max(steepness.y, steepness.z));
+  vec3 position = getCellPosition(wrapCell(cell, GRID_SIZE)) + (1.0 - floodedFlag) * height * CELL_SIZE * downDirection;
+  return readPressure(cell) - LIQUID_DENSITY * computeHydrostaticPressure(position);
+}`,
+);

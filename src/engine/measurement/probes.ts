@@ -1,0 +1,133 @@
+import { TERM_KEYS, type Measurements, type ProbeReading, type TermKey } from '../../model/measurements';
+import { computeReynoldsNumber, getCharacteristicLength } from '../../model/reynolds';
+import { computeLength, type Vec3 } from '../../model/vector';
+import { FORCES_GLSL } from '../solver/applyForces';
+import type { Inputs } from '../solver/inputs';
+import { TERMS_GLSL } from './terms';
+import { getTexel } from './texels';
+
+/** A probe's texels: the five terms, then these three. */
+const STIR_SLOT = TERM_KEYS.length;
+/** [velocity, medium]. */
+const VELOCITY_SLOT = STIR_SLOT + 1;
+/** [pressure, dynamic pressure, divergence, volume correction]. */
+const SCALAR_SLOT = STIR_SLOT + 2;
+export const TEXELS_PER_PROBE = SCALAR_SLOT + 1;
+
+const MEDIA = ['air', 'liquid', 'solid'] as const;
+
+/** Needs the shape module, loaded with the scene's solids. */
+export const PROBES_FRAGMENT = /* glsl */ `
+${TERMS_GLSL}
+${FORCES_GLSL}
+out uvec4 probeWords;
+
+// Trilinear. The floor lets the nearest liquid samples speak when none of the eight around the probe is liquid.
+float computeWeight(vec3 offset) {
+  vec3 weights = max(1.0 - abs(offset), 0.0);
+  return weights.x * weights.y * weights.z + 1e-9;
+}
+
+vec3 computeFaceValue(int slot, ivec3 cell) {
+  if (slot == ${VELOCITY_SLOT}) return fetchVelocity(velocityField, cell);
+  ivec3 wrapped = wrapCell(cell, GRID_SIZE);
+  int termIndex = slot == ${STIR_SLOT} ? ${TERM_KEYS.indexOf('advection')} : slot == ${SCALAR_SLOT} ? ${TERM_KEYS.indexOf('pressure')} : slot;
+  vec3 term = computeFaceTerm(termIndex, wrapped);
+  if (slot != ${STIR_SLOT}) return term;
+  return computeForcing(wrapped, fetchVelocity(velocityField, wrapped) + readTimeStep() * (term + computeFusedViscosity(wrapped)));
+}
+
+// 1/s, after the trial step. Liquid that enters through a wall is not a divergence.
+float computeDivergence(ivec3 cell) {
+  uvec4 word = uvec4(fetchWord(apertureField, cell, GRID_SIZE));
+  vec3 lower = vec3(decodeApertures(word, 0).x, decodeApertures(word, 2).x, decodeApertures(word, 4).x);
+  vec3 upper = vec3(decodeApertures(word, 1).x, decodeApertures(word, 3).x, decodeApertures(word, 5).x);
+  vec3 outflow = upper * fetchUpperVelocity(nextVelocityField, cell) - lower * fetchVelocity(nextVelocityField, cell);
+  return (outflow.x + outflow.y + outflow.z) / (CELL_SIZE * max(readOpenVolume(cell), 1e-3)) - computeSourceRate(cell);
+}
+
+void main() {
+  int slot = int(gl_FragCoord.x) % ${TEXELS_PER_PROBE};
+  int probeIndex = int(gl_FragCoord.x) / ${TEXELS_PER_PROBE};
+  vec3 position = probePositions[probeIndex];
+  vec3 gridPosition = clamp(position / CELL_SIZE, 0.0, float(GRID_SIZE));
+  ivec3 probeCell = min(ivec3(gridPosition), GRID_SIZE - 1);
+
+  vec3 faceSum = vec3(0.0);
+  vec3 faceWeight = vec3(1e-30);
+  vec3 scalarSum = vec3(0.0); // p/ρ, divergence and volume correction.
+  vec3 offsetSum = vec3(0.0);
+  float cellWeight = 1e-30;
+  vec2 surfaceSum = vec2(0.0); // The level set and the volume fraction.
+  for (int index = 0; index < (probeIndex < int(probeCount) ? 27 : 0); index++) {
+    ivec3 cell = probeCell + ivec3(index % 3, (index / 3) % 3, index / 9) - 1;
+    ivec3 wrapped = wrapCell(cell, GRID_SIZE);
+    vec3 offset = gridPosition - vec3(cell) - 0.5;
+    vec3 weight = vec3(
+      computeWeight(offset + 0.5 * vec3(STEP_X)),
+      computeWeight(offset + 0.5 * vec3(STEP_Y)),
+      computeWeight(offset + 0.5 * vec3(STEP_Z))
+    );
+    weight *= slot == ${VELOCITY_SLOT} ? maskFaces(fetchFaceCodes(velocityField, cell), FACE_EXTRAPOLATED) : maskSolvedFaces(cell);
+    faceSum += weight * computeFaceValue(slot, cell);
+    faceWeight += weight;
+
+    bool isInside = (1.0 - periodicAxes) * vec3(cell - wrapped) == vec3(0.0);
+    uint levelWord = fetchWord(nextLevelSetField, cell, GRID_SIZE);
+    float liquidWeight = computeWeight(offset) * readOpenVolume(cell) * float(isInside && levelWord >> 31 == 1u);
+    float correction = computeVolumeCorrection(vec4(fetchScalar(nextFractionField, cell)), uvec4(levelWord)).x;
+    scalarSum += liquidWeight * vec3(fetchScalar(nextPressureField, cell), computeDivergence(wrapped), pressureFlag * correction);
+    offsetSum += liquidWeight * offset;
+    cellWeight += liquidWeight;
+    surfaceSum += computeWeight(offset) * vec2(fetchScalar(levelSetField, cell), readFraction(cell));
+  }
+  vec3 value = faceSum / faceWeight;
+  vec3 scalars = scalarSum / cellWeight;
+
+  // Near a wall, a solid or the surface the samples lie to one side: the gradient carries their mean to the probe.
+  float pressure = scalars.x - dot(value + gravityVector - appliedGravity, offsetSum / cellWeight) * CELL_SIZE;
+  pressure = LIQUID_DENSITY * (pressure + computeOmittedPressure(position));
+  float dynamicPressure = pressure - LIQUID_DENSITY * computeHydrostaticPressure(position);
+
+  bool isInTank = all(lessThan(abs(gridPosition * CELL_SIZE - position), vec3(1e-5)));
+  bool isLiquid = isInTank && cellWeight > 1e-20 && (floodedFlag > 0.0 ? surfaceSum.y >= 0.5 : surfaceSum.x < 0.0);
+  int medium = isLiquid ? ${MEDIA.indexOf('liquid')} : ${MEDIA.indexOf('air')};
+  medium = computeUnionDistance(position) < -1e-6 ? ${MEDIA.indexOf('solid')} : medium;
+  probeWords = floatBitsToUint(slot == ${SCALAR_SLOT} ? vec4(pressure, dynamicPressure, scalars.yz) : vec4(value, medium));
+}`;
+
+function decodeReading(values: Float32Array, firstTexel: number, { definition, parameters }: Inputs): ProbeReading {
+  const getVector = (slot: number): Vec3 => {
+    const [x, y, z] = getTexel(values, firstTexel + slot);
+    return [x, y, z];
+  };
+  const velocity = getVector(VELOCITY_SLOT);
+  const speed = computeLength(velocity);
+  const [pressure, dynamicPressure, divergence, volumeCorrection] = getTexel(values, firstTexel + SCALAR_SLOT);
+  return {
+    speed,
+    velocity,
+    pressure,
+    dynamicPressure,
+    terms: Object.fromEntries(TERM_KEYS.map((key, slot) => [key, getVector(slot)])) as Record<TermKey, Vec3>,
+    stir: getVector(STIR_SLOT),
+    divergence,
+    volumeCorrection,
+    reynolds: computeReynoldsNumber(speed, getCharacteristicLength(definition), parameters.viscosity),
+  };
+}
+
+export function decodeProbes(
+  values: Float32Array,
+  probeCount: number,
+  inputs: Inputs,
+): Pick<Measurements, 'probes' | 'probeMedia'> {
+  const probeMedia = Array.from(
+    { length: probeCount },
+    (_, index) => MEDIA[getTexel(values, index * TEXELS_PER_PROBE + VELOCITY_SLOT)[3]] ?? 'air',
+  );
+  const probes = probeMedia.map((medium, index) =>
+    medium === 'liquid' ? decodeReading(values, index * TEXELS_PER_PROBE, inputs) : null,
+  );
+  return { probes, probeMedia };
+}

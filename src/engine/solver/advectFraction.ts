@@ -1,0 +1,108 @@
+import type { DrawTiles, SolverContext } from './context';
+import { repeatForAxes } from './grid/cells';
+import { FACES_GLSL } from './grid/faces';
+import { SOLIDS_GLSL } from './scene/solids';
+import { SOURCES_GLSL } from './sources';
+import { SURFACE_GLSL } from './surface';
+
+const FRAGMENT = /* glsl */ `
+${FACES_GLSL}
+${SURFACE_GLSL}
+${SOLIDS_GLSL}
+${SOURCES_GLSL}
+const float SMALLEST_FRACTION = 1e-5;
+out uvec4 fractionWords;
+
+// The area of the unit square behind a line. slope ≤ ½ is the smaller normal component, when the two sum to 1.
+vec4 computeCutArea(vec4 offset, vec4 slope) {
+  vec4 depth = max(min(offset, 1.0 - offset), 0.0);
+  vec4 corner = min(depth, slope);
+  vec4 area = (0.5 * corner * corner / slope + depth - corner) / (1.0 - slope);
+  return mix(area, 1.0 - area, greaterThan(offset, vec4(0.5)));
+}
+
+// The inverse of computeCutArea.
+vec4 computeCutOffset(vec4 area, vec4 slope) {
+  vec4 scaled = max(min(area, 1.0 - area), 0.0) * (1.0 - slope);
+  vec4 depth = mix(scaled + 0.5 * slope, sqrt(2.0 * slope * scaled), lessThan(scaled, 0.5 * slope));
+  return mix(depth, 1.0 - depth, greaterThan(area, vec4(0.5)));
+}
+
+// The liquid in the slab of a donor cell that leaves through a face, with the surface taken as a plane.
+vec4 computeSlabVolume(vec4 fraction, mat3x4 normal, int axisIndex, mat3x4 displacement) {
+  vec4 courant = displacement[axisIndex];
+  vec3 across = vec3(notEqual(ivec3(axisIndex), ivec3(0, 1, 2)));
+  vec4 alongWeight = abs(normal[axisIndex]) + 1e-4;
+  vec4 acrossWeight = sqrt(matrixCompMult(normal, normal) * across) + 1e-4;
+  vec4 weightSum = alongWeight + acrossWeight;
+  vec4 offset = weightSum * computeCutOffset(fraction, min(alongWeight, acrossWeight) / weightSum);
+  offset += 0.5 * matrixCompMult(normal, displacement) * across; // The plane moves sideways during the step.
+  vec4 width = abs(courant);
+  offset -= alongWeight * (1.0 - width) * vec4(greaterThan(normal[axisIndex] * courant, vec4(0.0)));
+  vec4 slabWeight = alongWeight * width + 1e-12;
+  vec4 slabScale = 1.0 / (slabWeight + acrossWeight);
+  vec4 area = computeCutArea(offset * slabScale, min(slabWeight, acrossWeight) * slabScale);
+  return min(max(width * area, width - (1.0 - fraction)), fraction);
+}
+
+// Cell volumes that cross the lower faces of the column at base, toward the upper cells.
+vec4 computeFlux(ivec3 base, int axisIndex, vec4 lowerFraction, vec4 upperFraction, uvec4 lowerWords, uvec4 upperWords) {
+  float cellsPerSpeed = readTimeStep() / CELL_SIZE;
+  mat3x4 displacement = fetchColumnVelocity(velocityField, base) * cellsPerSpeed;
+  // Spray just above the surface would hover in the extrapolated velocity: it sinks at the speed of a short fall.
+  vec4 towardSurface = vec4(ivec4(upperWords >> ATTACHED_SHIFT) - ivec4(lowerWords >> ATTACHED_SHIFT));
+  float settling = downDirection[axisIndex] * min(0.5 * sqrt(length(gravityVector) * CELL_SIZE) * cellsPerSpeed, 0.25);
+  displacement[axisIndex] += towardSurface * max(towardSurface * settling, 0.0) * (1.0 - floodedFlag);
+  vec4 courant = clamp(displacement[axisIndex], -0.55, 0.55);
+  displacement[axisIndex] = courant;
+
+  bvec4 isForward = greaterThan(courant, vec4(0.0));
+  vec4 fraction = mix(upperFraction, lowerFraction, isForward);
+  uvec4 forwardMask = uvec4(-ivec4(isForward));
+  uvec4 words = (lowerWords & forwardMask) | (upperWords & ~forwardMask);
+  vec4 planar = sign(courant) * computeSlabVolume(fraction, decodeNormals(words), axisIndex, displacement);
+  vec4 mixedness = vec4(ivec4(words >> ATTACHED_SHIFT)) * min(fraction, 1.0 - fraction);
+  return mix(fraction * courant, planar, greaterThan(mixedness, vec4(SMALLEST_FRACTION)));
+}
+
+void main() {
+  ivec3 base = getTileCell();
+  vec4 fraction = fetchColumnValues(fractionField, base, GRID_SIZE);
+  uvec4 normal = fetchColumn(normalField, base, GRID_SIZE);
+  uvec4 apertures = fetchColumn(apertureField, base, GRID_SIZE);
+  uvec4 sideFractions[6];
+  uvec4 sideNormals[6];
+  fetchSides(fractionField, base, GRID_SIZE, sideFractions);
+  fetchSides(normalField, base, GRID_SIZE, sideNormals);
+
+  vec4 capacity = fetchCapacity(base);
+  vec4 gain = readTimeStep() * computeColumnSourceRate(base, capacity);
+  // Inside a solid the level continues horizontally, and an outflow cell copies the cell upstream.
+  vec4 continuation = vec4(0.0);
+  vec4 upstream = vec4(0.0);
+  vec4 outflowCount = vec4(0.0);
+  ${repeatForAxes(
+    (axis, step, index) => /* glsl */ `{
+    vec4 lower = uintBitsToFloat(sideFractions[${2 * index}]);
+    vec4 upper = uintBitsToFloat(sideFractions[${2 * index + 1}]);
+    vec4 inflow = computeFlux(base, ${index}, lower, fraction, sideNormals[${2 * index}], normal);
+    vec4 outflow = computeFlux(base + ${step}, ${index}, fraction, upper, normal, sideNormals[${2 * index + 1}]);
+    gain += decodeApertures(apertures, ${2 * index}) * inflow - decodeApertures(apertures, ${2 * index + 1}) * outflow;
+    continuation += 0.2 * (1.0 - downDirection.${axis} * downDirection.${axis}) * (lower + upper - 2.0 * fraction);
+    ivec4 indices = base.${axis} + ${step}.y * COLUMN_OFFSETS;
+    vec4 isLowerOutflow = outflowWalls[0].${axis} * vec4(equal(indices, ivec4(0)));
+    vec4 isUpperOutflow = outflowWalls[1].${axis} * vec4(equal(indices, ivec4(GRID_SIZE - 1)));
+    upstream += isLowerOutflow * upper + isUpperOutflow * lower;
+    outflowCount += isLowerOutflow + isUpperOutflow;
+  }`,
+  )}
+  vec4 next = fraction + gain / max(capacity, 1e-3);
+  next = mix(next, clamp(fraction + continuation, 0.0, 1.0), lessThan(capacity, vec4(1e-3)));
+  next = mix(next, upstream / max(outflowCount, 1.0), bvec4(outflowCount));
+  fractionWords = floatBitsToUint(mix(next, vec4(0.0), lessThan(abs(next), vec4(SMALLEST_FRACTION))));
+}`;
+
+/** Moves the volume fraction by face fluxes. It is never clamped, so the liquid's mass is conserved. */
+export function createFractionAdvection(context: SolverContext): DrawTiles {
+  return context.createTilePass('advectFraction', 'columns', FRAGMENT);
+}

@@ -1,0 +1,91 @@
+import type { DrawTiles, SolverContext } from './context';
+import { PLANE_CUT_GLSL } from './grid/planeCut';
+import { WALLS_GLSL } from './scene/walls';
+import { SURFACE_GLSL } from './surface';
+
+const FRAGMENT = /* glsl */ `
+${SURFACE_GLSL}
+${PLANE_CUT_GLSL}
+${WALLS_GLSL}
+layout(location = 0) out uvec4 levelWords;
+layout(location = 1) out uvec4 normalWords;
+
+vec4 clampFraction(uvec4 words) {
+  return clamp(uintBitsToFloat(words), 0.0, 1.0);
+}
+
+// The fractions below, in and above each cell of a column.
+mat3x4 fetchFractions(ivec3 base) {
+  return mat3x4(
+    clampFraction(fetchCellsBelow(nextFractionField, base, GRID_SIZE)),
+    clampFraction(fetchColumn(nextFractionField, base, GRID_SIZE)),
+    clampFraction(fetchCellsAbove(nextFractionField, base, GRID_SIZE))
+  );
+}
+
+vec4 getLargest(mat3x4 values) {
+  return max(values[0], max(values[1], values[2]));
+}
+
+// A three-cell height function along the axis nearest to gravity. Where a wall or a steep slope cuts it short, the
+// level plane that holds the cell's own fraction takes over, so liquid at rest is exact for any gravity vector.
+vec4 computeLevel(ivec3 base, vec4 fraction, mat3x4 lower, mat3x4 upper) {
+  vec3 steepness = abs(downDirection);
+  bool isVertical = steepness.y >= max(steepness.x, steepness.z);
+  vec3 axis = vec3(isVertical ? STEP_Y : steepness.x >= steepness.z ? STEP_X : STEP_Z);
+  vec4 index = dot(vec3(base), axis) + axis.y * vec4(COLUMN_OFFSETS);
+  bvec4 isLiquid = greaterThanEqual(fraction, vec4(0.5));
+  vec4 deeperGhost = mix(vec4(1.0), fraction, isLiquid);
+  vec4 shallowerGhost = mix(fraction, vec4(0.0), isLiquid);
+  bool isLowerDeeper = dot(downDirection, axis) < 0.0;
+  vec4 lowerSide = mix(lower * axis, isLowerDeeper ? deeperGhost : shallowerGhost, lessThan(index, vec4(0.5)));
+  bvec4 isLast = greaterThan(index, vec4(float(GRID_SIZE) - 1.5));
+  vec4 upperSide = mix(upper * axis, isLowerDeeper ? shallowerGhost : deeperGhost, isLast);
+  vec4 height = 1.5 - fraction - lowerSide - upperSide;
+  vec4 planeHeight = computeCutDistance(fraction, downDirection) / dot(steepness, axis);
+  return mix(max(max(height, planeHeight), 1e-6), min(min(height, planeHeight), -1e-6), isLiquid);
+}
+
+void main() {
+  ivec3 base = getTileCell();
+  mat3x4 center = fetchFractions(base);
+  mat3x4 left = fetchFractions(base - STEP_X);
+  mat3x4 right = fetchFractions(base + STEP_X);
+  mat3x4 back = fetchFractions(base - STEP_Z);
+  mat3x4 front = fetchFractions(base + STEP_Z);
+  vec4 leftBack = fetchFractions(base - STEP_X - STEP_Z)[1];
+  vec4 leftFront = fetchFractions(base - STEP_X + STEP_Z)[1];
+  vec4 rightBack = fetchFractions(base + STEP_X - STEP_Z)[1];
+  vec4 rightFront = fetchFractions(base + STEP_X + STEP_Z)[1];
+
+  const vec3 SMOOTHING = vec3(1.0, 2.0, 1.0);
+  vec4 normalX = (left - right) * SMOOTHING + (leftBack - rightBack) + (leftFront - rightFront);
+  vec4 normalY = (2.0 * center + left + right + back + front) * vec3(1.0, 0.0, -1.0);
+  vec4 normalZ = (back - front) * SMOOTHING + (leftBack - leftFront) + (rightBack - rightFront);
+  vec4 scale = inversesqrt(normalX * normalX + normalY * normalY + normalZ * normalZ + 1e-12);
+  vec4 largest = getLargest(mat3x4(getLargest(center), getLargest(left), getLargest(right)));
+  largest = getLargest(mat3x4(largest, getLargest(back), getLargest(front)));
+  largest = getLargest(mat3x4(largest, max(leftBack, leftFront), max(rightBack, rightFront)));
+  normalWords = uvec4(greaterThanEqual(largest, vec4(0.5))) << ATTACHED_SHIFT;
+  normalWords |= encodeNormalComponent(scale * normalX, 0);
+  normalWords |= encodeNormalComponent(scale * normalY, 1);
+  normalWords |= encodeNormalComponent(scale * normalZ, 2);
+
+  mat3x4 lower = mat3x4(left[1], center[0], back[1]);
+  mat3x4 upper = mat3x4(right[1], center[2], front[1]);
+  vec4 level = computeLevel(base, center[1], lower, upper);
+  vec4 smallest = -getLargest(mat3x4(getLargest(-lower), getLargest(-upper), -center[1]));
+  if (floodedFlag > 0.0) {
+    bool isMiddleOutflow = isOutflowCell(base + STEP_Y);
+    level = vec4(isOutflowCell(base), isMiddleOutflow, isMiddleOutflow, isOutflowCell(base + 3 * STEP_Y)) - 0.5;
+    smallest = 0.5 - level;
+  }
+  levelWords = floatBitsToUint(level) & ~(WET_FLAG | SUBMERGED_FLAG);
+  levelWords |= WET_FLAG * uvec4(notEqual(fetchColumnValues(nextFractionField, base, GRID_SIZE), vec4(0.0)));
+  levelWords |= SUBMERGED_FLAG * uvec4(greaterThanEqual(smallest, vec4(0.5)));
+}`;
+
+/** Rebuilds the level set and the surface normals from `nextFractionField`. */
+export function createSurfaceBuilder(context: SolverContext): DrawTiles {
+  return context.createTilePass('buildSurface', 'columns', FRAGMENT);
+}

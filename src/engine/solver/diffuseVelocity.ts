@@ -1,0 +1,82 @@
+import type { RenderTarget } from '../gpu/target';
+import { createUniforms } from '../gpu/uniforms';
+import type { SolverContext } from './context';
+import { repeatForAxes } from './grid/cells';
+import { PRESSURE_GRADIENT_GLSL } from './projectVelocity';
+import { VISCOSITY_GLSL } from './viscosity';
+
+/**
+ * Viscosity must act on the velocity that will remain after projection, or it would stir still water. The previous
+ * step's gravity and pressure increment predicts that difference, and its diffusion joins the right-hand side.
+ */
+const SOURCE_FRAGMENT = /* glsl */ `
+${VISCOSITY_GLSL}
+${PRESSURE_GRADIENT_GLSL}
+out uvec4 faces;
+
+// Row 0 is the increment in m/s. Row 1 is 1 where it is known: between two liquid cells, and on closed faces.
+mat2x3 predictIncrement(ivec3 cell) {
+  ivec3 codes = fetchFaceCodes(stageField, cell);
+  uvec3 signBits = fetchLowerWords(levelSetField, cell) & fetchWord(levelSetField, cell, GRID_SIZE);
+  vec3 isInterior = maskFaces(codes, FACE_LIQUID) * vec3(ivec3(signBits >> 31));
+  vec3 isInside = max(vec3(lessThan(cell, ivec3(GRID_SIZE))), periodicAxes);
+  vec3 acceleration = previousAppliedGravity + computePressureAcceleration(pressureField, levelSetField, cell);
+  return mat2x3(isInside * isInterior * readTimeStep() * acceleration, isInterior + vec3(equal(codes, ivec3(FACE_SOLID))));
+}
+
+mat2x3 linkToIncrement(ivec3 cell, int side, ivec3 offset, vec3 center) {
+  mat2x3 neighbor = predictIncrement(cell + offset);
+  return linkToSide(cell, side, neighbor[0], neighbor[1], center, 0.0);
+}
+
+void main() {
+  ivec3 cell = getTileCell();
+  mat2x3 center = predictIncrement(cell);
+  mat2x3 stencil = linkToSolid(cell, center[0], 0.0);
+  ${repeatForAxes(
+    (_, step, index) => `stencil += linkToIncrement(cell, ${2 * index}, -${step}, center[0]);
+  stencil += linkToIncrement(cell, ${2 * index + 1}, ${step}, center[0]);`,
+  )}
+  vec3 velocity = fetchVelocity(stageField, cell) + center[1] * getDiffusionNumber() * stencil[0];
+  faces = encodeFaces(velocity, fetchFaceCodes(stageField, cell));
+}`;
+
+/** A Jacobi sweep of (1 − ν·dt·∇²)u = source, weighted by a Chebyshev node. */
+const SWEEP_FRAGMENT = /* glsl */ `
+${VISCOSITY_GLSL}
+out uvec4 faces;
+
+void main() {
+  ivec3 cell = getTileCell();
+  ivec3 codes = fetchFaceCodes(stageField, cell);
+  vec3 velocity = fetchVelocity(stageField, cell);
+  mat2x3 stencil = getDiffusionNumber() * computeViscousStencil(stageField, cell);
+  vec3 residual = fetchVelocity(diffusionSource, cell) - velocity + stencil[0];
+  float spectralRadius = 6.0 * getDiffusionNumber() / (1.0 + 6.0 * getDiffusionNumber());
+  vec3 correction = residual / ((1.0 + stencil[1]) * (1.0 - spectralRadius * chebyshevNode));
+  faces = encodeFaces(velocity + maskFaces(codes, FACE_LIQUID) * correction, codes);
+}`;
+
+/** Diffuses `stageField` into `output`. Overwrites `source` and `spare`. */
+export type DiffuseVelocity = (
+  sweepCount: number,
+  output: RenderTarget,
+  source: RenderTarget,
+  spare: RenderTarget,
+) => void;
+
+export function createDiffusion(context: SolverContext): DiffuseVelocity {
+  const uniforms = createUniforms({ diffusionSource: 'usampler2D', chebyshevNode: 'float' });
+  const drawSource = context.createTilePass('prepareDiffusion', 'cells', SOURCE_FRAGMENT);
+  const drawSweep = context.createTilePass('diffuseVelocity', 'cells', SWEEP_FRAGMENT, uniforms);
+  return (sweepCount, output, source, spare) => {
+    drawSource(source);
+    uniforms.diffusionSource.texture = source.texture;
+    for (let sweep = 0; sweep < sweepCount; sweep++) {
+      const target = (sweepCount - sweep) % 2 === 1 ? output : spare;
+      uniforms.chebyshevNode.setScalar(Math.cos((Math.PI * (sweep + 0.5)) / sweepCount));
+      drawSweep(target);
+      context.uniforms.stageField.texture = target.texture;
+    }
+  };
+}

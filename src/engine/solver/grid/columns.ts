@@ -1,0 +1,85 @@
+import type { Device } from '../../gpu/device';
+import { guardGlsl } from '../../gpu/glsl';
+import type { RenderTarget, Texture } from '../../gpu/target';
+import { repeatForAxes } from './cells';
+
+/** A column target with two color attachments. */
+export interface ColumnPairTarget extends RenderTarget {
+  readonly secondTexture: Texture;
+}
+
+/** A target for one scalar per cell. A texel is a column: four vertically adjacent cells, one per channel. */
+export function createColumnTarget(device: Device, size: number): RenderTarget {
+  return device.createTarget(size * Math.ceil(size / 4), size, 'RGBA32UI');
+}
+
+export function createColumnPairTarget(device: Device, size: number): ColumnPairTarget {
+  const target = device.createTarget(size * Math.ceil(size / 4), size, 'RGBA32UI', 'RGBA32UI');
+  return Object.assign(target, { secondTexture: target.textures[1] ?? target.texture });
+}
+
+/**
+ * A column is named by its lowest cell, `base`. Arrays of six hold the sides in the order −x, +x, −y, +y, −z, +z.
+ * When `size` is not a multiple of 4, the channels above the grid are padding.
+ */
+export const COLUMNS_GLSL = guardGlsl(
+  'COLUMNS_GLSL',
+  /* glsl */ `
+const ivec4 COLUMN_OFFSETS = ivec4(0, 1, 2, 3);
+
+ivec3 getColumnBase(vec2 fragmentCoordinate, int size) {
+  int layer = int(fragmentCoordinate.x / float(size));
+  return ivec3(int(fragmentCoordinate.x) - size * layer, 4 * layer, int(fragmentCoordinate.y));
+}
+
+// The column that contains a cell.
+uvec4 fetchColumn(usampler2D field, ivec3 cell, int size) {
+  ivec3 wrapped = wrapCell(cell, size);
+  return texelFetch(field, ivec2(wrapped.x + size * (wrapped.y >> 2), wrapped.z), 0);
+}
+
+vec4 fetchColumnValues(usampler2D field, ivec3 cell, int size) {
+  return uintBitsToFloat(fetchColumn(field, cell, size));
+}
+
+uint fetchWord(usampler2D field, ivec3 cell, int size) {
+  uvec4 words = fetchColumn(field, cell, size);
+  int height = wrapCell(cell, size).y;
+  uvec2 pair = (height & 2) == 0 ? words.xy : words.zw;
+  return (height & 1) == 0 ? pair.x : pair.y;
+}
+
+float fetchScalar(usampler2D field, ivec3 cell) {
+  return uintBitsToFloat(fetchWord(field, cell, GRID_SIZE));
+}
+
+uvec4 fetchCellsBelow(usampler2D field, ivec3 base, int size) {
+  return uvec4(fetchWord(field, base - STEP_Y, size), fetchColumn(field, base, size).xyz);
+}
+
+uvec4 fetchCellsAbove(usampler2D field, ivec3 base, int size) {
+  uint top = fetchWord(field, ivec3(base.x, min(base.y + 4, size), base.z), size);
+  uvec3 insideMask = uvec3((base.y + COLUMN_OFFSETS.yzw - size) >> 31);
+  return uvec4((fetchColumn(field, base, size).yzw & insideMask) | (top & ~insideMask), top);
+}
+
+void fetchSides(usampler2D field, ivec3 base, int size, out uvec4 sides[6]) {
+  ${repeatForAxes((axis, step, index) =>
+    axis === 'y'
+      ? `sides[2] = fetchCellsBelow(field, base, size);
+         sides[3] = fetchCellsAbove(field, base, size);`
+      : `sides[${2 * index}] = fetchColumn(field, base - ${step}, size);
+         sides[${2 * index + 1}] = fetchColumn(field, base + ${step}, size);`,
+  )}
+}
+
+// One of the eight columns of the finer level that a coarse column covers.
+ivec3 getChildBase(ivec3 base, int childIndex) {
+  return 2 * base + ivec3(childIndex & 1, childIndex & 4, (childIndex >> 1) & 1);
+}
+
+// Moves two values of a child column into the channels of the coarse cells that contain them.
+vec4 alignWithParent(vec2 values, int childIndex) {
+  return (childIndex & 4) == 0 ? vec4(values, 0.0, 0.0) : vec4(0.0, 0.0, values);
+}`,
+);

@@ -1,0 +1,84 @@
+import { MAX_STIR_SPEED, type PhysicsParameters } from '../../model/physics';
+import { findPourEntry, getDownDirection } from '../../model/pour';
+import {
+  isFlooded,
+  type Axis,
+  type PourInput,
+  type SceneDefinition,
+  type StirInput,
+  type TimedCommand,
+  type TimeInterval,
+} from '../../model/sceneDefinition';
+import { computeLength, scaleVector, ZERO_VECTOR, type Vec3 } from '../../model/vector';
+import type { ValueUniform } from '../gpu/uniforms';
+import { loadSolidMotions } from './scene/solids';
+import { loadWalls } from './scene/walls';
+import type { SolverUniforms } from './uniforms';
+
+/** Everything outside the GPU state that decides a step. A change makes a new object. */
+export interface Inputs {
+  readonly definition: SceneDefinition;
+  readonly parameters: PhysicsParameters;
+  readonly stir: StirInput | null;
+  readonly pour: PourInput | null;
+  /** The first scripted command of each type that has not ended. */
+  readonly commands: readonly TimedCommand[];
+}
+
+const ALWAYS: TimeInterval = { startTime: -1, endTime: 1e9 };
+const NEVER: TimeInterval = { startTime: -1, endTime: -1 };
+
+/**
+ * In a flooded scene, hydrostatic pressure cancels gravity exactly along each axis that has walls. The solver leaves
+ * both out and the readings add them back, so that rounding does not swamp the small dynamic pressure.
+ */
+export function computeAppliedGravity({ definition, parameters: { gravity, pressureOn } }: Inputs): Vec3 {
+  if (!pressureOn || !isFlooded(definition)) return gravity;
+  const isPeriodic = (axis: Axis): boolean => definition.walls?.[`${axis}Min`]?.type === 'periodic';
+  return [isPeriodic('x') ? gravity[0] : 0, isPeriodic('y') ? gravity[1] : 0, isPeriodic('z') ? gravity[2] : 0];
+}
+
+function loadInterval(uniform: ValueUniform, { startTime, endTime }: TimeInterval, index = 0): void {
+  uniform.setVector([startTime, endTime], 2 * index);
+}
+
+function loadStir(uniforms: SolverUniforms, index: number, stir: (StirInput & TimeInterval) | null | undefined): void {
+  loadInterval(uniforms.stirIntervals, stir ?? NEVER, index);
+  if (!stir) return;
+  const speedFactor = MAX_STIR_SPEED / Math.max(computeLength(stir.velocity), MAX_STIR_SPEED);
+  uniforms.stirStarts.setVector(stir.from, 3 * index);
+  uniforms.stirEnds.setVector(stir.to, 3 * index);
+  uniforms.stirVelocities.setVector(scaleVector(stir.velocity, speedFactor), 3 * index);
+}
+
+function loadCommands(uniforms: SolverUniforms, { definition, parameters, stir, pour, commands }: Inputs): void {
+  loadStir(uniforms, 0, stir && { ...stir, ...ALWAYS });
+  loadStir(
+    uniforms,
+    1,
+    commands.find((command) => command.type === 'stir'),
+  );
+
+  const swirl = commands.find((command) => command.type === 'swirl');
+  loadInterval(uniforms.swirlInterval, swirl ?? NEVER);
+  if (swirl) uniforms.swirlGeometry.setVector([swirl.center[0], swirl.center[2], swirl.radius, swirl.speed]);
+
+  const stream = pour ? { ...pour, ...ALWAYS } : commands.find((command) => command.type === 'pour');
+  const entry = findPourEntry(stream?.target ?? ZERO_VECTOR, parameters.gravity);
+  loadInterval(uniforms.pourInterval, stream && !isFlooded(definition) ? stream : NEVER);
+  uniforms.pourEntry.setVector(entry.point);
+  uniforms.pourWallNormal.setVector(entry.wallNormal);
+}
+
+export function loadInputs(uniforms: SolverUniforms, inputs: Inputs): void {
+  const { definition, parameters } = inputs;
+  loadWalls(uniforms, definition);
+  loadSolidMotions(uniforms, definition.solids ?? []);
+  loadCommands(uniforms, inputs);
+  uniforms.gravityVector.setVector(parameters.gravity);
+  uniforms.appliedGravity.setVector(computeAppliedGravity(inputs));
+  uniforms.downDirection.setVector(getDownDirection(parameters.gravity));
+  uniforms.kinematicViscosity.setScalar(parameters.viscosity);
+  uniforms.pressureFlag.setScalar(Number(parameters.pressureOn));
+  uniforms.stirStrength.setScalar(parameters.stirStrength);
+}

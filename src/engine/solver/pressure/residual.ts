@@ -1,0 +1,72 @@
+import { guardGlsl } from '../../gpu/glsl';
+import { repeatForAxes } from '../grid/cells';
+import { FACES_GLSL } from '../grid/faces';
+import { SOLIDS_GLSL } from '../scene/solids';
+import { SOURCES_GLSL } from '../sources';
+import { SURFACE_GLSL } from '../surface';
+import { createLevelGlsl } from './levels';
+
+export const GUESS_GLSL = guardGlsl(
+  'GUESS_GLSL',
+  /* glsl */ `
+${SOLIDS_GLSL}
+
+// In a sealed tank the pressure is defined up to a constant, and its mean is removed.
+vec4 transformGuess(uvec4 words) {
+  return guessScale * (uintBitsToFloat(words) - firstCycleFlag * sealedFlag * readMeanPressure());
+}
+
+// Liquid separates from a wall or solid rather than pulling on it, so p ≥ 0 in the cells that touch one.
+bvec4 canSeparate(ivec3 base) {
+  const uint ALL_FACES_OPEN = 0x3fffffffu;
+  return floodedFlag > 0.0 ? bvec4(false) : notEqual(fetchColumn(apertureField, base, GRID_SIZE), uvec4(ALL_FACES_OPEN));
+}`,
+);
+
+/** The residual of Δx²·∇²(p/ρ) = Δx²·(∇·u − source)/dt for the guess, and the fine level's coefficients. */
+export const RESIDUAL_FRAGMENT = /* glsl */ `
+${createLevelGlsl('fine')}
+${GUESS_GLSL}
+${FACES_GLSL}
+${SOURCES_GLSL}
+${SURFACE_GLSL}
+layout(location = 0) out uvec4 residualWords;
+layout(location = 1) out uvec4 coefficientWords;
+
+void main() {
+  ivec3 base = getTileCell();
+  uvec4 apertures = fetchColumn(apertureField, base, GRID_SIZE);
+  uvec4 levelWords = fetchColumn(nextLevelSetField, base, GRID_SIZE);
+  vec4 level = uintBitsToFloat(levelWords);
+  vec4 fraction = fetchColumnValues(nextFractionField, base, GRID_SIZE);
+  vec4 capacity = fetchCapacity(base);
+
+  // m/s: what must leave the cell, minus what does.
+  vec4 imbalance = CELL_SIZE * (capacity * computeVolumeCorrection(fraction, levelWords) + computeColumnSourceRate(base, capacity));
+  ${repeatForAxes(
+    (_, step, index) => /* glsl */ `
+  imbalance += decodeApertures(apertures, ${2 * index}) * (fetchColumnVelocity(stageField, base)[${index}] + readTimeStep() * appliedGravity[${index}])
+    - decodeApertures(apertures, ${2 * index + 1}) * (fetchColumnVelocity(stageField, base + ${step})[${index}] + readTimeStep() * appliedGravity[${index}]);`,
+  )}
+
+  vec4 guess = transformGuess(fetchColumn(pressureGuess, base, GRID_SIZE));
+  uvec4 sideGuesses[6];
+  uvec4 sideLevels[6];
+  fetchSides(pressureGuess, base, GRID_SIZE, sideGuesses);
+  fetchSides(nextLevelSetField, base, GRID_SIZE, sideLevels);
+  vec4 residual = imbalance * CELL_SIZE / readTimeStep();
+  vec4 dirichlet = vec4(0.0);
+  for (int side = 0; side < 6; side++) {
+    vec4 aperture = decodeApertures(apertures, side);
+    vec4 liquidAperture = aperture * vec4(ivec4(sideLevels[side] >> 31));
+    residual += liquidAperture * (transformGuess(sideGuesses[side]) - guess);
+    dirichlet += (aperture - liquidAperture) * computeGhostFactor(level, uintBitsToFloat(sideLevels[side]));
+  }
+  residual -= dirichlet * guess;
+
+  vec4 isLiquid = vec4(ivec4(levelWords >> 31));
+  vec4 isSeparating = vec4(canSeparate(base)) * step(guess, vec4(0.0)) * vec4(lessThan(residual, vec4(0.0)));
+  residualWords = floatBitsToUint(isLiquid * (1.0 - isSeparating) * residual);
+  vec4 liquidShare = floodedFlag > 0.0 ? isLiquid : clamp(fraction, 0.0, 1.0);
+  coefficientWords = encodeCoefficients(liquidShare, isLiquid * (dirichlet + 4.0 * isSeparating));
+}`;

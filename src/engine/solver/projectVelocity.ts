@@ -1,0 +1,61 @@
+import { guardGlsl } from '../gpu/glsl';
+import type { DrawTiles, SolverContext } from './context';
+import { FACES_GLSL } from './grid/faces';
+import { SOLIDS_GLSL } from './scene/solids';
+import { SURFACE_GLSL } from './surface';
+
+/** −∇p/ρ, with p = 0 on the surface itself (the ghost-fluid method). Pressure fields hold p/ρ, and 0 in air. */
+export const PRESSURE_GRADIENT_GLSL = guardGlsl(
+  'PRESSURE_GRADIENT_GLSL',
+  /* glsl */ `
+${SURFACE_GLSL}
+
+uvec3 fetchLowerWords(usampler2D field, ivec3 cell) {
+  return uvec3(
+    fetchWord(field, cell - STEP_X, GRID_SIZE),
+    fetchWord(field, cell - STEP_Y, GRID_SIZE),
+    fetchWord(field, cell - STEP_Z, GRID_SIZE)
+  );
+}
+
+// m/s² on the three faces of a cell.
+vec3 computePressureAcceleration(usampler2D pressures, usampler2D levels, ivec3 cell) {
+  vec4 lowerLevels = uintBitsToFloat(fetchLowerWords(levels, cell)).xyzz;
+  float level = fetchScalar(levels, cell);
+  vec3 ghostFactor = computeGhostFactor(min(lowerLevels, level), max(lowerLevels, level)).xyz;
+  return ghostFactor * (uintBitsToFloat(fetchLowerWords(pressures, cell)) - fetchScalar(pressures, cell)) / CELL_SIZE;
+}`,
+);
+
+const FRAGMENT = /* glsl */ `
+${FACES_GLSL}
+${SOLIDS_GLSL}
+${PRESSURE_GRADIENT_GLSL}
+out uvec4 faces;
+
+void main() {
+  ivec3 cell = getTileCell();
+  vec3 acceleration = appliedGravity + computePressureAcceleration(nextPressureField, nextLevelSetField, cell);
+  vec3 velocity = fetchVelocity(stageField, cell) + readTimeStep() * acceleration;
+
+  uvec3 lowerWords = fetchLowerWords(nextLevelSetField, cell);
+  uint ownWord = fetchWord(nextLevelSetField, cell, GRID_SIZE);
+  vec3 liquidCount = vec3(ivec3((lowerWords >> 31) + (ownWord >> 31)));
+  vec3 isLowerWet = vec3(ivec3(lowerWords & WET_FLAG));
+  vec3 isOwnWet = vec3(int(ownWord & WET_FLAG));
+  // A face whose upstream cell is empty carries no mass. Unless pressure holds it, it would accelerate without bound.
+  vec3 carriesMass = mix(isOwnWet, isLowerWet, greaterThan(velocity, vec3(0.0)));
+  vec3 isOpen = fetchOpenFaces(cell);
+  vec3 isLiquid = isOpen * min(liquidCount, 1.0) * max(carriesMass, pressureFlag);
+  vec3 isSpray = isOpen * carriesMass * maskFaces(fetchFaceCodes(stageField, cell), FACE_SPRAY);
+
+  vec3 isWet = min(isLowerWet + isOwnWet + liquidCount, 1.0);
+  vec3 codes = max(isWet * float(FACE_PENDING), max(isSpray * float(FACE_SPRAY), isLiquid * float(FACE_LIQUID)));
+  vec3 hasIncrement = isLiquid * max(liquidCount - 1.0, 0.0) * pressureFlag * (1.0 - resetFlag);
+  faces = encodeMidpointFaces(velocity, hasIncrement * 0.5 * readTimeStep() * acceleration, ivec3(codes));
+}`;
+
+/** Adds gravity, subtracts the pressure gradient and classifies each face. */
+export function createProjection(context: SolverContext): DrawTiles {
+  return context.createTilePass('projectVelocity', 'cells', FRAGMENT);
+}

@@ -1,0 +1,72 @@
+import { TANK_SIZE } from '../../../model/physics';
+import type { Solid } from '../../../model/sceneDefinition';
+import { computeCrossProduct, subtractVectors, ZERO_VECTOR, type Vec3 } from '../../../model/vector';
+import { guardGlsl } from '../../gpu/glsl';
+import { COLUMNS_GLSL } from '../grid/columns';
+import type { SolverUniforms } from '../uniforms';
+import { WALLS_GLSL } from './walls';
+
+const TANK_CENTER: Vec3 = [TANK_SIZE / 2, TANK_SIZE / 2, TANK_SIZE / 2];
+
+/**
+ * An aperture is the open share of a face: 0 on a wall or inside a solid. A word of `apertureField` holds the six
+ * apertures of a cell in 5 bits each. A word of `solidField` holds, in 8 bits each, the distance in cells from the
+ * liquid on the −x, −y and −z faces to the nearest solid, up to 1, and that solid's index.
+ */
+export const SOLIDS_GLSL = guardGlsl(
+  'SOLIDS_GLSL',
+  /* glsl */ `
+${COLUMNS_GLSL}
+${WALLS_GLSL}
+
+vec4 decodeApertures(uvec4 words, int side) {
+  return vec4((ivec4(words) >> (5 * side)) & 31) * (1.0 / 31.0);
+}
+
+uvec4 encodeApertures(vec4 apertures, int side) {
+  return uvec4(31.0 * apertures + 0.5) << (5 * side);
+}
+
+// The share of each cell that liquid can fill. At least half its widest aperture, so that a step cannot overfill it.
+vec4 fetchCapacity(ivec3 base) {
+  uvec4 words = fetchColumn(apertureField, base, GRID_SIZE);
+  vec3 hasWalls = 1.0 - periodicAxes;
+  vec4 wallCount = vec4(sumWallValues(base + STEP_Y, hasWalls, hasWalls));
+  wallCount.xw = vec2(sumWallValues(base, hasWalls, hasWalls), sumWallValues(base + 3 * STEP_Y, hasWalls, hasWalls));
+  vec4 sum = vec4(0.0);
+  vec4 widest = vec4(0.0);
+  for (int side = 0; side < 6; side++) {
+    sum += decodeApertures(words, side);
+    widest = max(widest, decodeApertures(words, side));
+  }
+  return max(1.0 - (6.0 - wallCount - sum) / (6.0 - wallCount), 0.5 * widest) * step(1e-3, widest);
+}
+
+// 1 for each of the −x, −y and −z faces that liquid can cross.
+vec3 fetchOpenFaces(ivec3 cell) {
+  int word = int(fetchWord(apertureField, cell, GRID_SIZE));
+  return vec3(notEqual((ivec3(word) >> ivec3(0, 10, 20)) & 31, ivec3(0)));
+}
+
+vec3 fetchSolidDistances(ivec3 cell) {
+  int word = int(fetchWord(solidField, cell, GRID_SIZE));
+  return vec3((ivec3(word) >> ivec3(0, 8, 16)) & 255) / 255.0;
+}
+
+// The nearest solid's velocity in m/s, and 1 when it has friction. A rigid motion's component does not vary along its
+// own axis, so the value at the cell centre holds on the faces.
+vec4 fetchSolidMotion(ivec3 cell) {
+  int index = int(fetchWord(solidField, cell, GRID_SIZE) >> 24);
+  return solidVelocities[index] + vec4(cross(solidRotations[index], getCellPosition(cell)), 0.0);
+}`,
+);
+
+export function loadSolidMotions(uniforms: SolverUniforms, solids: readonly Solid[]): void {
+  solids.forEach((solid, index) => {
+    const { velocity = ZERO_VECTOR, angularVelocity = ZERO_VECTOR } = solid;
+    const center = 'center' in solid ? solid.center : TANK_CENTER;
+    const originVelocity = subtractVectors(velocity, computeCrossProduct(angularVelocity, center));
+    uniforms.solidVelocities.setVector([...originVelocity, solid.freeSlip ? 0 : 1], 4 * index);
+    uniforms.solidRotations.setVector(angularVelocity, 3 * index);
+  });
+}

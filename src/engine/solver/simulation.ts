@@ -1,0 +1,226 @@
+import type { ClockReading, Measurements } from '../../model/measurements';
+import type { PhysicsParameters } from '../../model/physics';
+import { isFlooded, type PourInput, type SceneDefinition, type StirInput } from '../../model/sceneDefinition';
+import { ZERO_VECTOR, type Vec3 } from '../../model/vector';
+import { MeasurementChannels } from '../measurement/channels';
+import type { MeasurementPasses } from '../measurement/passes';
+import { MAX_STEPS_PER_FRAME, PROBE_CAPACITY, type MeasurementDetail, type Simulation } from '../simulationTypes';
+import { ClockHistory } from './clockHistory';
+import type { SolverContext } from './context';
+import { computeAppliedGravity, loadInputs, type Inputs } from './inputs';
+import { createGeometry, type Geometry } from './scene/buildGeometry';
+import { applyEvents, findScriptPosition, type ScriptPosition } from './script';
+import { bindState, createState, listStateTargets, type State } from './state';
+import type { Stepper } from './step';
+import { COLD_CYCLE_COUNT, computeGuessScale, countCycles, countDiffusionSweeps, type StepPlan } from './stepPlan';
+
+/** What the simulations of one solver share. */
+export interface Workspace {
+  readonly context: SolverContext;
+  readonly stepper: Stepper;
+  readonly measurementPasses: MeasurementPasses;
+  /** Receives each trial step. Committing the step swaps it with the simulation's state. */
+  readonly next: State;
+  /** The inputs of the trial step in `next`, and those in the uniforms. */
+  trialInputs: Inputs | null;
+  loadedInputs: Inputs | null;
+}
+
+export class GpuSimulation implements Simulation {
+  issuedStepCount = 0;
+  resetCount = 0;
+  private readonly state: State;
+  private readonly geometry: Geometry;
+  private readonly channels: MeasurementChannels;
+  private readonly history = new ClockHistory();
+  private readonly plan: StepPlan = {
+    movesLiquid: true,
+    hasForces: false,
+    sweepCount: 0,
+    cycleCount: 0,
+    guessScale: 0,
+  };
+  private inputs: Inputs;
+  private script: ScriptPosition;
+  private appliedGravity = ZERO_VECTOR;
+  /** The applied gravity of the last step, or null when that step solved no pressure. */
+  private solvedGravity: Vec3 | null = null;
+  private hasFreeVolume = true;
+  private probes: readonly Vec3[] = [];
+
+  constructor(
+    private readonly workspace: Workspace,
+    definition: SceneDefinition,
+    parameters: PhysicsParameters,
+  ) {
+    this.state = createState(workspace.context);
+    this.geometry = createGeometry(workspace.context);
+    this.channels = new MeasurementChannels(workspace.context.device.readback, workspace.measurementPasses);
+    this.inputs = { definition, parameters, stir: null, pour: null, commands: [] };
+    this.script = findScriptPosition(definition, -Infinity);
+    this.reset(definition, parameters);
+  }
+
+  get definition(): SceneDefinition {
+    return this.inputs.definition;
+  }
+
+  get parameters(): PhysicsParameters {
+    return this.inputs.parameters;
+  }
+
+  get clock(): ClockReading {
+    return this.history.reading;
+  }
+
+  reset(definition: SceneDefinition, parameters: PhysicsParameters): void {
+    const { workspace } = this;
+    const { uniforms } = workspace.context;
+    this.resetCount++;
+    this.issuedStepCount = 0;
+    this.solvedGravity = null;
+    this.hasFreeVolume = !isFlooded(definition);
+    this.history.reset();
+    this.channels.cancelRequest();
+
+    // The initial projection only makes the velocity divergence-free: no force or command acts in it.
+    this.inputs = { definition, parameters: { ...parameters, pressureOn: true }, stir: null, pour: null, commands: [] };
+    this.bindUniforms();
+    uniforms.appliedGravity.setVector(ZERO_VECTOR);
+    uniforms.nextStepCount.setScalar(0);
+    uniforms.resetFlag.setScalar(1);
+    workspace.stepper.computeInitialState(this.state, workspace.next, this.geometry, definition);
+    uniforms.resetFlag.setScalar(0);
+    this.swapState(true);
+
+    this.changeInputs({ parameters });
+    this.script = findScriptPosition(definition, -Infinity);
+    this.advanceScript();
+  }
+
+  setParameters(changes: Partial<PhysicsParameters>): void {
+    this.changeInputs({ parameters: { ...this.parameters, ...changes } });
+  }
+
+  setStir(stir: StirInput | null): void {
+    if (stir !== this.inputs.stir) this.changeInputs({ stir });
+  }
+
+  setPour(pour: PourInput | null): void {
+    if (pour !== this.inputs.pour) this.changeInputs({ pour });
+  }
+
+  setProbes(positions: readonly Vec3[]): void {
+    if (positions.length > PROBE_CAPACITY) {
+      throw new RangeError(`positions must hold at most ${PROBE_CAPACITY} probes, received ${positions.length}`);
+    }
+    this.probes = positions;
+  }
+
+  canAdvance(stopTime = Infinity): boolean {
+    const hasHistoryRoom = this.issuedStepCount - this.clock.stepCount < MAX_STEPS_PER_FRAME;
+    return (
+      hasHistoryRoom && this.history.getLatestTime(this.issuedStepCount) < Math.min(stopTime, this.script.barrierTime)
+    );
+  }
+
+  advanceStep(): void {
+    this.runTrialStep();
+    this.hasFreeVolume = this.plan.movesLiquid;
+    this.solvedGravity = this.parameters.pressureOn ? this.appliedGravity : null;
+    this.swapState(this.plan.movesLiquid);
+    this.issuedStepCount++;
+  }
+
+  requestMeasurements(detail: MeasurementDetail): void {
+    this.channels.requestClock(this.state.motion.clock, this.issuedStepCount);
+    if (detail === 'clock') return;
+    if (this.probes.length > 0) this.bindTerms();
+    else this.bindFields();
+    this.channels.requestDetails(this.probes, this.inputs);
+  }
+
+  collectMeasurements(): Measurements | null {
+    const measurements = this.channels.collectMeasurements(this.history);
+    if (this.clock.time >= this.script.expiryTime) this.advanceScript();
+    return measurements;
+  }
+
+  bindFields(): void {
+    // The state at t = 0 has no pressure yet; the first step's stands in for it.
+    if (this.issuedStepCount === 0) this.runTrialStep();
+    else this.bindUniforms();
+    const { motion } = this.issuedStepCount === 0 ? this.workspace.next : this.state;
+    this.workspace.context.uniforms.solvedPressureField.texture = motion.pressure.texture;
+  }
+
+  bindTerms(): void {
+    this.runTrialStep();
+    this.bindFields();
+  }
+
+  dispose(): void {
+    const targets = [...listStateTargets(this.state), this.geometry.fine, ...this.geometry.coarse];
+    for (const target of targets) this.workspace.context.device.deleteTarget(target);
+    this.channels.dispose();
+  }
+
+  private changeInputs(changes: Partial<Inputs>): void {
+    this.inputs = { ...this.inputs, ...changes };
+    this.appliedGravity = computeAppliedGravity(this.inputs);
+  }
+
+  private advanceScript(): void {
+    const parameters = applyEvents(this.definition, this.parameters, this.script.time, this.clock.time);
+    this.script = findScriptPosition(this.definition, this.clock.time);
+    this.changeInputs({ parameters, commands: this.script.commands });
+  }
+
+  private bindUniforms(): void {
+    const { workspace, inputs, geometry } = this;
+    const { uniforms } = workspace.context;
+    if (workspace.loadedInputs !== inputs) loadInputs(uniforms, inputs);
+    workspace.loadedInputs = inputs;
+    bindState(uniforms, this.state);
+    uniforms.apertureField.texture = geometry.fine.texture;
+    uniforms.solidField.texture = geometry.fine.secondTexture;
+  }
+
+  private planStep(): void {
+    const { plan, history, issuedStepCount, solvedGravity } = this;
+    const { parameters, stir, pour } = this.inputs;
+    const timeStep = history.getLaggedTimeStep(issuedStepCount);
+    plan.movesLiquid = this.hasFreeVolume || !parameters.pressureOn;
+    plan.hasForces =
+      stir !== null || pour !== null || history.getLatestTime(issuedStepCount + 2) > this.script.firstStartTime;
+    plan.sweepCount = countDiffusionSweeps(parameters.viscosity, timeStep, this.workspace.context.gridSize);
+    plan.guessScale = solvedGravity ? computeGuessScale(solvedGravity, this.appliedGravity) : 0;
+    const cycleCount = plan.guessScale === 0 ? COLD_CYCLE_COUNT : countCycles(timeStep);
+    plan.cycleCount = parameters.pressureOn ? cycleCount : 0;
+  }
+
+  /** Computes the next step into the workspace, unless it is there already. Changes no state. */
+  private runTrialStep(): void {
+    const { workspace, plan } = this;
+    const { uniforms } = workspace.context;
+    this.bindUniforms();
+    if (workspace.trialInputs === this.inputs) return;
+    this.planStep();
+    uniforms.previousAppliedGravity.setVector(this.solvedGravity ?? ZERO_VECTOR);
+    uniforms.fusedDiffusionFlag.setScalar(Number(plan.sweepCount === 0));
+    uniforms.nextStepCount.setScalar(this.issuedStepCount + 1);
+    workspace.stepper.computeStep(this.state, workspace.next, this.geometry, plan);
+    workspace.trialInputs = this.inputs;
+  }
+
+  private swapState(includesLiquid: boolean): void {
+    const { state, workspace } = this;
+    const { liquid, motion } = state;
+    state.motion = workspace.next.motion;
+    workspace.next.motion = motion;
+    workspace.trialInputs = null;
+    if (!includesLiquid) return;
+    state.liquid = workspace.next.liquid;
+    workspace.next.liquid = liquid;
+  }
+}

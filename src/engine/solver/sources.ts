@@ -1,0 +1,40 @@
+import { MAX_POUR_VOLUME, POUR_RADIUS, POUR_SPEED } from '../../model/physics';
+import { formatFloat, guardGlsl } from '../gpu/glsl';
+import { WALLS_GLSL } from './scene/walls';
+
+/** Liquid that enters through a wall, by pouring or inflow, is a volume source in the cells on that wall. */
+export const SOURCES_GLSL = guardGlsl(
+  'SOURCES_GLSL',
+  /* glsl */ `
+${WALLS_GLSL}
+const float POUR_ENTRY_SPEED = ${formatFloat(POUR_SPEED)}; // m/s
+
+// The share of this step in which the stream runs.
+float computePourShare() {
+  return readFillRatio() < ${formatFloat(MAX_POUR_VOLUME)} ? computeActiveShare(pourInterval) : 0.0;
+}
+
+// Cells from the stream's edge, positive inside.
+float computeStreamDepth(vec3 position) {
+  return (${formatFloat(POUR_RADIUS)} - length(cross(position - pourEntry, downDirection))) / CELL_SIZE;
+}
+
+// Cell volumes per second.
+float computeSourceRate(ivec3 cell) {
+  vec3 wallPoint = getCellPosition(cell) - 0.5 * CELL_SIZE * pourWallNormal;
+  float isOnPourWall = step(dot(wallPoint - pourEntry, pourWallNormal), 0.5 * CELL_SIZE);
+  float coverage = isOnPourWall * clamp(0.5 + computeStreamDepth(wallPoint), 0.0, 1.0);
+  float pourSpeed = coverage * computePourShare() * POUR_ENTRY_SPEED * dot(downDirection, pourWallNormal);
+  return (pourSpeed + sumWallValues(cell, getInflowSpeeds(0), getInflowSpeeds(1))) / CELL_SIZE;
+}
+
+// A solid that covers a wall blocks the source.
+vec4 computeColumnSourceRate(ivec3 base, vec4 capacity) {
+  return capacity * vec4(
+    computeSourceRate(base),
+    computeSourceRate(base + STEP_Y),
+    computeSourceRate(base + 2 * STEP_Y),
+    computeSourceRate(base + 3 * STEP_Y)
+  );
+}`,
+);

@@ -1,0 +1,46 @@
+import { TANK_SIZE, type GridSize } from '../../model/physics';
+import { computeDotProduct, computeLength, type Vec3 } from '../../model/vector';
+
+/** What JavaScript decides for one step. */
+export interface StepPlan {
+  /** False while a flooded scene has never been compressed: every cell is then full. */
+  movesLiquid: boolean;
+  hasForces: boolean;
+  /** 0 when diffusion runs inside the advection pass. */
+  sweepCount: number;
+  /** 0 when pressure is off. */
+  cycleCount: number;
+  guessScale: number;
+}
+
+/** V-cycles for a solve that has no useful guess. */
+export const COLD_CYCLE_COUNT = 16;
+/** With fewer, the leftover divergence makes waves grow. */
+const CYCLES_PER_SECOND = 180;
+/** Below this ν·dt/Δx², one sweep leaves about 1% of the viscous increment unresolved. */
+const MAX_FUSED_DIFFUSION_NUMBER = 0.002;
+const DIFFUSION_TOLERANCE = 0.01;
+/** The cosine of the largest turn of gravity that the last pressure still serves as a guess for. */
+const MIN_GRAVITY_ALIGNMENT = 0.9;
+/** Scaling the guess also scales its dynamic part, which a larger ratio would turn into a kick. */
+const MAX_GUESS_SCALE = 2;
+
+export function countCycles(timeStep: number): number {
+  return Math.max(1, Math.round(CYCLES_PER_SECOND * timeStep));
+}
+
+/** Chebyshev sweeps that bring the error of the implicit diffusion below DIFFUSION_TOLERANCE of its increment. */
+export function countDiffusionSweeps(viscosity: number, timeStep: number, gridSize: GridSize): number {
+  const diffusionNumber = viscosity * timeStep * (gridSize / TANK_SIZE) ** 2;
+  if (diffusionNumber < MAX_FUSED_DIFFUSION_NUMBER) return 0;
+  return Math.ceil(Math.acosh(1 / DIFFUSION_TOLERANCE) / Math.acosh(1 + 1 / (6 * diffusionNumber)));
+}
+
+/** The factor that turns the pressure under `previousGravity` into a guess under `gravity`; 0 when it is no use. */
+export function computeGuessScale(previousGravity: Vec3, gravity: Vec3): number {
+  const previousLength = computeLength(previousGravity);
+  const length = computeLength(gravity);
+  if (previousLength === 0) return length === 0 ? 1 : 0;
+  const isAligned = computeDotProduct(previousGravity, gravity) >= MIN_GRAVITY_ALIGNMENT * previousLength * length;
+  return isAligned && length <= MAX_GUESS_SCALE * previousLength ? length / previousLength : 0;
+}
