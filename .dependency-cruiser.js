@@ -10,7 +10,7 @@ const ALLOWED_IMPORTS = {
   content: FOUNDATION,
   engine: FOUNDATION,
   storage: FOUNDATION,
-  platform: FOUNDATION,
+  platform: ['storage', ...FOUNDATION],
   services: ['model'],
   i18n: ['model'],
   model: [],

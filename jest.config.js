@@ -15,6 +15,8 @@ const UNCOMPILED_PACKAGES = [
   'internmap',
   'fast-check',
   'pure-rand',
+  'unicode-segmenter',
+  'uuid',
 ];
 
 function createProject(displayName, preset, testMatch) {

@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
+import { env } from 'node:process';
 import { getLaunchOptions } from './harness/browser/launchOptions';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
-  outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
-  forbidOnly: Boolean(process.env.CI),
+  outputDir: env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
+  forbidOnly: Boolean(env.CI),
   reporter: 'list',
   // A software rasterizer already uses every core.
   workers: 1,
@@ -20,6 +21,7 @@ export default defineConfig({
       use: {
         viewport: { width: 360, height: 640 },
         locale: 'en-US',
+        serviceWorkers: 'block',
         actionTimeout: 60_000,
         screenshot: 'only-on-failure',
       },

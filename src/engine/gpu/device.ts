@@ -1,5 +1,6 @@
 import { Readback } from './readback';
 import { Resources } from './resources';
+import { runSelfTest } from './selfTest';
 
 /** A WebGL2 context. expo-gl adds `endFrameEXP`. */
 export type GraphicsContext = WebGL2RenderingContext & { endFrameEXP(): void };
@@ -18,8 +19,8 @@ export class Device extends Resources {
   }
 }
 
-/** Throws when the context cannot run the engine. */
+/** Throws when the context cannot run the engine. The self-test makes the current frame's one blocking call. */
 export function createDevice(gl: GraphicsContext): Device {
-  gl.getExtension('EXT_color_buffer_float');
+  runSelfTest(gl);
   return new Device(gl);
 }

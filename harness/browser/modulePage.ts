@@ -1,0 +1,39 @@
+import type { Browser, Page } from '@playwright/test';
+import { build } from 'esbuild';
+
+const GLOBAL_NAME = 'pageModule';
+
+type AnyFunction = (...args: never[]) => unknown;
+type ExportedFunction<Module, Name extends keyof Module> = Extract<Module[Name], AnyFunction>;
+
+/** A blank page that has loaded one module. */
+export interface ModulePage<Module> {
+  readonly page: Page;
+  /** Calls an exported function in the page. Its arguments and result must be serializable. */
+  readonly callExport: <Name extends keyof Module & string>(
+    name: Name,
+    ...args: Parameters<ExportedFunction<Module, Name>>
+  ) => Promise<Awaited<ReturnType<ExportedFunction<Module, Name>>>>;
+}
+
+/** Bundles the module at `modulePath` and loads it into a new page, as the global `pageModule`. */
+export async function openModulePage<Module>(browser: Browser, modulePath: string): Promise<ModulePage<Module>> {
+  const [page, { outputFiles }] = await Promise.all([
+    browser.newPage(),
+    build({ entryPoints: [modulePath], bundle: true, write: false, globalName: GLOBAL_NAME, logLevel: 'silent' }),
+  ]);
+  page.on('console', (message) => {
+    // Chromium logs the cause of each GL error, and also a performance warning about every readback.
+    if (!message.text().includes('GPU stall')) console.error(message.text());
+  });
+  for (const { text } of outputFiles) await page.addScriptTag({ content: text });
+  const moduleHandle = await page.evaluateHandle<Record<string, AnyFunction>>(GLOBAL_NAME);
+  return {
+    page,
+    callExport: (name, ...args) =>
+      moduleHandle.evaluate((exports, call) => exports[call.name]?.(...call.args), {
+        name: name as string,
+        args: args as never[],
+      }) as Promise<never>,
+  };
+}
