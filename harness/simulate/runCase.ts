@@ -1,0 +1,99 @@
+import { SCENES } from '../../src/content/scenes';
+import { MAX_STEPS_PER_FRAME, PROBE_CAPACITY, type Simulation, type Solver } from '../../src/engine/simulationTypes';
+import type { Measurements } from '../../src/model/measurements';
+import { DEFAULT_PHYSICS } from '../../src/model/physics';
+import type { Vec3 } from '../../src/model/vector';
+import type { FrameTask } from './frameTask';
+import type { Extremes, Sample, SimulationCase } from './simulationCase';
+import type { SliceReader } from './sliceReader';
+
+export function createCaseSimulation(solver: Solver, simulationCase: SimulationCase): Simulation {
+  const {
+    scene,
+    events = [],
+    gravity,
+    viscosity,
+    pressureOn,
+    stirStrength,
+  } = { ...DEFAULT_PHYSICS, ...simulationCase };
+  const definition = typeof scene === 'string' ? SCENES[scene] : scene;
+  const sortedEvents = [...(definition.events ?? []), ...events].sort((first, second) => first.time - second.time);
+  return solver.createSimulation(
+    { ...definition, events: sortedEvents },
+    { gravity, viscosity, pressureOn, stirStrength },
+  );
+}
+
+function describeClock({ clock }: Simulation): string {
+  return `at stepCount ${clock.stepCount}, time ${clock.time} s`;
+}
+
+function* measureState(simulation: Simulation): FrameTask<Measurements> {
+  simulation.requestMeasurements('full');
+  yield;
+  const measurements = simulation.collectMeasurements();
+  if (!measurements) throw new Error(`collectMeasurements returned null ${describeClock(simulation)}`);
+  return measurements;
+}
+
+/** Measures the same state once per batch of PROBE_CAPACITY positions. */
+function* measureWithProbes(simulation: Simulation, positions: readonly Vec3[]): FrameTask<Sample> {
+  const probes: Sample['probes'][number][] = [];
+  for (let index = 0; ; index += PROBE_CAPACITY) {
+    simulation.setProbes(positions.slice(index, index + PROBE_CAPACITY));
+    const measurements = yield* measureState(simulation);
+    probes.push(...measurements.probes);
+    if (index + PROBE_CAPACITY < positions.length) continue;
+    const { time, stepCount, timeStep, volume, maxSpeed, kineticEnergy, centerOfMass, isFull, ranges } = measurements;
+    return { time, stepCount, timeStep, volume, maxSpeed, kineticEnergy, centerOfMass, isFull, ranges, probes };
+  }
+}
+
+/** Advances to the first step that ends at or after `stopTime`. With `trackExtremes`, returns each step's state. */
+export function* advanceToTime(
+  simulation: Simulation,
+  stopTime: number,
+  { trackExtremes, trialSteps, stepsPerFrame = MAX_STEPS_PER_FRAME }: SimulationCase,
+): FrameTask<Measurements[]> {
+  const history: Measurements[] = [];
+  const maxStepCount = trackExtremes ? 1 : stepsPerFrame;
+  do {
+    for (let index = 0; index < maxStepCount && simulation.canAdvance(stopTime); index++) simulation.advanceStep();
+    simulation.requestMeasurements(trackExtremes ? 'full' : 'clock');
+    if (trialSteps) simulation.bindTerms();
+    yield;
+    const measurements = simulation.collectMeasurements();
+    if (measurements) history.push(measurements);
+    if (!simulation.clock.isFinite) throw new Error(`the state is not finite ${describeClock(simulation)}`);
+  } while (simulation.canAdvance(stopTime));
+  return history;
+}
+
+function findExtremes(states: readonly Pick<Sample, 'volume' | 'maxSpeed'>[]): Extremes {
+  return {
+    minVolume: states.reduce((min, { volume }) => Math.min(min, volume), Infinity),
+    maxVolume: states.reduce((max, { volume }) => Math.max(max, volume), 0),
+    maxSpeed: states.reduce((max, { maxSpeed }) => Math.max(max, maxSpeed), 0),
+  };
+}
+
+export function* runCase(solver: Solver, readSlice: SliceReader, simulationCase: SimulationCase): FrameTask<Sample[]> {
+  const { sampleTimes, probes = [], slices, trackExtremes } = simulationCase;
+  const simulation = createCaseSimulation(solver, simulationCase);
+  try {
+    const samples: Sample[] = [];
+    for (const sampleTime of sampleTimes) {
+      const history = yield* advanceToTime(simulation, sampleTime, simulationCase);
+      const sample = yield* measureWithProbes(simulation, probes);
+      if (slices) simulation.bindFields();
+      samples.push({
+        ...sample,
+        slices: slices?.map(readSlice),
+        extremes: trackExtremes ? findExtremes([...samples.slice(-1), ...history, sample]) : undefined,
+      });
+    }
+    return samples;
+  } finally {
+    simulation.dispose();
+  }
+}
