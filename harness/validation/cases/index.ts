@@ -1,0 +1,46 @@
+import type { ValidationCase } from '../validationCase';
+import { CAVITY_CASES } from './cavity';
+import { CHANNEL_FLOW_CASES } from './channelFlow';
+import { CLOSED_FORM_TERM_CASES } from './closedFormTerms';
+import { CONSERVATION_CASES } from './conservation';
+import { DAM_FRONT_CASES } from './damFront';
+import { INFLOW_PULSE_CASES } from './inflowPulse';
+import { INITIAL_VOLUME_CASES } from './initialVolume';
+import { PARAMETER_CHANGE_CASES } from './parameterChange';
+import { POUR_CASES } from './pour';
+import { PRESSURE_OFF_CASES } from './pressureOff';
+import { REPEATABILITY_CASES } from './repeatability';
+import { ROBUSTNESS_CASES } from './robustness';
+import { ROTATING_SOLID_CASES } from './rotatingSolid';
+import { SLOSHING_CASES } from './sloshing';
+import { SPHERE_FLOW_CASES } from './sphereFlow';
+import { STILL_SOLID_CASES } from './stillSolid';
+import { STILL_TANK_CASES } from './stillTank';
+import { STIR_CASES } from './stir';
+import { TERM_BALANCE_CASES } from './termBalance';
+import { TILTED_TANK_CASES } from './tiltedTank';
+import { VISCOUS_DECAY_CASES } from './viscousDecay';
+
+export const VALIDATION_CASES: readonly ValidationCase[] = [
+  ...STILL_TANK_CASES,
+  ...TILTED_TANK_CASES,
+  ...STILL_SOLID_CASES,
+  ...PARAMETER_CHANGE_CASES,
+  ...INITIAL_VOLUME_CASES,
+  ...CONSERVATION_CASES,
+  ...DAM_FRONT_CASES,
+  ...SLOSHING_CASES,
+  ...VISCOUS_DECAY_CASES,
+  ...TERM_BALANCE_CASES,
+  ...CLOSED_FORM_TERM_CASES,
+  ...SPHERE_FLOW_CASES,
+  ...INFLOW_PULSE_CASES,
+  ...CHANNEL_FLOW_CASES,
+  ...CAVITY_CASES,
+  ...ROTATING_SOLID_CASES,
+  ...POUR_CASES,
+  ...STIR_CASES,
+  ...ROBUSTNESS_CASES,
+  ...PRESSURE_OFF_CASES,
+  ...REPEATABILITY_CASES,
+];

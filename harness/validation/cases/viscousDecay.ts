@@ -1,0 +1,71 @@
+import { DEFAULT_PHYSICS } from '../../../src/model/physics';
+import type { WaveMode } from '../../../src/model/sceneDefinition';
+import { checkBetween, checkRelativeError, type Check } from '../check';
+import { createGravity, createTaylorGreenCell, FREE_SLIP, TAYLOR_GREEN_EIGENVALUE } from '../scenes';
+import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
+
+/** The lowest Stokes eigenvalue of a unit square with no-slip sides, in 1/m². */
+const STOKES_EIGENVALUE = 52.345;
+
+interface DecayInput extends CaseSetup {
+  readonly sampleTimes: readonly [start: number, end: number];
+}
+
+/** The decay rate of speed in 1/s, which is half that of kinetic energy. */
+async function measureDecayRate(context: ValidationContext, input: DecayInput): Promise<number> {
+  const [start, end] = await context.simulateCase(input);
+  return Math.log(start.kineticEnergy / end.kineticEnergy) / (2 * (end.time - start.time));
+}
+
+/** The cell at 0.5 m/s under a free surface, whose shape matches the pressure ρU² (cos 2πx + cos 2πz) / 4. */
+function createOpenCell(depth: number, gravity: number): CaseSetup {
+  const speed = 0.5;
+  const amplitude = speed ** 2 / (4 * gravity);
+  const modes: WaveMode[] = [
+    { amplitude, wavenumber: [2 * Math.PI, 0] },
+    { amplitude, wavenumber: [0, 2 * Math.PI] },
+  ];
+  return {
+    scene: { ...createTaylorGreenCell(speed), liquid: [{ shape: 'wave', depth, modes }] },
+    gravity: createGravity(gravity),
+  };
+}
+
+async function checkNumericalViscosity(context: ValidationContext, setup: CaseSetup): Promise<Check[]> {
+  const { viscosity } = DEFAULT_PHYSICS;
+  const rate = await measureDecayRate(context, { ...setup, viscosity, sampleTimes: [0, 3] });
+  // Below −viscosity, the kinetic energy would grow.
+  return [checkBetween('Apparent ν minus set ν', rate / TAYLOR_GREEN_EIGENVALUE - viscosity, -viscosity, 1e-4, 'm²/s')];
+}
+
+interface DecayVariant extends DecayInput {
+  readonly eigenvalue?: number;
+}
+
+async function checkViscousDecay(
+  context: ValidationContext,
+  { eigenvalue = TAYLOR_GREEN_EIGENVALUE, viscosity = 1e-2, ...input }: DecayVariant,
+): Promise<Check[]> {
+  const rate = await measureDecayRate(context, { ...input, viscosity });
+  return [checkRelativeError('Decay rate', rate, eigenvalue * viscosity, 5, '/s')];
+}
+
+export const VISCOUS_DECAY_CASES = [
+  ...defineCases('Numerical viscosity', checkNumericalViscosity, [
+    { name: '0.5 m deep', ...createOpenCell(0.5, 9.81), isQuick: true },
+    { name: '0.27 m deep, g 20', ...createOpenCell(0.27, 20) },
+    { name: 'flooded', scene: createTaylorGreenCell(0.5) },
+  ]),
+  ...defineCases('Viscous decay', checkViscousDecay, [
+    { name: 'flooded, ν 1e-2', scene: createTaylorGreenCell(0.5), sampleTimes: [0, 0.5], isQuick: true },
+    { name: '0.6 m deep, ν 1e-2', ...createOpenCell(0.6, 9.81), sampleTimes: [0, 3] },
+    { name: '0.35 m deep, g 20, ν 3e-3', ...createOpenCell(0.35, 20), viscosity: 3e-3, sampleTimes: [0, 3] },
+    {
+      name: 'no-slip sides, ν 1e-2',
+      scene: { ...createTaylorGreenCell(0.02), walls: { yMin: FREE_SLIP, yMax: FREE_SLIP } },
+      eigenvalue: STOKES_EIGENVALUE,
+      // The higher modes have decayed by then.
+      sampleTimes: [2, 3],
+    },
+  ]),
+];
