@@ -1,0 +1,67 @@
+import * as fc from 'fast-check';
+import { clampCamera, DEFAULT_CAMERA, MAX_ZOOM } from './camera';
+import { parseLabLink } from './labLink';
+import { SCENE_IDS } from './sceneId';
+import { COLOR_MODES, DEFAULT_SIM_PARAMS, PARAM_RANGES, simParamsSchema, TERM_FIELDS } from './simParams';
+
+test('clamps parameters and camera', () => {
+  expect(parseLabLink({ scene: ' Sphere', gravity: '99', viscosity: '1e-3', cameraZoom: '40' })).toEqual({
+    params: { scene: 'sphere', gravity: 20, viscosity: 1e-3 },
+    camera: { ...DEFAULT_CAMERA, zoom: MAX_ZOOM },
+    invalidKeys: [],
+  });
+});
+
+test('names each invalid key and keeps the valid ones', () => {
+  expect(
+    parseLabLink({ scene: 'ocean', gravity: '1,62', viscosity: '', tilt: 'maybe', speed: '2', cameraYaw: 'NaN' }),
+  ).toEqual({
+    params: { gravity: 1.62 },
+    camera: DEFAULT_CAMERA,
+    invalidKeys: ['scene', 'viscosity', 'tilt', 'speed', 'cameraYaw'],
+  });
+});
+
+test('ignores unknown keys and takes the last value of a repeated key', () => {
+  expect(parseLabLink({ utm_source: 'class' })).toBeNull();
+  expect(parseLabLink({ gravity: ['1', '2'] })?.params).toEqual({ gravity: 2 });
+});
+
+test('round-trips every SimParams value', () => {
+  const paramsArbitrary = fc.record({
+    ...Object.fromEntries(Object.keys(DEFAULT_SIM_PARAMS).map((key) => [key, fc.boolean()])),
+    ...Object.fromEntries(
+      Object.entries(PARAM_RANGES).map(([key, range]) => [
+        key,
+        fc.double({ ...range, noNaN: true }).map((value) => value + 0),
+      ]),
+    ),
+    scene: fc.constantFrom(...SCENE_IDS),
+    colorMode: fc.constantFrom(...COLOR_MODES),
+    termField: fc.constantFrom(...TERM_FIELDS),
+    speed: fc.constantFrom(1, 0.5),
+  });
+  fc.assert(
+    fc.property(paramsArbitrary, (params) => {
+      const query = Object.fromEntries(Object.entries(params).map(([key, value]) => [key, String(value)]));
+      expect(parseLabLink(query)?.params).toEqual(params);
+    }),
+    { seed: 3 },
+  );
+});
+
+test('any query gives valid parameters and a valid camera', () => {
+  const keyArbitrary = fc.constantFrom(...Object.keys(DEFAULT_SIM_PARAMS), 'cameraYaw', 'cameraPitch', 'cameraZoom');
+  fc.assert(
+    fc.property(
+      fc.dictionary(keyArbitrary, fc.oneof(fc.string(), fc.double().map(String)), { minKeys: 1 }),
+      (query) => {
+        const link = parseLabLink(query)!;
+        const params = { ...DEFAULT_SIM_PARAMS, ...link.params };
+        expect(simParamsSchema.assert(params)).toEqual(params);
+        expect(clampCamera(link.camera)).toEqual(link.camera);
+      },
+    ),
+    { seed: 4 },
+  );
+});
