@@ -1,7 +1,7 @@
 import type { GridSize } from '../../model/physics';
 import type { Clock } from '../../services/clock';
 import { EngineLoader, type GridRequest, type LoaderListener } from './engineLoader';
-import { FrameScheduler } from './frameScheduler';
+import { FRAME_INTERVAL, FrameScheduler } from './frameScheduler';
 import { Runtime } from './runtime';
 import type { Engine, RuntimeHost } from './runtimeTypes';
 
@@ -55,6 +55,7 @@ export class FrameLoop {
   requestFrame(): void {
     if (!this.canRun) return;
     if (!this.scheduler.isPending && !this.isInFrame) this.runtime?.resumeFrames(false);
+    this.scheduler.interval = Math.max(FRAME_INTERVAL, this.runtime?.getMinFrameTime() ?? 0);
     this.scheduler.requestFrame();
   }
 

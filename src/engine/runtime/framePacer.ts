@@ -1,12 +1,13 @@
 import type { Clock } from '../../services/clock';
 import { RenderScale } from './renderScale';
-import type { RuntimeControls } from './runtimeTypes';
+import type { Experiment, RuntimeControls } from './runtimeTypes';
 import { MAX_FRAME_TIME, StepBudget } from './stepBudget';
 
 /** Times each frame from one readback to the next, and lowers first the render scale, then the step budget. */
 export class FramePacer {
   readonly renderScale = new RenderScale();
   stepBudget = new StepBudget();
+  private runs: Experiment['runs'] = [];
   private frameStartTime: number;
   /** The steps of the frame being timed. Null when its duration says nothing about the cost of an ordinary frame. */
   private timedStepCount: number | null = null;
@@ -21,9 +22,13 @@ export class FramePacer {
     this.timedStepCount = null;
   }
 
-  /** The cost of a step depends on the scene. */
-  resetBudget(): void {
-    this.stepBudget = new StepBudget();
+  /** Keeps the budget unless the scenes have changed. */
+  restartExperiment({ runs }: Experiment): void {
+    const isSameWork =
+      runs.length === this.runs.length &&
+      runs.every(({ definition }, index) => definition === this.runs[index]?.definition);
+    if (!isSameWork) this.stepBudget = new StepBudget();
+    this.runs = runs;
     this.restartTiming();
   }
 

@@ -7,6 +7,8 @@ const EARLY_TOLERANCE = 4;
 
 /** Starts frames on display refreshes, at most 60 per second, and only on request. */
 export class FrameScheduler {
+  /** In ms. At least FRAME_INTERVAL. */
+  interval = FRAME_INTERVAL;
   private cancelRequest: Cancel | null = null;
   private dueTime = -Infinity;
 
@@ -33,7 +35,7 @@ export class FrameScheduler {
     this.cancelRequest = null;
     const time = this.clock.getTime();
     if (time < this.dueTime - EARLY_TOLERANCE) return this.requestFrame();
-    this.dueTime = Math.max(this.dueTime + FRAME_INTERVAL, time + FRAME_INTERVAL / 2);
+    this.dueTime = Math.max(this.dueTime + this.interval, time + this.interval / 2);
     this.runFrame();
   };
 }

@@ -36,10 +36,9 @@ export class RunSet {
     this.singleStepCount = 0;
   }
 
-  /** Applies changed parameters and probes, and returns whether there were any. */
-  applyControls({ experiment, probes }: RuntimeControls, gravityDirection: Vec3 | null): boolean {
-    let hasChanged = probes !== this.probes;
-    if (hasChanged) this.setProbes(probes);
+  /** Returns whether a parameter has changed. */
+  updateParameters(experiment: Experiment, gravityDirection: Vec3 | null): boolean {
+    let hasChanged = false;
     experiment.runs.forEach(({ parameters }, index) => {
       if (this.runs[index]?.updateParameters(directGravity(parameters, gravityDirection))) hasChanged = true;
     });
@@ -61,7 +60,7 @@ export class RunSet {
     this.singleStepCount = singleStepCount;
   }
 
-  private setProbes(probes: readonly Probe[]): void {
+  setProbes(probes: readonly Probe[]): void {
     this.probes = probes;
     const positions = probes.map(({ position }) => position);
     for (const { simulation } of this.runs) simulation.setProbes(positions);

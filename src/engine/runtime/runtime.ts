@@ -44,6 +44,12 @@ export class Runtime {
     if (wasSuspended) this.presenter.invalidatePicture();
   }
 
+  /** In ms. On a device that cannot keep up, half speed keeps the frame rate of full speed. */
+  getMinFrameTime(): number {
+    const { isPlaying, speed, experiment } = this.host.getControls();
+    return isPlaying && speed < 1 && !experiment.isHidden ? (this.pacer.stepBudget.fullSpeedPace?.frameTime ?? 0) : 0;
+  }
+
   /** Returns whether another frame is needed while the controls stay unchanged. Throws ContextLostError. */
   runFrame(): boolean {
     const controls = this.host.getControls();
@@ -64,7 +70,7 @@ export class Runtime {
     this.publisher.clearReadouts();
     this.publisher.requestFullMeasurements();
     if (!this.readResults(controls)) return;
-    this.pacer.resetBudget();
+    this.pacer.restartExperiment(controls.experiment);
     this.drawRuns(controls, this.pacer.renderScale.value);
   }
 
@@ -115,8 +121,11 @@ export class Runtime {
     } else if (presenter.isRefinementDue) this.drawRuns(controls, MAX_RENDER_SCALE);
   }
 
-  private applyControls(controls: RuntimeControls): void {
-    if (this.runSet.applyControls(controls, this.host.input.sampleGravityDirection())) this.markChanged();
+  private applyControls({ experiment, probes }: RuntimeControls): void {
+    if (this.runSet.updateParameters(experiment, this.host.input.sampleGravityDirection())) this.markChanged();
+    if (probes === this.runSet.probes) return;
+    this.runSet.setProbes(probes);
+    this.publisher.isStale = true;
   }
 
   private markChanged(): void {

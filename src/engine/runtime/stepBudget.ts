@@ -7,16 +7,27 @@ export const MAX_FRAME_TIME = 40;
 const MAX_BUDGET = 2 * MAX_STEPS_PER_FRAME;
 /** Frames after which the render time is measured again. */
 const RENDER_TIME_LIFETIME = 40;
+const PACE_SMOOTHING = 0.2;
+
+interface Pace {
+  readonly budget: number;
+  /** ms. */
+  readonly frameTime: number;
+}
 
 /**
- * The steps that a frame may run, over all runs. Only whole frames can be timed, so the render time is that of the
- * latest frame without steps, and the rest of a frame is attributed to its steps.
+ * The steps that a frame may run at full speed, over all runs. Only whole frames can be timed, so the render time is
+ * that of the latest frame without steps, and the rest of a frame is attributed to its steps.
  */
 export class StepBudget {
   value = MAX_BUDGET;
   /** True when the last frame with steps used the whole budget, so that simulated time has slowed. */
   isExhausted = false;
-  private fullSpeedValue = MAX_BUDGET;
+  /**
+   * The mean of the latest full-speed frames, while the budget is exhausted. Half speed keeps both values: a larger
+   * budget or more frames in the freed time would cancel the slowdown.
+   */
+  fullSpeedPace: Pace | null = null;
   private renderTime = 0;
   private renderTimeAge = Infinity;
   private isOverloaded = false;
@@ -30,15 +41,34 @@ export class StepBudget {
     this.renderTime = stepCount === 0 ? frameTime : Math.min(this.renderTime, frameTime);
     this.renderTimeAge = stepCount === 0 ? 0 : this.renderTimeAge + 1;
     if (stepCount === 0) return;
-    this.isExhausted = stepCount >= Math.floor(speed * this.value);
+    this.isExhausted = stepCount >= Math.min(Math.floor(speed * this.value), speed * MAX_STEPS_PER_FRAME);
+    if (!this.isExhausted) this.fullSpeedPace = null;
+    if (speed < 1 && this.fullSpeedPace) return this.holdBudget(this.fullSpeedPace);
     this.isOverloaded = this.isExhausted && frameTime > MAX_FRAME_TIME;
-    const solverTime = Math.max(MAX_FRAME_TIME - this.renderTime, this.renderTime);
-    const affordableCount = Math.min((stepCount * solverTime) / (frameTime - this.renderTime), 4 * this.value);
+    this.value = clampNumber(Math.sqrt(this.value * this.estimateBudget(frameTime, stepCount)), 1, MAX_BUDGET);
+    if (speed === 1 && this.isExhausted) this.recordPace(frameTime, stepCount);
+  }
+
+  private estimateBudget(frameTime: number, stepCount: number): number {
+    const { renderTime, value } = this;
+    const solverTime = Math.max(MAX_FRAME_TIME - renderTime, renderTime);
+    const affordableCount = Math.min((stepCount * solverTime) / (frameTime - renderTime), 4 * value);
     // The display interval inflates a short frame, so such a frame only proves a lower bound.
-    const estimate =
-      frameTime <= this.renderTime + solverTime ? Math.max(affordableCount, this.value) : affordableCount;
-    // At half speed a budget that grew into the freed time would cancel the slowdown.
-    this.value = clampNumber(Math.sqrt(this.value * estimate), 1, speed < 1 ? this.fullSpeedValue : MAX_BUDGET);
-    if (speed === 1) this.fullSpeedValue = this.value;
+    return frameTime <= renderTime + solverTime ? Math.max(affordableCount, value) : affordableCount;
+  }
+
+  private recordPace(frameTime: number, stepCount: number): void {
+    const mean = this.fullSpeedPace ?? { budget: stepCount, frameTime };
+    this.fullSpeedPace = {
+      budget: mean.budget + PACE_SMOOTHING * (stepCount - mean.budget),
+      frameTime: mean.frameTime + PACE_SMOOTHING * (Math.min(frameTime, 2 * mean.frameTime) - mean.frameTime),
+    };
+  }
+
+  /** Frames at a held pace include idle time, so they measure no render time. */
+  private holdBudget({ budget }: Pace): void {
+    this.value = budget;
+    this.isOverloaded = false;
+    this.renderTimeAge = Infinity;
   }
 }

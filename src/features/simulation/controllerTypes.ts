@@ -23,6 +23,8 @@ export const MAX_PROBE_COUNT = 3;
 /** What the screen and the gestures have set. `isPlaying` also turns false in the background and at `stopTime`. */
 export interface SimulationControls extends RuntimeControls {
   readonly tool: Tool;
+  /** A tool joins when its gesture first acts. */
+  readonly usedTools: readonly Tool[];
   readonly isTiltEnabled: boolean;
   /** The probe that was placed or touched last. Null without probes. */
   readonly selectedProbeId: number | null;

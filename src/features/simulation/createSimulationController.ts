@@ -16,12 +16,13 @@ const INITIAL_CONTROLS: SimulationControls = {
   isPlaying: false,
   speed: 1,
   tool: 'orbit',
+  usedTools: [],
   isTiltEnabled: false,
   probes: [],
   selectedProbeId: null,
   viewSize: { width: 0, height: 0, pixelRatio: 1 },
   frames: [],
-  camera: DEFAULT_CAMERA,
+  camera: { ...DEFAULT_CAMERA, roll: 0 },
   display: { colorField: null, velocityArrows: false, pressureArrows: false, tracers: false, termField: null },
 };
 

@@ -1,4 +1,4 @@
-import { computeViewRay, projectPosition, TANK_CENTER, type Ray } from '../../model/camera';
+import { computeViewRay, projectPosition, TANK_CENTER, type Projection, type Ray } from '../../model/camera';
 import type { Vec3 } from '../../model/vector';
 import { MAX_PROBE_COUNT, type Feedback, type SimulationController, type SimulationControls } from './controllerTypes';
 import { clampToTank, computeViewDistance, getProjection } from './input/viewGeometry';
@@ -13,25 +13,31 @@ const PROBE_SPACING = 0.25;
 /** Screen offsets (right, down) from the centre of mass in units of PROBE_SPACING, in order of preference. */
 const CANDIDATE_OFFSETS = [0, 1, -1].flatMap((down) => [0, 1, -1].map((right) => ({ right, down })));
 
-/** Rays near `center` that pass no probe. */
-function findFreeRays(controls: SimulationControls, center: Vec3): Ray[] {
-  const projection = getProjection(controls);
+function createCandidateRays(projection: Projection, center: Vec3): Ray[] {
   const { x, y, depth } = projectPosition(projection, center);
   const spacing = (PROBE_SPACING * projection.focalLength) / depth;
-  return CANDIDATE_OFFSETS.map(({ right, down }) => ({ x: x + right * spacing, y: y + down * spacing }))
-    .filter((point) =>
-      controls.probes.every(({ position }) => computeViewDistance(projection, position, point) > spacing / 2),
-    )
-    .map((point) => computeViewRay(projection, point));
+  return CANDIDATE_OFFSETS.map(({ right, down }) =>
+    computeViewRay(projection, { x: x + right * spacing, y: y + down * spacing }),
+  );
+}
+
+/** True when no probe appears near `position` on the screen. */
+function isPositionFree(controls: SimulationControls, position: Vec3): boolean {
+  const projection = getProjection(controls);
+  const point = projectPosition(projection, position);
+  const minDistance = (0.5 * PROBE_SPACING * projection.focalLength) / point.depth;
+  return controls.probes.every((probe) => computeViewDistance(projection, probe.position, point) > minDistance);
 }
 
 export function createProbeActions(
   { controls, readouts, input }: Pick<SimulationController, 'controls' | 'readouts' | 'input'>,
   feedback: Feedback,
 ): ProbeActions {
-  function addProbeOnFirstHit([ray, ...otherRays]: Ray[]): void {
+  function addProbeOnFreeRay([ray, ...otherRays]: Ray[]): void {
     if (!ray) return feedback.showNotice('noFreeWater');
-    input.requestPick({ ray, onResult: (position) => (position ? addProbe(position) : addProbeOnFirstHit(otherRays)) });
+    const onResult = (position: Vec3 | null): void =>
+      position && isPositionFree(controls.getState(), position) ? addProbe(position) : addProbeOnFreeRay(otherRays);
+    input.requestPick({ ray, onResult });
   }
 
   function addProbe(position?: Vec3): void {
@@ -39,7 +45,7 @@ export function createProbeActions(
     if (probes.length >= MAX_PROBE_COUNT) return feedback.showNotice('probeLimit');
     if (!position) {
       const center = readouts.getState().measurements[0]?.centerOfMass ?? TANK_CENTER;
-      return addProbeOnFirstHit(findFreeRays(controls.getState(), center));
+      return addProbeOnFreeRay(createCandidateRays(getProjection(controls.getState()), center));
     }
     let id = 0;
     while (probes.some((probe) => probe.id === id)) id++;

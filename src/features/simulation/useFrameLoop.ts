@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 import { SCENES } from '../../content/scenes';
 import { createEngine } from '../../engine/runtime/createEngine';
 import type { FrameLoop } from '../../engine/runtime/frameLoop';
@@ -14,7 +14,7 @@ import { showNotice, showSlowFramesNotice } from './notices';
 import type { GraphicsContextState } from './useGraphicsContext';
 
 /** The state is `unknown` or null for a moment after launch. */
-function isInBackground(state: AppStateStatus | null | undefined): boolean {
+function isInBackground(state: string | null | undefined): boolean {
   return state === 'background' || state === 'inactive';
 }
 

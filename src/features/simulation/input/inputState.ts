@@ -41,6 +41,8 @@ export class InputState implements LiveInput {
 
   takePickRequest(): PickRequest | undefined {
     const { stroke } = this;
+    // A frame takes one request.
+    if (this.pickRequests.length > 1) this.pickListener?.();
     if (this.pickRequests.length > 0 || !stroke) return this.pickRequests.shift();
     return {
       ray: computeViewRay(getProjection(this.getControls()), stroke.point),
@@ -50,7 +52,6 @@ export class InputState implements LiveInput {
 
   /** Extends the stroke to `point`. A new stroke starts where the finger was at `previousTime`. */
   extendStroke(point: ViewPoint, previousPoint: ViewPoint, previousTime: number): void {
-    if (!this.getControls().isPlaying) return;
     if (!this.stroke || this.isStrokeEnded) this.stroke = new StirStroke(previousPoint, previousTime);
     this.isStrokeEnded = false;
     this.stroke.point = point;

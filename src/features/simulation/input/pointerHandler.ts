@@ -3,7 +3,7 @@ import { rotateAboutZ } from '../../../model/rotation';
 import { isFlooded } from '../../../model/sceneDefinition';
 import type { Vec3 } from '../../../model/vector';
 import type { Clock } from '../../../services/clock';
-import type { Feedback, SimulationController } from '../controllerTypes';
+import type { Feedback, SimulationController, Tool } from '../controllerTypes';
 import { ProbeDrag } from './probeDrag';
 import { getProjection } from './viewGeometry';
 
@@ -47,7 +47,7 @@ export class PointerHandler {
   handleDrag({ x, y }: ViewPoint): void {
     const { input, controls } = this.controller;
     const { point: previous, pointTime: previousTime } = this;
-    const { tool } = controls.getState();
+    const { tool, isPlaying } = controls.getState();
     this.point = { x, y };
     this.pointTime = this.clock.getTime();
     if (input.pourPoint) input.pourPoint = this.point;
@@ -55,7 +55,10 @@ export class PointerHandler {
     else if (this.probeDrag) this.probeDrag.moveTo(this.point);
     else if (tool === 'orbit') this.handleOrbit(x - previous.x, y - previous.y);
     else if (tool === 'pour') this.startPour();
-    else input.extendStroke(this.point, previous, Math.max(previousTime, this.pointTime - MAX_EVENT_INTERVAL));
+    else if (isPlaying) {
+      input.extendStroke(this.point, previous, Math.max(previousTime, this.pointTime - MAX_EVENT_INTERVAL));
+      this.markToolUsed('stir');
+    }
   }
 
   handleRelease(): void {
@@ -84,6 +87,7 @@ export class PointerHandler {
     const { camera } = this.controller.controls.getState();
     const [x, y] = rotateAboutZ([deltaX, deltaY, 0], -(camera.roll ?? 0));
     this.controller.setCamera(orbitCamera(camera, x, y));
+    this.markToolUsed('orbit');
   }
 
   handleZoom(factor: number): void {
@@ -104,6 +108,12 @@ export class PointerHandler {
     this.isConsumed = true;
     if (experiment.runs.some(({ definition }) => isFlooded(definition))) return this.feedback.showNotice('flooded');
     this.controller.input.pourPoint = this.point;
+    this.markToolUsed('pour');
     this.checkPourLimit();
+  }
+
+  private markToolUsed(tool: Tool): void {
+    const { usedTools } = this.controller.controls.getState();
+    if (!usedTools.includes(tool)) this.controller.controls.setState({ usedTools: [...usedTools, tool] });
   }
 }
