@@ -8,6 +8,7 @@ const UNCOMPILED_PACKAGES = [
   'lucide',
   '@?ark',
   'immer',
+  'katex/dist/fonts',
   'kysely',
   'i18next',
   'react-i18next',
