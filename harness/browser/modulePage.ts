@@ -1,4 +1,4 @@
-import type { Browser, Page } from '@playwright/test';
+import type { Browser, JSHandle, Page } from '@playwright/test';
 import { build } from 'esbuild';
 
 const GLOBAL_NAME = 'pageModule';
@@ -9,6 +9,7 @@ type ExportedFunction<Module, Name extends keyof Module> = Extract<Module[Name],
 /** A blank page that has loaded one module. */
 export interface ModulePage<Module> {
   readonly page: Page;
+  readonly moduleHandle: JSHandle<Module>;
   /** Calls an exported function in the page. Its arguments and result must be serializable. */
   readonly callExport: <Name extends keyof Module & string>(
     name: Name,
@@ -30,6 +31,7 @@ export async function openModulePage<Module>(browser: Browser, modulePath: strin
   const moduleHandle = await page.evaluateHandle<Record<string, AnyFunction>>(GLOBAL_NAME);
   return {
     page,
+    moduleHandle: moduleHandle as JSHandle<Module>,
     callExport: (name, ...args) =>
       moduleHandle.evaluate((exports, call) => exports[call.name]?.(...call.args), {
         name: name as string,

@@ -4,18 +4,11 @@ import type { Measurements } from '../../src/model/measurements';
 import { DEFAULT_PHYSICS } from '../../src/model/physics';
 import type { Vec3 } from '../../src/model/vector';
 import type { FrameTask } from './frameTask';
-import type { Extremes, Sample, SimulationCase } from './simulationCase';
+import type { CaseSetup, Extremes, Sample, SimulationCase } from './simulationCase';
 import type { SliceReader } from './sliceReader';
 
-export function createCaseSimulation(solver: Solver, simulationCase: SimulationCase): Simulation {
-  const {
-    scene,
-    events = [],
-    gravity,
-    viscosity,
-    pressureOn,
-    stirStrength,
-  } = { ...DEFAULT_PHYSICS, ...simulationCase };
+export function createCaseSimulation(solver: Solver, setup: CaseSetup): Simulation {
+  const { scene, events = [], gravity, viscosity, pressureOn, stirStrength } = { ...DEFAULT_PHYSICS, ...setup };
   const definition = typeof scene === 'string' ? SCENES[scene] : scene;
   const sortedEvents = [...(definition.events ?? []), ...events].sort((first, second) => first.time - second.time);
   return solver.createSimulation(
@@ -28,7 +21,7 @@ function describeClock({ clock }: Simulation): string {
   return `at stepCount ${clock.stepCount}, time ${clock.time} s`;
 }
 
-function* measureState(simulation: Simulation): FrameTask<Measurements> {
+export function* measureState(simulation: Simulation): FrameTask<Measurements> {
   simulation.requestMeasurements('full');
   yield;
   const measurements = simulation.collectMeasurements();
@@ -53,7 +46,7 @@ function* measureWithProbes(simulation: Simulation, positions: readonly Vec3[]):
 export function* advanceToTime(
   simulation: Simulation,
   stopTime: number,
-  { trackExtremes, trialSteps, stepsPerFrame = MAX_STEPS_PER_FRAME }: SimulationCase,
+  { trackExtremes, trialSteps, stepsPerFrame = MAX_STEPS_PER_FRAME }: Partial<SimulationCase> = {},
 ): FrameTask<Measurements[]> {
   const history: Measurements[] = [];
   const maxStepCount = trackExtremes ? 1 : stepsPerFrame;

@@ -40,6 +40,8 @@ export interface SimulationCase extends Partial<PhysicsParameters> {
   readonly trialSteps?: boolean;
 }
 
+export type CaseSetup = Omit<SimulationCase, 'gridSize' | 'sampleTimes'>;
+
 /** Over every step from the previous sample to this one, both included. */
 export interface Extremes {
   readonly minVolume: number;

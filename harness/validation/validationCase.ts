@@ -1,12 +1,11 @@
 import type { GridSize } from '../../src/model/physics';
 import type { CaseRunner } from '../simulate/caseRunner';
 import { parseCase } from '../simulate/parseCase';
-import type { Sample, SimulationCase } from '../simulate/simulationCase';
+import type { CaseSetup, Sample, SimulationCase } from '../simulate/simulationCase';
 import type { Check } from './check';
 
 export type CaseInput = Omit<SimulationCase, 'gridSize'>;
-/** A scene, its parameters and its events. */
-export type CaseSetup = Omit<CaseInput, 'sampleTimes'>;
+export type { CaseSetup };
 
 /** The simulate command's runner, bound to one grid size. */
 export interface ValidationContext {
