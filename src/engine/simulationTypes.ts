@@ -7,7 +7,7 @@ import type { ShaderModule } from './gpu/glsl';
 /** Most steps that may be issued between two readbacks. */
 export const MAX_STEPS_PER_FRAME = 16;
 /** Most positions that `setProbes` accepts. */
-export const PROBE_CAPACITY = 4;
+export const PROBE_CAPACITY = 12;
 
 /** The programs and scratch textures of one grid size, shared by its simulations. */
 export interface Solver {
@@ -37,6 +37,14 @@ export interface Solver {
   createSimulation(definition: SceneDefinition, parameters: PhysicsParameters): Simulation;
 }
 
+/** A copy of a simulation's state, parameters and live input, which holds GPU memory until it is disposed. */
+export interface Snapshot {
+  readonly clock: ClockReading;
+  /** Returns the simulation that saved it to this moment. The simulation must not have changed its scene since. */
+  restore(): void;
+  dispose(): void;
+}
+
 /** `clock` copies the step history only. `full` also runs the statistics and probe passes. */
 export type MeasurementDetail = 'clock' | 'full';
 
@@ -52,7 +60,7 @@ export interface Simulation {
   readonly clock: ClockReading;
   /** Steps issued since the reset, including those that `clock` does not show yet. */
   readonly issuedStepCount: number;
-  /** Increases with each reset. */
+  /** Increases with each reset and each restored snapshot. */
   readonly resetCount: number;
   /** Restarts at t = 0. Keeps the probes, and clears stir, pour and any pending measurement request. */
   reset(definition: SceneDefinition, parameters: PhysicsParameters): void;
@@ -75,5 +83,7 @@ export interface Simulation {
   bindFields(): void;
   /** As `bindFields`, for `Solver.terms`. Runs a trial step, which the next `advanceStep` reuses if it still holds. */
   bindTerms(): void;
+  /** Call when `clock` shows every issued step, as it does after `collectMeasurements`. */
+  saveSnapshot(): Snapshot;
   dispose(): void;
 }

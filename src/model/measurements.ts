@@ -30,6 +30,14 @@ export interface ValueRange {
   readonly max: number;
 }
 
+/** The liquid's force on all solids together, in N. Zero when the scene has none. */
+export interface SolidForce {
+  readonly pressure: Vec3;
+  readonly viscous: Vec3;
+  /** The component against gravity of the part of `pressure` that is hydrostatic. */
+  readonly buoyancy: number;
+}
+
 export interface ClockReading {
   /** Simulated seconds. */
   readonly time: number;
@@ -50,6 +58,7 @@ export interface Measurements extends ClockReading {
   /** J. */
   readonly kineticEnergy: number;
   readonly centerOfMass: Vec3;
+  readonly solidForce: SolidForce;
   /** Extremes over the liquid, in m/s, Pa, Pa and 1/s. */
   readonly ranges: Readonly<Record<ScalarField, ValueRange>>;
   /** One entry per probe position; null in air or in a solid. */

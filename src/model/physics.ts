@@ -32,6 +32,8 @@ export interface PhysicsParameters {
   readonly pressureOn: boolean;
   /** 0 to 1. Scales the target velocity of live and scripted stirring. */
   readonly stirStrength: number;
+  /** m/s. Replaces the speed of the scene's inflow wall, and scales a uniform initial velocity to match. */
+  readonly streamSpeed?: number;
 }
 
 export const DEFAULT_PHYSICS: PhysicsParameters = {

@@ -37,9 +37,9 @@ export class MeasurementChannels {
 
   /** Call after `requestClock`, with the simulation's fields bound, and its terms too when there are probes. */
   requestDetails(positions: readonly Vec3[], inputs: Inputs): void {
-    this.statistics.copyFrom(this.passes.measureStatistics());
-    if (positions.length > 0)
-      this.probes.copyFrom(this.passes.measureProbes(positions, inputs.definition.solids ?? []));
+    const { solids = [] } = inputs.definition;
+    this.statistics.copyFrom(this.passes.measureStatistics(solids));
+    if (positions.length > 0) this.probes.copyFrom(this.passes.measureProbes(positions, solids));
     this.details = { probeCount: positions.length, inputs };
   }
 

@@ -4,6 +4,7 @@ import { repeatForAxes } from '../solver/grid/cells';
 import { FACES_GLSL } from '../solver/grid/faces';
 import { PLANE_CUT_GLSL } from '../solver/grid/planeCut';
 import { SOLIDS_GLSL } from '../solver/scene/solids';
+import { SURFACE_GLSL } from '../solver/surface';
 
 /** The functions of `Solver.fields`. */
 export const FIELDS_GLSL = guardGlsl(
@@ -11,11 +12,12 @@ export const FIELDS_GLSL = guardGlsl(
   /* glsl */ `
 ${FACES_GLSL}
 ${SOLIDS_GLSL}
+${SURFACE_GLSL}
 ${PLANE_CUT_GLSL}
 const float LIQUID_DENSITY = ${formatFloat(DENSITY)}; // kg/m³
 
 float readFraction(ivec3 cell) {
-  return clamp(fetchScalar(fractionField, cell), 0.0, 1.0);
+  return clamp(fetchScalar(currentFractionField, cell), 0.0, 1.0);
 }
 
 float readOpenVolume(ivec3 cell) {
@@ -81,8 +83,11 @@ float readPressure(ivec3 cell) {
 
 // A cell whose centre is in the air reads the value on the surface below it.
 float readDynamicPressure(ivec3 cell) {
-  vec3 steepness = abs(downDirection);
-  float height = max(fetchScalar(levelSetField, cell), 0.0) * max(steepness.x, max(steepness.y, steepness.z));
+  vec3 downStep = sign(downDirection) * getHeightAxis();
+  float level = fetchScalar(levelSetField, cell);
+  float deeperLevel = fetchScalar(levelSetField, cell + ivec3(downStep));
+  float surfaceOffset = deeperLevel < 0.0 ? 1.0 / computeGhostFactor(vec4(deeperLevel), vec4(level), vec4(1.0)).x : -deeperLevel;
+  float height = level < 0.0 ? 0.0 : (1.0 - surfaceOffset) * dot(downStep, downDirection);
   vec3 position = getCellPosition(wrapCell(cell, GRID_SIZE)) + (1.0 - floodedFlag) * height * CELL_SIZE * downDirection;
   return readPressure(cell) - LIQUID_DENSITY * computeHydrostaticPressure(position);
 }`,

@@ -6,13 +6,15 @@ import type { Inputs } from '../solver/inputs';
 import { TERMS_GLSL } from './terms';
 import { getTexel } from './texels';
 
-/** A probe's texels: the five terms, then these three. */
+/**
+ * Channels xyz of a probe's texels are the five terms, the stir and the velocity. Channel w of the pressure term is the
+ * pressure; the other scalars sit in the slots below.
+ */
 const STIR_SLOT = TERM_KEYS.length;
-/** [velocity, medium]. */
 const VELOCITY_SLOT = STIR_SLOT + 1;
-/** [pressure, dynamic pressure, divergence, volume correction]. */
-const SCALAR_SLOT = STIR_SLOT + 2;
-export const TEXELS_PER_PROBE = SCALAR_SLOT + 1;
+const PRESSURE_SLOT = TERM_KEYS.indexOf('pressure');
+const SCALAR_SLOTS = { hydrostaticPressure: 0, divergence: 1, volumeCorrection: STIR_SLOT, medium: VELOCITY_SLOT };
+export const TEXELS_PER_PROBE = VELOCITY_SLOT + 1;
 
 const MEDIA = ['air', 'liquid', 'solid'] as const;
 
@@ -31,7 +33,7 @@ float computeWeight(vec3 offset) {
 vec3 computeFaceValue(int slot, ivec3 cell) {
   if (slot == ${VELOCITY_SLOT}) return fetchVelocity(velocityField, cell);
   ivec3 wrapped = wrapCell(cell, GRID_SIZE);
-  int termIndex = slot == ${STIR_SLOT} ? ${TERM_KEYS.indexOf('advection')} : slot == ${SCALAR_SLOT} ? ${TERM_KEYS.indexOf('pressure')} : slot;
+  int termIndex = slot == ${STIR_SLOT} ? ${TERM_KEYS.indexOf('advection')} : slot;
   vec3 term = computeFaceTerm(termIndex, wrapped);
   if (slot != ${STIR_SLOT}) return term;
   return computeForcing(wrapped, fetchVelocity(velocityField, wrapped) + readTimeStep() * (term + computeFusedViscosity(wrapped)));
@@ -39,10 +41,9 @@ vec3 computeFaceValue(int slot, ivec3 cell) {
 
 // 1/s, after the trial step. Liquid that enters through a wall is not a divergence.
 float computeDivergence(ivec3 cell) {
-  uvec4 word = uvec4(fetchWord(apertureField, cell, GRID_SIZE));
-  vec3 lower = vec3(decodeApertures(word, 0).x, decodeApertures(word, 2).x, decodeApertures(word, 4).x);
-  vec3 upper = vec3(decodeApertures(word, 1).x, decodeApertures(word, 3).x, decodeApertures(word, 5).x);
-  vec3 outflow = upper * fetchUpperVelocity(nextVelocityField, cell) - lower * fetchVelocity(nextVelocityField, cell);
+  mat2x3 apertures = fetchApertures(cell);
+  vec3 outflow = apertures[1] * fetchUpperVelocity(nextVelocityField, cell);
+  outflow -= apertures[0] * fetchVelocity(nextVelocityField, cell);
   return (outflow.x + outflow.y + outflow.z) / (CELL_SIZE * max(readOpenVolume(cell), 1e-3)) - computeSourceRate(cell);
 }
 
@@ -58,7 +59,7 @@ void main() {
   vec3 scalarSum = vec3(0.0); // p/ρ, divergence and volume correction.
   vec3 offsetSum = vec3(0.0);
   float cellWeight = 1e-30;
-  vec2 surfaceSum = vec2(0.0); // The level set and the volume fraction.
+  float fraction = 0.0;
   for (int index = 0; index < (probeIndex < int(probeCount) ? 27 : 0); index++) {
     ivec3 cell = probeCell + ivec3(index % 3, (index / 3) % 3, index / 9) - 1;
     ivec3 wrapped = wrapCell(cell, GRID_SIZE);
@@ -79,7 +80,7 @@ void main() {
     scalarSum += liquidWeight * vec3(fetchScalar(nextPressureField, cell), computeDivergence(wrapped), pressureFlag * correction);
     offsetSum += liquidWeight * offset;
     cellWeight += liquidWeight;
-    surfaceSum += computeWeight(offset) * vec2(fetchScalar(levelSetField, cell), readFraction(cell));
+    fraction += computeWeight(offset) * readFraction(cell);
   }
   vec3 value = faceSum / faceWeight;
   vec3 scalars = scalarSum / cellWeight;
@@ -87,13 +88,19 @@ void main() {
   // Near a wall, a solid or the surface the samples lie to one side: the gradient carries their mean to the probe.
   float pressure = scalars.x - dot(value + gravityVector - appliedGravity, offsetSum / cellWeight) * CELL_SIZE;
   pressure = LIQUID_DENSITY * (pressure + computeOmittedPressure(position));
-  float dynamicPressure = pressure - LIQUID_DENSITY * computeHydrostaticPressure(position);
+  float hydrostaticPressure = LIQUID_DENSITY * computeHydrostaticPressure(position);
+  float divergence = scalars.y;
+  float volumeCorrection = scalars.z;
 
   bool isInTank = all(lessThan(abs(gridPosition * CELL_SIZE - position), vec3(1e-5)));
-  bool isLiquid = isInTank && cellWeight > 1e-20 && (floodedFlag > 0.0 ? surfaceSum.y >= 0.5 : surfaceSum.x < 0.0);
+  bool isLiquid = isInTank && cellWeight > 1e-20 && fraction >= 0.5;
   int medium = isLiquid ? ${MEDIA.indexOf('liquid')} : ${MEDIA.indexOf('air')};
   medium = computeUnionDistance(position) < -1e-6 ? ${MEDIA.indexOf('solid')} : medium;
-  probeWords = floatBitsToUint(slot == ${SCALAR_SLOT} ? vec4(pressure, dynamicPressure, scalars.yz) : vec4(value, medium));
+  float scalar = pressure;
+  ${Object.entries(SCALAR_SLOTS)
+    .map(([name, slot]) => `scalar = slot == ${slot} ? float(${name}) : scalar;`)
+    .join('\n')}
+  probeWords = floatBitsToUint(vec4(value, scalar));
 }`;
 
 function decodeReading(values: Float32Array, firstTexel: number, { definition, parameters }: Inputs): ProbeReading {
@@ -103,16 +110,17 @@ function decodeReading(values: Float32Array, firstTexel: number, { definition, p
   };
   const velocity = getVector(VELOCITY_SLOT);
   const speed = computeLength(velocity);
-  const [pressure, dynamicPressure, divergence, volumeCorrection] = getTexel(values, firstTexel + SCALAR_SLOT);
+  const getScalar = (slot: number): number => getTexel(values, firstTexel + slot)[3];
+  const pressure = getScalar(PRESSURE_SLOT);
   return {
     speed,
     velocity,
     pressure,
-    dynamicPressure,
+    dynamicPressure: pressure - getScalar(SCALAR_SLOTS.hydrostaticPressure),
     terms: Object.fromEntries(TERM_KEYS.map((key, slot) => [key, getVector(slot)])) as Record<TermKey, Vec3>,
     stir: getVector(STIR_SLOT),
-    divergence,
-    volumeCorrection,
+    divergence: getScalar(SCALAR_SLOTS.divergence),
+    volumeCorrection: getScalar(SCALAR_SLOTS.volumeCorrection),
     reynolds: computeReynoldsNumber(speed, getCharacteristicLength(definition), parameters.viscosity),
   };
 }
@@ -124,7 +132,7 @@ export function decodeProbes(
 ): Pick<Measurements, 'probes' | 'probeMedia'> {
   const probeMedia = Array.from(
     { length: probeCount },
-    (_, index) => MEDIA[getTexel(values, index * TEXELS_PER_PROBE + VELOCITY_SLOT)[3]] ?? 'air',
+    (_, index) => MEDIA[getTexel(values, index * TEXELS_PER_PROBE + SCALAR_SLOTS.medium)[3]] ?? 'air',
   );
   const probes = probeMedia.map((medium, index) =>
     medium === 'liquid' ? decodeReading(values, index * TEXELS_PER_PROBE, inputs) : null,

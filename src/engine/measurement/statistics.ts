@@ -1,18 +1,20 @@
 import type { Measurements, ValueRange } from '../../model/measurements';
 import { scaleVector, ZERO_VECTOR } from '../../model/vector';
-import { BLOCKS_GLSL } from '../solver/grid/tiles';
+import { BLOCKS_GLSL, TILE_ACTIVITY_GLSL } from '../solver/grid/tiles';
 import { FIELDS_GLSL } from './fields';
+import { decodeSolidForce } from './solidForce';
 import { getTexel } from './texels';
 
 /**
- * Texel 0 sums [first moments, volume] and texel 1 sums [kinetic energy]. Texels 2 and 3 are maxima, of [−p, p, −p′, p′]
- * and [−speed, speed, −vorticity, vorticity], where p′ is the dynamic pressure.
+ * Each block pass gives two texels. Mass: sums of [first moments, volume] and maxima of [−p, p, −p′, p′], where p′ is
+ * the dynamic pressure. Motion: the kinetic energy and maxima of [−speed, speed, −vorticity, vorticity]. Then the force
+ * on the solids.
  */
-export const STATISTICS_TEXEL_COUNT = 4;
+export const STATISTICS_TEXEL_COUNT = 6;
 
 const BLOCK_LOOP_GLSL = /* glsl */ `
 ${FIELDS_GLSL}
-${BLOCKS_GLSL}
+${TILE_ACTIVITY_GLSL}
 layout(location = 0) out uvec4 sumWords;
 layout(location = 1) out uvec4 maximumWords;
 
@@ -21,11 +23,11 @@ vec2 computeRangeValues(ivec3 cell);
 
 void main() {
   ivec3 origin = getBlockOrigin(ivec2(gl_FragCoord.xy));
-  int cellCount = 256 * int((fetchOccupancy(origin) >> WET_SHIFT) & 1u);
+  int cellCount = isColumnTileActive(origin) ? 256 : 0;
   vec4 sums = vec4(0.0);
   vec4 maxima = vec4(-1e30);
   for (int index = 0; index < cellCount; index++) {
-    ivec3 cell = origin + ivec3(index & 7, index >> 6, (index >> 3) & 7);
+    ivec3 cell = getBlockCell(origin, index);
     float openVolume = readOpenVolume(cell);
     sums += openVolume * readFraction(cell) * computeSummands(cell);
     vec4 candidates = computeRangeValues(cell).xxyy * vec4(-1.0, 1.0, -1.0, 1.0);
@@ -57,25 +59,26 @@ vec2 computeRangeValues(ivec3 cell) {
   return vec2(length(readVelocity(cell)), length(readVorticity(cell)));
 }`;
 
+/** Reduces the two outputs of a block pass to two texels. */
 export const TOTALS_FRAGMENT = /* glsl */ `
 ${BLOCKS_GLSL}
 out uvec4 totalWords;
 
 void main() {
-  mat4 totals = mat4(vec4(0.0), vec4(0.0), vec4(-1e30), vec4(-1e30));
+  bool isFirst = (int(gl_FragCoord.x) & 1) == 0;
+  vec4 sum = vec4(0.0);
+  vec4 maximum = vec4(-1e30);
   for (int layer = 0; layer < BLOCK_COUNT.y; layer++) {
-    mat2x4 layerSums = mat2x4(0.0); // Partial sums limit rounding.
+    vec4 layerSum = vec4(0.0); // Partial sums limit rounding.
     for (int index = 0; index < BLOCKS_PER_LAYER; index++) {
       ivec2 texel = ivec2(index, layer);
-      layerSums[0] += uintBitsToFloat(texelFetch(massSums, texel, 0));
-      layerSums[1] += uintBitsToFloat(texelFetch(motionSums, texel, 0));
-      totals[2] = max(totals[2], uintBitsToFloat(texelFetch(massMaxima, texel, 0)));
-      totals[3] = max(totals[3], uintBitsToFloat(texelFetch(motionMaxima, texel, 0)));
+      vec4 value = uintBitsToFloat(isFirst ? texelFetch(firstBlocks, texel, 0) : texelFetch(secondBlocks, texel, 0));
+      layerSum += value;
+      maximum = max(maximum, value);
     }
-    totals[0] += layerSums[0];
-    totals[1] += layerSums[1];
+    sum += layerSum;
   }
-  totalWords = floatBitsToUint(totals[int(gl_FragCoord.x)]);
+  totalWords = floatBitsToUint(!isFirst && maximumFlag > 0.0 ? maximum : sum);
 }`;
 
 function decodeRange(negatedMin: number, max: number): ValueRange {
@@ -84,13 +87,14 @@ function decodeRange(negatedMin: number, max: number): ValueRange {
 
 export function decodeStatistics(
   values: Float32Array,
-): Pick<Measurements, 'volume' | 'kineticEnergy' | 'centerOfMass' | 'ranges'> {
+): Pick<Measurements, 'volume' | 'kineticEnergy' | 'centerOfMass' | 'solidForce' | 'ranges'> {
   const [momentX, momentY, momentZ, volume] = getTexel(values, 0);
-  const pressures = getTexel(values, 2);
+  const pressures = getTexel(values, 1);
   const motions = getTexel(values, 3);
   return {
     volume,
-    kineticEnergy: getTexel(values, 1)[0],
+    kineticEnergy: getTexel(values, 2)[0],
+    solidForce: decodeSolidForce(values, 4),
     centerOfMass: volume > 0 ? scaleVector([momentX, momentY, momentZ], 1 / volume) : ZERO_VECTOR,
     ranges: {
       pressure: decodeRange(pressures[0], pressures[1]),

@@ -3,6 +3,7 @@ import { formatFloat } from '../gpu/glsl';
 import type { RenderTarget } from '../gpu/target';
 import { MAX_STEPS_PER_FRAME } from '../simulationTypes';
 import type { SolverContext } from './context';
+import { CLOCK_GLSL } from './grid/clock';
 import { COLUMNS_GLSL } from './grid/columns';
 import { FACES_GLSL } from './grid/faces';
 import { BLOCKS_GLSL, TILE_ACTIVITY_GLSL } from './grid/tiles';
@@ -54,13 +55,14 @@ void main() {
 
 const CLOCK_FRAGMENT = /* glsl */ `
 ${BLOCKS_GLSL}
-const int HISTORY_LENGTH = ${MAX_STEPS_PER_FRAME};
+${CLOCK_GLSL}
 const uint INFINITY_BITS = 0x7f800000u;
 out uvec4 clockWords;
 
 void main() {
   int texel = int(gl_FragCoord.x);
-  bool isCurrent = texel == 0 || texel == 1 + int(nextStepCount) % HISTORY_LENGTH;
+  float nextStepCount = completedStepCount + 1.0;
+  bool isCurrent = texel == 0 || texel == getRecordTexel(nextStepCount).x;
   uint speedBits = 0u;
   vec2 sums = vec2(0.0);
   for (int layer = 0; layer < (isCurrent ? BLOCK_COUNT.y : 0); layer++) {
@@ -73,10 +75,9 @@ void main() {
   bool isFinite = speedBits < INFINITY_BITS && (floatBitsToUint(sums.x) & INFINITY_BITS) != INFINITY_BITS;
   float maxSpeed = isFinite ? sqrt(uintBitsToFloat(speedBits)) : -1.0;
   float timeStep = min(${formatFloat(MAX_TIME_STEP)}, ${formatFloat(COURANT_NUMBER)} * CELL_SIZE / max(maxSpeed, 1e-9));
-  vec2 previous = uintBitsToFloat(texelFetch(clockField, ivec2(0), 0).xy);
-  float time = nextStepCount == 0.0 ? 0.0 : previous.x + previous.y;
+  float time = nextStepCount == 0.0 ? 0.0 : readTime() + readTimeStep();
   vec4 current = vec4(time, timeStep, sums / float(GRID_SIZE * GRID_SIZE * GRID_SIZE));
-  vec4 record = vec4(previous.y, timeStep, maxSpeed, nextStepCount);
+  vec4 record = vec4(readTimeStep(), timeStep, maxSpeed, nextStepCount);
   clockWords = isCurrent ? floatBitsToUint(texel == 0 ? current : record) : texelFetch(clockField, ivec2(texel, 0), 0);
 }`;
 

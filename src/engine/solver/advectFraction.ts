@@ -1,4 +1,6 @@
-import type { DrawTiles, SolverContext } from './context';
+import type { RenderTarget } from '../gpu/target';
+import { createUniforms } from '../gpu/uniforms';
+import type { SolverContext } from './context';
 import { repeatForAxes } from './grid/cells';
 import { FACES_GLSL } from './grid/faces';
 import { SOLIDS_GLSL } from './scene/solids';
@@ -12,6 +14,11 @@ ${SOLIDS_GLSL}
 ${SOURCES_GLSL}
 const float SMALLEST_FRACTION = 1e-5;
 out uvec4 fractionWords;
+
+// s. A sudden drop of dt would exceed the Courant limit, hence the bound.
+float getDriftTime() {
+  return 0.5 * min(readPreviousTimeStep(), 2.0 * readTimeStep()) + stepShare * readTimeStep();
+}
 
 // The area of the unit square behind a line. slope ≤ ½ is the smaller normal component, when the two sum to 1.
 vec4 computeCutArea(vec4 offset, vec4 slope) {
@@ -47,13 +54,13 @@ vec4 computeSlabVolume(vec4 fraction, mat3x4 normal, int axisIndex, mat3x4 displ
 
 // Cell volumes that cross the lower faces of the column at base, toward the upper cells.
 vec4 computeFlux(ivec3 base, int axisIndex, vec4 lowerFraction, vec4 upperFraction, uvec4 lowerWords, uvec4 upperWords) {
-  float cellsPerSpeed = readTimeStep() / CELL_SIZE;
+  float cellsPerSpeed = getDriftTime() / CELL_SIZE;
   mat3x4 displacement = fetchColumnVelocity(velocityField, base) * cellsPerSpeed;
   // Spray just above the surface would hover in the extrapolated velocity: it sinks at the speed of a short fall.
   vec4 towardSurface = vec4(ivec4(upperWords >> ATTACHED_SHIFT) - ivec4(lowerWords >> ATTACHED_SHIFT));
   float settling = downDirection[axisIndex] * min(0.5 * sqrt(length(gravityVector) * CELL_SIZE) * cellsPerSpeed, 0.25);
   displacement[axisIndex] += towardSurface * max(towardSurface * settling, 0.0) * (1.0 - floodedFlag);
-  vec4 courant = clamp(displacement[axisIndex], -0.55, 0.55);
+  vec4 courant = clamp(displacement[axisIndex], -0.75, 0.75);
   displacement[axisIndex] = courant;
 
   bvec4 isForward = greaterThan(courant, vec4(0.0));
@@ -76,7 +83,7 @@ void main() {
   fetchSides(normalField, base, GRID_SIZE, sideNormals);
 
   vec4 capacity = fetchCapacity(base);
-  vec4 gain = readTimeStep() * computeColumnSourceRate(base, capacity);
+  vec4 gain = getDriftTime() * computeColumnSourceRate(base, capacity);
   // Inside a solid the level continues horizontally, and an outflow cell copies the cell upstream.
   vec4 continuation = vec4(0.0);
   vec4 upstream = vec4(0.0);
@@ -102,7 +109,18 @@ void main() {
   fractionWords = floatBitsToUint(mix(next, vec4(0.0), lessThan(abs(next), vec4(SMALLEST_FRACTION))));
 }`;
 
-/** Moves the volume fraction by face fluxes. It is never clamped, so the liquid's mass is conserved. */
-export function createFractionAdvection(context: SolverContext): DrawTiles {
-  return context.createTilePass('advectFraction', 'columns', FRAGMENT);
+/**
+ * Moves the volume fraction from the middle of the previous step to `stepShare` of the way through this one. Storing it
+ * half a step apart from the velocity makes the scheme a leapfrog, which is second order and does not damp waves.
+ */
+export type AdvectFraction = (target: RenderTarget, stepShare: number) => void;
+
+/** The fraction changes by face fluxes and is never clamped, so the liquid's mass is conserved. */
+export function createFractionAdvection(context: SolverContext): AdvectFraction {
+  const uniforms = createUniforms({ stepShare: 'float' });
+  const drawFraction = context.createTilePass('advectFraction', 'columns', FRAGMENT, uniforms);
+  return (target, stepShare) => {
+    uniforms.stepShare.setScalar(stepShare);
+    drawFraction(target);
+  };
 }

@@ -27,25 +27,6 @@ vec4 getLargest(mat3x4 values) {
   return max(values[0], max(values[1], values[2]));
 }
 
-// A three-cell height function along the axis nearest to gravity. Where a wall or a steep slope cuts it short, the
-// level plane that holds the cell's own fraction takes over, so liquid at rest is exact for any gravity vector.
-vec4 computeLevel(ivec3 base, vec4 fraction, mat3x4 lower, mat3x4 upper) {
-  vec3 steepness = abs(downDirection);
-  bool isVertical = steepness.y >= max(steepness.x, steepness.z);
-  vec3 axis = vec3(isVertical ? STEP_Y : steepness.x >= steepness.z ? STEP_X : STEP_Z);
-  vec4 index = dot(vec3(base), axis) + axis.y * vec4(COLUMN_OFFSETS);
-  bvec4 isLiquid = greaterThanEqual(fraction, vec4(0.5));
-  vec4 deeperGhost = mix(vec4(1.0), fraction, isLiquid);
-  vec4 shallowerGhost = mix(fraction, vec4(0.0), isLiquid);
-  bool isLowerDeeper = dot(downDirection, axis) < 0.0;
-  vec4 lowerSide = mix(lower * axis, isLowerDeeper ? deeperGhost : shallowerGhost, lessThan(index, vec4(0.5)));
-  bvec4 isLast = greaterThan(index, vec4(float(GRID_SIZE) - 1.5));
-  vec4 upperSide = mix(upper * axis, isLowerDeeper ? shallowerGhost : deeperGhost, isLast);
-  vec4 height = 1.5 - fraction - lowerSide - upperSide;
-  vec4 planeHeight = computeCutDistance(fraction, downDirection) / dot(steepness, axis);
-  return mix(max(max(height, planeHeight), 1e-6), min(min(height, planeHeight), -1e-6), isLiquid);
-}
-
 void main() {
   ivec3 base = getTileCell();
   mat3x4 center = fetchFractions(base);
@@ -73,7 +54,8 @@ void main() {
 
   mat3x4 lower = mat3x4(left[1], center[0], back[1]);
   mat3x4 upper = mat3x4(right[1], center[2], front[1]);
-  vec4 level = computeLevel(base, center[1], lower, upper);
+  vec4 level = max(abs(computeCutDistance(center[1], downDirection)) / dot(abs(downDirection), getHeightAxis()), 1e-6);
+  level *= 1.0 - 2.0 * step(0.5, center[1]);
   vec4 smallest = -getLargest(mat3x4(getLargest(-lower), getLargest(-upper), -center[1]));
   if (floodedFlag > 0.0) {
     bool isMiddleOutflow = isOutflowCell(base + STEP_Y);

@@ -16,8 +16,9 @@ export class ClockHistory {
   /** The duration of step n, counted from 1, at index n mod HISTORY_LENGTH. */
   private readonly durations = new Float64Array(HISTORY_LENGTH);
 
-  reset(): void {
-    Object.assign(this.reading, new ClockHistory().reading);
+  copyFrom(source: ClockHistory): void {
+    Object.assign(this.reading, source.reading);
+    this.durations.set(source.durations);
   }
 
   /** Takes in the clock texels as they were after `stepCount` steps. */

@@ -5,6 +5,7 @@ import { createMeasurementPasses } from '../measurement/passes';
 import { TERMS_GLSL } from '../measurement/terms';
 import type { Solver } from '../simulationTypes';
 import { createSolverContext } from './context';
+import { createStateCopier } from './copyState';
 import { createGridGlsl } from './grid/cells';
 import { GpuSimulation, type Workspace } from './simulation';
 import { createState } from './state';
@@ -16,9 +17,11 @@ export function createSolver(device: Device, gridSize: GridSize): Solver {
   const workspace: Workspace = {
     context,
     stepper: createStepper(context),
+    copyState: createStateCopier(context),
     measurementPasses: createMeasurementPasses(context),
     next: createState(context),
     trialInputs: null,
+    synchronizedInputs: null,
     loadedInputs: null,
   };
   return {

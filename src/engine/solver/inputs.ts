@@ -38,6 +38,21 @@ export function computeAppliedGravity({ definition, parameters: { gravity, press
   return [isPeriodic('x') ? gravity[0] : 0, isPeriodic('y') ? gravity[1] : 0, isPeriodic('z') ? gravity[2] : 0];
 }
 
+/** The definition with its inflow, and the stream that it starts with, at `parameters.streamSpeed`. */
+export function applyStreamSpeed({ definition, parameters: { streamSpeed } }: Inputs): SceneDefinition {
+  const { walls = {}, initialVelocity } = definition;
+  const [name, inflow] = Object.entries(walls).find(([, wall]) => wall.type === 'inflow') ?? [];
+  if (streamSpeed === undefined || !name || inflow?.type !== 'inflow') return definition;
+  return {
+    ...definition,
+    walls: { ...walls, [name]: { ...inflow, speed: streamSpeed } },
+    initialVelocity:
+      initialVelocity?.type === 'uniform' && inflow.speed > 0
+        ? { type: 'uniform', velocity: scaleVector(initialVelocity.velocity, streamSpeed / inflow.speed) }
+        : initialVelocity,
+  };
+}
+
 function loadInterval(uniform: ValueUniform, { startTime, endTime }: TimeInterval, index = 0): void {
   uniform.setVector([startTime, endTime], 2 * index);
 }
@@ -72,7 +87,7 @@ function loadCommands(uniforms: SolverUniforms, { definition, parameters, stir, 
 
 export function loadInputs(uniforms: SolverUniforms, inputs: Inputs): void {
   const { definition, parameters } = inputs;
-  loadWalls(uniforms, definition);
+  loadWalls(uniforms, applyStreamSpeed(inputs));
   loadSolidMotions(uniforms, definition.solids ?? []);
   loadCommands(uniforms, inputs);
   uniforms.gravityVector.setVector(parameters.gravity);

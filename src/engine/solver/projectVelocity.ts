@@ -22,7 +22,7 @@ uvec3 fetchLowerWords(usampler2D field, ivec3 cell) {
 vec3 computePressureAcceleration(usampler2D pressures, usampler2D levels, ivec3 cell) {
   vec4 lowerLevels = uintBitsToFloat(fetchLowerWords(levels, cell)).xyzz;
   float level = fetchScalar(levels, cell);
-  vec3 ghostFactor = computeGhostFactor(min(lowerLevels, level), max(lowerLevels, level)).xyz;
+  vec3 ghostFactor = computeGhostFactor(min(lowerLevels, level), max(lowerLevels, level), getHeightAxis().xyzz).xyz;
   return ghostFactor * (uintBitsToFloat(fetchLowerWords(pressures, cell)) - fetchScalar(pressures, cell)) / CELL_SIZE;
 }`,
 );

@@ -4,10 +4,17 @@ import { isFlooded, type PourInput, type SceneDefinition, type StirInput } from 
 import { ZERO_VECTOR, type Vec3 } from '../../model/vector';
 import { MeasurementChannels } from '../measurement/channels';
 import type { MeasurementPasses } from '../measurement/passes';
-import { MAX_STEPS_PER_FRAME, PROBE_CAPACITY, type MeasurementDetail, type Simulation } from '../simulationTypes';
+import {
+  MAX_STEPS_PER_FRAME,
+  PROBE_CAPACITY,
+  type MeasurementDetail,
+  type Simulation,
+  type Snapshot,
+} from '../simulationTypes';
 import { ClockHistory } from './clockHistory';
 import type { SolverContext } from './context';
-import { computeAppliedGravity, loadInputs, type Inputs } from './inputs';
+import type { CopyState } from './copyState';
+import { applyStreamSpeed, computeAppliedGravity, loadInputs, type Inputs } from './inputs';
 import { createGeometry, type Geometry } from './scene/buildGeometry';
 import { applyEvents, findScriptPosition, type ScriptPosition } from './script';
 import { bindState, createState, listStateTargets, type State } from './state';
@@ -18,11 +25,13 @@ import { COLD_CYCLE_COUNT, computeGuessScale, countCycles, countDiffusionSweeps,
 export interface Workspace {
   readonly context: SolverContext;
   readonly stepper: Stepper;
+  readonly copyState: CopyState;
   readonly measurementPasses: MeasurementPasses;
   /** Receives each trial step. Committing the step swaps it with the simulation's state. */
   readonly next: State;
-  /** The inputs of the trial step in `next`, and those in the uniforms. */
+  /** The inputs of the trial step in `next`, those of `currentFractionField`, and those in the uniforms. */
   trialInputs: Inputs | null;
+  synchronizedInputs: Inputs | null;
   loadedInputs: Inputs | null;
 }
 
@@ -80,16 +89,16 @@ export class GpuSimulation implements Simulation {
     this.issuedStepCount = 0;
     this.solvedGravity = null;
     this.hasFreeVolume = !isFlooded(definition);
-    this.history.reset();
+    this.history.copyFrom(new ClockHistory());
     this.channels.cancelRequest();
 
     // The initial projection only makes the velocity divergence-free: no force or command acts in it.
     this.inputs = { definition, parameters: { ...parameters, pressureOn: true }, stir: null, pour: null, commands: [] };
     this.bindUniforms();
     uniforms.appliedGravity.setVector(ZERO_VECTOR);
-    uniforms.nextStepCount.setScalar(0);
+    uniforms.completedStepCount.setScalar(-1);
     uniforms.resetFlag.setScalar(1);
-    workspace.stepper.computeInitialState(this.state, workspace.next, this.geometry, definition);
+    workspace.stepper.computeInitialState(this.state, workspace.next, this.geometry, applyStreamSpeed(this.inputs));
     uniforms.resetFlag.setScalar(0);
     this.swapState(true);
 
@@ -152,11 +161,37 @@ export class GpuSimulation implements Simulation {
     else this.bindUniforms();
     const { motion } = this.issuedStepCount === 0 ? this.workspace.next : this.state;
     this.workspace.context.uniforms.solvedPressureField.texture = motion.pressure.texture;
+    if (this.workspace.synchronizedInputs !== this.inputs) this.workspace.stepper.synchronizeFraction();
+    this.workspace.synchronizedInputs = this.inputs;
   }
 
   bindTerms(): void {
     this.runTrialStep();
     this.bindFields();
+  }
+
+  saveSnapshot(): Snapshot {
+    const { workspace, inputs, script, solvedGravity, hasFreeVolume, issuedStepCount } = this;
+    if (issuedStepCount !== this.clock.stepCount) {
+      throw new Error(`saveSnapshot needs clock.stepCount ${issuedStepCount}, received ${this.clock.stepCount}`);
+    }
+    const state = createState(workspace.context);
+    const history = new ClockHistory();
+    workspace.copyState(this.state, state);
+    history.copyFrom(this.history);
+    return {
+      clock: history.reading,
+      restore: () => {
+        workspace.copyState(state, this.state);
+        this.history.copyFrom(history);
+        this.channels.cancelRequest();
+        Object.assign(this, { script, solvedGravity, hasFreeVolume, issuedStepCount, resetCount: this.resetCount + 1 });
+        this.changeInputs(inputs);
+      },
+      dispose: () => {
+        for (const target of listStateTargets(state)) workspace.context.device.deleteTarget(target);
+      },
+    };
   }
 
   dispose(): void {
@@ -182,6 +217,7 @@ export class GpuSimulation implements Simulation {
     if (workspace.loadedInputs !== inputs) loadInputs(uniforms, inputs);
     workspace.loadedInputs = inputs;
     bindState(uniforms, this.state);
+    uniforms.completedStepCount.setScalar(this.issuedStepCount);
     uniforms.apertureField.texture = geometry.fine.texture;
     uniforms.solidField.texture = geometry.fine.secondTexture;
   }
@@ -208,7 +244,6 @@ export class GpuSimulation implements Simulation {
     this.planStep();
     uniforms.previousAppliedGravity.setVector(this.solvedGravity ?? ZERO_VECTOR);
     uniforms.fusedDiffusionFlag.setScalar(Number(plan.sweepCount === 0));
-    uniforms.nextStepCount.setScalar(this.issuedStepCount + 1);
     workspace.stepper.computeStep(this.state, workspace.next, this.geometry, plan);
     workspace.trialInputs = this.inputs;
   }
@@ -219,6 +254,7 @@ export class GpuSimulation implements Simulation {
     state.motion = workspace.next.motion;
     workspace.next.motion = motion;
     workspace.trialInputs = null;
+    workspace.synchronizedInputs = null;
     if (!includesLiquid) return;
     state.liquid = workspace.next.liquid;
     workspace.next.liquid = liquid;

@@ -8,6 +8,7 @@ import { createSurfaceBuilder } from './buildSurface';
 import type { SolverContext } from './context';
 import { createDiffusion } from './diffuseVelocity';
 import { createCellTarget } from './grid/cells';
+import { createColumnTarget } from './grid/columns';
 import { createPressureSolver } from './pressure/solvePressure';
 import { createProjection } from './projectVelocity';
 import { createGeometryBuilder, type Geometry } from './scene/buildGeometry';
@@ -15,10 +16,12 @@ import { createTankFiller } from './scene/fillTank';
 import { bindNextState, type State } from './state';
 import { COLD_CYCLE_COUNT, type StepPlan } from './stepPlan';
 
-/** Both methods expect `state` and the simulation's uniforms to be bound. They read `state` and write only `next`. */
+/** Each method expects `state` and the simulation's uniforms to be bound. A step reads `state` and writes `next`. */
 export interface Stepper {
   computeStep(state: State, next: State, geometry: Geometry, plan: StepPlan): void;
   computeInitialState(state: State, next: State, geometry: Geometry, definition: SceneDefinition): void;
+  /** Brings the fraction to the state's own time, in `currentFractionField`. */
+  synchronizeFraction(): void;
 }
 
 /** ∂u/∂t = −(u·∇)u + g + ν∇²u − ∇p/ρ, with ∇·u = 0. */
@@ -39,6 +42,8 @@ export function createStepper(context: SolverContext): Stepper {
   const undiffused = createCellTarget(device, gridSize);
   const diffused = createCellTarget(device, gridSize);
   const scratch = createCellTarget(device, gridSize);
+  const currentFraction = createColumnTarget(device, gridSize);
+  uniforms.currentFractionField.texture = currentFraction.texture;
   uniforms.undiffusedField.texture = undiffused.texture;
   uniforms.diffusedField.texture = diffused.texture;
 
@@ -63,7 +68,7 @@ export function createStepper(context: SolverContext): Stepper {
     computeStep(state, next, geometry, plan) {
       bindNextState(uniforms, (plan.movesLiquid ? next : state).liquid, next.motion);
       if (plan.movesLiquid) {
-        advectFraction(next.liquid.fraction);
+        advectFraction(next.liquid.fraction, 0.5);
         buildSurface(next.liquid.surface);
       }
       advectVelocity(plan.hasForces ? scratch : undiffused);
@@ -72,6 +77,10 @@ export function createStepper(context: SolverContext): Stepper {
       uniforms.stageField.texture = undiffused.texture;
       if (plan.sweepCount > 0) diffuseVelocity(plan.sweepCount, diffused, scratch, next.motion.velocity);
       finishStep(state, next, geometry, plan.cycleCount, plan.guessScale);
+    },
+
+    synchronizeFraction() {
+      advectFraction(currentFraction, 0);
     },
 
     computeInitialState(state, next, geometry, definition) {

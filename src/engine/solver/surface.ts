@@ -2,8 +2,8 @@ import { guardGlsl } from '../gpu/glsl';
 import { COLUMNS_GLSL } from './grid/columns';
 
 /**
- * A word of the level set is the cell centre's height above the surface, in cells, negative in the liquid, with two
- * flags in its lowest bits. A word of `normalField` holds the outward normal in 10 bits per axis, and one flag.
+ * A word of the level set is the cell centre's height, in cells, above the level plane that holds the cell's
+ * volume fraction, with two flags in its lowest bits. A word of `normalField` holds the outward normal in 10 bits per axis, and one flag.
  */
 export const SURFACE_GLSL = guardGlsl(
   'SURFACE_GLSL',
@@ -23,9 +23,34 @@ mat3x4 decodeNormals(uvec4 words) {
   return mat3x4(vec4((bits << 22) >> 22), vec4((bits << 12) >> 22), vec4((bits << 2) >> 22)) / 511.0;
 }
 
+// The unit vector of the axis nearest to gravity.
+vec3 getHeightAxis() {
+  vec3 steepness = abs(downDirection);
+  return vec3(steepness.y >= max(steepness.x, steepness.z) ? STEP_Y : steepness.x >= steepness.z ? STEP_X : STEP_Z);
+}
+
+// The change of level over one cell along each axis, for a level surface: 1 along the height axis.
+vec3 getLevelSlopes() {
+  return abs(downDirection) / dot(abs(downDirection), getHeightAxis());
+}
+
 // 1/θ, where θ is the share of the way from a liquid cell's centre to an air cell's centre that lies in the liquid.
-vec4 computeGhostFactor(vec4 liquidLevel, vec4 airLevel) {
-  return min(1.0 + max(airLevel, 0.0) / max(-liquidLevel, 1e-9), 1e3);
+// Exact for liquid at rest under any gravity vector.
+vec4 computeGhostFactor(vec4 liquidLevel, vec4 airLevel, vec4 isHeightAxis) {
+  vec3 slopes = getLevelSlopes();
+  float largestLevel = 0.5 * (slopes.x + slopes.y + slopes.z);
+  vec4 depth = max(-liquidLevel, 1e-9);
+  vec4 height = max(airLevel, 0.0);
+  // The level of a full or empty cell is only a bound, so that cell takes whatever the two levels lack of one cell.
+  vec4 liquidMargin = max(largestLevel - depth, 1e-6);
+  vec4 airMargin = max(largestLevel - height, 1e-6);
+  vec4 deficit = max(1.0 - depth - height, 0.0) / (liquidMargin + airMargin);
+  // Across the height axis this holds only for a surface that is steeper than a level one can be.
+  vec3 sideSlopes = slopes - getHeightAxis();
+  float restMargin = max(largestLevel - max(sideSlopes.x, max(sideSlopes.y, sideSlopes.z)), 1e-6);
+  deficit *= max(1.0 - 2.0 * min(liquidMargin, airMargin) / restMargin, isHeightAxis);
+  vec4 factor = 1.0 + (height + deficit * liquidMargin) / (depth + deficit * airMargin);
+  return mix(min(factor, 1e3), vec4(1.0), lessThan(airLevel, vec4(0.0)));
 }
 
 // The divergence, in 1/s, that empties overfilled cells and closes voids inside the liquid.

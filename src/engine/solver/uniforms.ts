@@ -20,12 +20,14 @@ const UNIFORM_TYPES = {
   stageField: 'usampler2D',
   undiffusedField: 'usampler2D',
   diffusedField: 'usampler2D',
-  /** The pressure that the renderer and the statistics read. */
+  // What the renderer and the measurements read.
+  currentFractionField: 'usampler2D',
   solvedPressureField: 'usampler2D',
 
   /** 1 during a reset, when the occupancy of the blocks is not known yet. */
   resetFlag: 'float',
-  nextStepCount: 'float',
+  /** −1 during a reset. */
+  completedStepCount: 'float',
 
   // The scene.
   apertureField: 'usampler2D',

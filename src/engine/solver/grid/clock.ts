@@ -1,4 +1,5 @@
 import { guardGlsl } from '../../gpu/glsl';
+import { MAX_STEPS_PER_FRAME } from '../../simulationTypes';
 
 /** Reads texel 0 of the clock. Tile passes define CLOCK_STATE as a varying, which saves a fetch per cell. */
 export const CLOCK_GLSL = guardGlsl(
@@ -16,6 +17,15 @@ float readTime() {
 // s.
 float readTimeStep() {
   return CLOCK_STATE.y;
+}
+
+ivec2 getRecordTexel(float stepCount) {
+  return ivec2(1 + int(stepCount) % ${MAX_STEPS_PER_FRAME}, 0);
+}
+
+// s.
+float readPreviousTimeStep() {
+  return completedStepCount > 0.0 ? uintBitsToFloat(texelFetch(clockField, getRecordTexel(completedStepCount), 0).x) : 0.0;
 }
 
 // The share of the tank that lies below the surface, submerged solids included.

@@ -33,6 +33,11 @@ ivec3 getBlockOrigin(ivec2 texel) {
   return BLOCK_SIZE * ivec3(texel.x % BLOCK_COUNT.x, texel.y, texel.x / BLOCK_COUNT.x);
 }
 
+// Cell 0 to 255 of a block.
+ivec3 getBlockCell(ivec3 origin, int index) {
+  return origin + ivec3(index & 7, index >> 6, (index >> 3) & 7);
+}
+
 uint fetchOccupancy(ivec3 cell) {
   ivec3 block = wrapCell(cell, GRID_SIZE) >> ivec3(3, 2, 3);
   return texelFetch(blockField, ivec2(block.x + BLOCK_COUNT.x * block.z, block.y), 0).x;

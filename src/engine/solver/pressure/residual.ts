@@ -60,7 +60,7 @@ void main() {
     vec4 aperture = decodeApertures(apertures, side);
     vec4 liquidAperture = aperture * vec4(ivec4(sideLevels[side] >> 31));
     residual += liquidAperture * (transformGuess(sideGuesses[side]) - guess);
-    dirichlet += (aperture - liquidAperture) * computeGhostFactor(level, uintBitsToFloat(sideLevels[side]));
+    dirichlet += (aperture - liquidAperture) * computeGhostFactor(level, uintBitsToFloat(sideLevels[side]), vec4(getHeightAxis()[side >> 1]));
   }
   residual -= dirichlet * guess;
 

@@ -42,10 +42,15 @@ vec4 fetchCapacity(ivec3 base) {
   return max(1.0 - (6.0 - wallCount - sum) / (6.0 - wallCount), 0.5 * widest) * step(1e-3, widest);
 }
 
+// Row 0 holds the −x, −y and −z faces of one cell, and row 1 the opposite ones.
+mat2x3 fetchApertures(ivec3 cell) {
+  ivec3 pairs = ivec3(fetchWord(apertureField, cell, GRID_SIZE)) >> ivec3(0, 10, 20);
+  return mat2x3(vec3(pairs & 31), vec3((pairs >> 5) & 31)) / 31.0;
+}
+
 // 1 for each of the −x, −y and −z faces that liquid can cross.
 vec3 fetchOpenFaces(ivec3 cell) {
-  int word = int(fetchWord(apertureField, cell, GRID_SIZE));
-  return vec3(notEqual((ivec3(word) >> ivec3(0, 10, 20)) & 31, ivec3(0)));
+  return step(1e-3, fetchApertures(cell)[0]);
 }
 
 vec3 fetchSolidDistances(ivec3 cell) {
