@@ -2,7 +2,7 @@ import { MAX_STEPS_PER_FRAME, type MeasurementDetail, type Simulation } from '..
 import type { Measurements } from '../../src/model/measurements';
 import { MAX_TIME_STEP, type PhysicsParameters } from '../../src/model/physics';
 import type { PourInput, SceneDefinition, StirInput } from '../../src/model/sceneDefinition';
-import type { Vec3 } from '../../src/model/vector';
+import { ZERO_VECTOR, type Vec3 } from '../../src/model/vector';
 
 export interface FakeStep {
   readonly timeStep: number;
@@ -20,6 +20,7 @@ export class FakeSimulation implements Simulation {
   /** Values that the following measurements report. */
   overrides: Partial<Measurements> = {};
   private stir: StirInput | null = null;
+  private stirArgument: StirInput | null = null;
   private pour: PourInput | null = null;
   private time = 0;
   private request: { detail: MeasurementDetail; time: number; stepCount: number; probeCount: number } | null = null;
@@ -38,7 +39,7 @@ export class FakeSimulation implements Simulation {
   reset(definition: SceneDefinition, parameters: PhysicsParameters): void {
     Object.assign(this, { definition, parameters, steps: [], overrides: {}, time: 0, request: null });
     Object.assign(this.clock, { time: 0, stepCount: 0, isFinite: true });
-    this.stir = this.pour = null;
+    this.stir = this.stirArgument = this.pour = null;
     this.resetCount++;
   }
 
@@ -47,6 +48,8 @@ export class FakeSimulation implements Simulation {
   }
 
   setStir(stir: StirInput | null): void {
+    if (stir === this.stirArgument) return;
+    this.stirArgument = stir;
     this.stir = stir && { from: [...stir.from], to: [...stir.to], velocity: stir.velocity };
   }
 
@@ -89,11 +92,16 @@ export class FakeSimulation implements Simulation {
       isFull: false,
       kineticEnergy: 0,
       centerOfMass: [0.5, 0.25, 0.5],
+      solidForce: { pressure: ZERO_VECTOR, viscous: ZERO_VECTOR, buoyancy: ZERO_VECTOR },
       ranges: { speed: range, pressure: range, dynamicPressure: range, vorticity: range },
       probes: Array.from({ length: probeCount }, () => null),
       probeMedia: Array.from({ length: probeCount }, () => 'air'),
       ...this.overrides,
     };
+  }
+
+  saveSnapshot(): never {
+    throw new Error('FakeSimulation has no state to save');
   }
 
   bindFields(): void {}

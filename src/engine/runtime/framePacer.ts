@@ -11,6 +11,7 @@ export class FramePacer {
   private frameStartTime: number;
   /** The steps of the frame being timed. Null when its duration says nothing about the cost of an ordinary frame. */
   private timedStepCount: number | null = null;
+  private isTimedFrameLimited = false;
 
   constructor(private readonly clock: Clock) {
     this.frameStartTime = clock.getTime();
@@ -38,17 +39,17 @@ export class FramePacer {
     this.restartTiming();
     const frameTime = this.frameStartTime - frameStartTime;
     if (timedStepCount === null) return Math.min(frameTime, MAX_FRAME_TIME);
-    if (experiment.isHidden) stepBudget.recordFrame(frameTime, timedStepCount, 1);
-    else {
-      if (renderScale.isAtMinimum || frameTime <= MAX_FRAME_TIME)
-        stepBudget.recordFrame(frameTime, timedStepCount, speed);
-      renderScale.recordFrame(frameTime, viewSize.pixelRatio, stepBudget.isExhausted);
+    const { isHidden = false } = experiment;
+    if (isHidden || renderScale.isAtMinimum || frameTime <= MAX_FRAME_TIME) {
+      stepBudget.recordFrame(frameTime, timedStepCount, isHidden ? 1 : speed, this.isTimedFrameLimited);
     }
+    if (!isHidden) renderScale.recordFrame(frameTime, viewSize.pixelRatio, stepBudget.isExhausted);
     return frameTime;
   }
 
   /** Marks the current frame as an ordinary one, which ran `stepCount` steps. */
-  timeFrame(stepCount: number): void {
+  timeFrame(stepCount: number, isLimitedByBudget = false): void {
+    this.isTimedFrameLimited = isLimitedByBudget;
     this.timedStepCount = stepCount;
   }
 }

@@ -16,6 +16,8 @@ export class Playback {
   advancedTime = 0;
   /** True when the latest `advanceRuns` is expected to have brought a run to its next stop time. */
   hasReachedStop = false;
+  /** True when the budget kept the latest `advanceRuns` from covering its real time. */
+  isLimited = false;
   private targetTime: number | null = null;
   private readonly sweep = new StirSweep();
 
@@ -49,6 +51,7 @@ export class Playback {
     this.targetTime = targetTime;
     this.advancedTime = targetTime - previousTarget;
     this.hasReachedStop = false;
+    this.isLimited = duration === maxDuration;
 
     const stepCounts = runs.map(({ simulation: { clock } }) =>
       Math.min(Math.round((targetTime - clock.time) / clock.timeStep), Math.ceil(maxDuration / clock.timeStep)),

@@ -3,7 +3,7 @@ import type { LegendRange } from '../../model/colorMaps';
 import type { Clock } from '../../services/clock';
 import { MAX_RENDER_SCALE, type DisplayOptions, type DrawOptions } from '../renderer/rendererTypes';
 import type { Run } from './run';
-import type { Engine, RuntimeControls, ViewSettings, ViewSize } from './runtimeTypes';
+import type { Engine, RuntimeControls, ViewSize } from './runtimeTypes';
 
 /** A paused view is redrawn at full quality when it has not changed for this many ms. */
 const REFINE_DELAY = 200;
@@ -31,7 +31,7 @@ export type Overlay = Pick<DisplayOptions, 'stir' | 'pour'> & { readonly colorFi
 
 /** Draws the runs when the picture has changed: at the adaptive scale first, and at full quality once it is at rest. */
 export class Presenter {
-  private drawnSettings: ViewSettings | null = null;
+  private drawnSettings: RuntimeControls | null = null;
   private drawnLegend: LegendRange | null = null;
   /** When the view was last drawn below full quality. Null once it has been refined. */
   private draftTime: number | null = null;
@@ -53,9 +53,10 @@ export class Presenter {
     this.drawnSettings = null;
   }
 
-  isOutdated({ viewSize, frames, camera, display }: ViewSettings, legend: LegendRange | null): boolean {
+  isOutdated({ viewSize, frames, camera, display, experiment }: RuntimeControls, legend: LegendRange | null): boolean {
     const { drawnSettings: drawn, drawnLegend } = this;
     if (!drawn || legend?.min !== drawnLegend?.min || legend?.max !== drawnLegend?.max) return true;
+    if (experiment.isHidden !== drawn.experiment.isHidden) return true;
     return (
       viewSize !== drawn.viewSize || frames !== drawn.frames || camera !== drawn.camera || display !== drawn.display
     );

@@ -1,18 +1,19 @@
 import { updateLegendRange, type LegendRange } from '../../model/colorMaps';
-import type { Measurements, ScalarField } from '../../model/measurements';
+import type { Measurements } from '../../model/measurements';
 import type { Clock } from '../../services/clock';
 import type { RunSet } from './runSet';
-import { EMPTY_READOUTS, type Probe, type Readouts, type RuntimeControls } from './runtimeTypes';
+import { EMPTY_READOUTS, type DisplaySettings, type Probe, type Readouts, type RuntimeControls } from './runtimeTypes';
 
 /** In ms: just under six frames at 60 Hz. */
 const READOUT_INTERVAL = 95;
 
 function computeLegend(
   previous: LegendRange | null,
-  field: ScalarField | null,
+  { colorField: field, colorRange }: DisplaySettings,
   measurements: readonly Measurements[],
 ): LegendRange | null {
   if (!field || !measurements[0]) return null;
+  if (colorRange) return { ...colorRange, field, recent: colorRange, windowStartTime: measurements[0].time };
   const min = Math.min(...measurements.map(({ ranges }) => ranges[field].min));
   const max = Math.max(...measurements.map(({ ranges }) => ranges[field].max));
   return updateLegendRange(previous, field, { min, max }, measurements[0].time);
@@ -23,6 +24,7 @@ export class ReadoutPublisher {
   readouts = EMPTY_READOUTS;
   /** True when the runs have changed since the last full request. */
   isStale = true;
+  private colorRange: DisplaySettings['colorRange'] = null;
   private requestTime = -Infinity;
   private requestedProbes: readonly Probe[] = [];
 
@@ -59,10 +61,13 @@ export class ReadoutPublisher {
     const measurements = isMeasured ? collected : previous.measurements;
     const arrowScales = runs[0]?.view.getArrowScales() ?? previous.arrowScales;
     const isFinished = runs.length > 0 && !this.isStale && this.runSet.hasFinished(experiment);
+    const isRangeChanged = display.colorRange !== this.colorRange;
+    this.colorRange = display.colorRange;
     const hasChanged =
       isMeasured ||
       isFinished !== previous.isFinished ||
       realTimeFactor !== previous.realTimeFactor ||
+      isRangeChanged ||
       display.colorField !== (previous.legend?.field ?? null) ||
       arrowScales.velocity !== previous.arrowScales.velocity ||
       arrowScales.acceleration !== previous.arrowScales.acceleration;
@@ -72,7 +77,7 @@ export class ReadoutPublisher {
       measurements,
       probes: isMeasured ? this.requestedProbes : previous.probes,
       samples: hasNewSamples ? runs.map((run) => run.samples) : previous.samples,
-      legend: computeLegend(previous.legend, display.colorField, measurements),
+      legend: computeLegend(isRangeChanged ? null : previous.legend, display, measurements),
       arrowScales: { ...arrowScales },
       realTimeFactor,
       isFinished,

@@ -93,7 +93,7 @@ export class Runtime {
 
     const isOutdated = isRenderOnly || presenter.isOutdated(controls, publisher.readouts.legend);
     const isDrawn = isOutdated && this.drawRuns(controls, pacer.renderScale.value);
-    if (isDrawn || stepCount > 0) pacer.timeFrame(stepCount);
+    if (isDrawn || stepCount > 0) pacer.timeFrame(stepCount, playback.isLimited);
     this.hasUnreadWork = true;
     if (experiment.isHidden) return;
     this.speedMonitor.recordFrame(frameTime, playback.advancedTime, controls.speed);

@@ -1,6 +1,6 @@
 import type { Camera, Ray, ViewRectangle } from '../../model/camera';
 import type { LegendRange } from '../../model/colorMaps';
-import type { Measurements, ScalarField, TermKey } from '../../model/measurements';
+import type { Measurements, ScalarField, TermKey, ValueRange } from '../../model/measurements';
 import type { PhysicsParameters } from '../../model/physics';
 import type { PourInput, SceneDefinition, StirInput } from '../../model/sceneDefinition';
 import type { Vec3 } from '../../model/vector';
@@ -31,7 +31,8 @@ export interface Experiment {
   readonly isHidden?: boolean;
 }
 
-export type PlaybackSpeed = 1 | 0.5;
+/** Simulated seconds per real second: above 0, and at most 1. */
+export type PlaybackSpeed = number;
 
 export interface Probe {
   /** The smallest integer from 0 that was free when the probe was placed. */
@@ -43,6 +44,8 @@ export interface Probe {
 export interface DisplaySettings {
   /** Null shows plain water. */
   readonly colorField: ScalarField | null;
+  /** Replaces the range that follows the measurements. */
+  readonly colorRange: ValueRange | null;
   readonly velocityArrows: boolean;
   readonly pressureArrows: boolean;
   readonly tracers: boolean;

@@ -37,11 +37,11 @@ export class StepBudget {
     return this.isOverloaded && this.renderTimeAge >= RENDER_TIME_LIFETIME;
   }
 
-  recordFrame(frameTime: number, stepCount: number, speed: number): void {
+  recordFrame(frameTime: number, stepCount: number, speed: number, isExhausted: boolean): void {
     this.renderTime = stepCount === 0 ? frameTime : Math.min(this.renderTime, frameTime);
     this.renderTimeAge = stepCount === 0 ? 0 : this.renderTimeAge + 1;
     if (stepCount === 0) return;
-    this.isExhausted = stepCount >= Math.min(Math.floor(speed * this.value), speed * MAX_STEPS_PER_FRAME);
+    this.isExhausted = isExhausted;
     if (!this.isExhausted) this.fullSpeedPace = null;
     if (speed < 1 && this.fullSpeedPace) return this.holdBudget(this.fullSpeedPace);
     this.isOverloaded = this.isExhausted && frameTime > MAX_FRAME_TIME;

@@ -1,5 +1,5 @@
 import type { StirInput } from '../../model/sceneDefinition';
-import { ZERO_VECTOR } from '../../model/vector';
+import { ZERO_VECTOR, type Vec3 } from '../../model/vector';
 
 type MutableVec3 = [number, number, number];
 
@@ -9,15 +9,24 @@ function interpolatePosition(output: MutableVec3, { from, to }: StirInput, share
   output[2] = from[2] + share * (to[2] - from[2]);
 }
 
+function createSegment(): { from: MutableVec3; to: MutableVec3; velocity: Vec3 } {
+  return { from: [0, 0, 0], to: [0, 0, 0], velocity: ZERO_VECTOR };
+}
+
 /** Divides one frame's stroke among its steps, so that the time a point is stirred does not depend on the frame rate. */
 export class StirSweep {
-  private readonly segment = { from: [0, 0, 0] as MutableVec3, to: [0, 0, 0] as MutableVec3, velocity: ZERO_VECTOR };
+  private segment = createSegment();
+  private spare = createSegment();
 
   /**
    * Returns a reused object. `timeRatio` is simulated time per real time, from 0 to 1: as it falls the finger passes in
    * less simulated time, so each step's segment extends toward the whole stroke.
    */
   getSegment(stroke: StirInput, stepIndex: number, stepCount: number, timeRatio: number): StirInput {
+    // Two objects alternate, because a simulation recognizes new input by its identity.
+    const { spare } = this;
+    this.spare = this.segment;
+    this.segment = spare;
     interpolatePosition(this.segment.from, stroke, (timeRatio * stepIndex) / stepCount);
     interpolatePosition(this.segment.to, stroke, 1 - timeRatio * (1 - (stepIndex + 1) / stepCount));
     this.segment.velocity = stroke.velocity;

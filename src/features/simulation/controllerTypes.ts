@@ -62,6 +62,8 @@ export interface SimulationController {
   readonly advanceStep: () => void;
   readonly setSpeed: (speed: PlaybackSpeed) => void;
   readonly setStopTime: (stopTime: number | undefined) => void;
+  /** Changes the experiment's `isHidden` without a restart. */
+  readonly setHidden: (isHidden: boolean) => void;
   /** Applies to every run. While the tank is tipped or follows the sensor, only the length of `gravity` is used. */
   readonly setParameters: (changes: Partial<PhysicsParameters>) => void;
   /** Tips the tank clockwise on the screen, in degrees. Gravity keeps pointing down the screen. */

@@ -23,7 +23,14 @@ const INITIAL_CONTROLS: SimulationControls = {
   viewSize: { width: 0, height: 0, pixelRatio: 1 },
   frames: [],
   camera: { ...DEFAULT_CAMERA, roll: 0 },
-  display: { colorField: null, velocityArrows: false, pressureArrows: false, tracers: false, termField: null },
+  display: {
+    colorField: null,
+    colorRange: null,
+    velocityArrows: false,
+    pressureArrows: false,
+    tracers: false,
+    termField: null,
+  },
 };
 
 const INITIAL_READOUTS: SimulationReadouts = {

@@ -3,7 +3,14 @@ import type { Feedback, SimulationController } from './controllerTypes';
 
 export type PlaybackActions = Pick<
   SimulationController,
-  'loadExperiment' | 'resetExperiment' | 'setPlaying' | 'advanceStep' | 'setSpeed' | 'setStopTime' | 'setParameters'
+  | 'loadExperiment'
+  | 'resetExperiment'
+  | 'setPlaying'
+  | 'advanceStep'
+  | 'setSpeed'
+  | 'setStopTime'
+  | 'setHidden'
+  | 'setParameters'
 >;
 
 export function createPlaybackActions(
@@ -45,6 +52,7 @@ export function createPlaybackActions(
       const hasTimeLeft = readouts.getState().measurements.some(({ time }) => time < (stopTime ?? Infinity));
       if (hasTimeLeft) readouts.setState({ isFinished: false });
     },
+    setHidden: (isHidden) => controls.setState({ experiment: { ...getExperiment(), isHidden } }),
     setParameters: (changes) => {
       const runs = getExperiment().runs.map((run) => ({ ...run, parameters: { ...run.parameters, ...changes } }));
       controls.setState({ experiment: { ...getExperiment(), runs } });

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import {
   useLongPressGesture,
   usePanGesture,
@@ -5,6 +6,10 @@ import {
   useSimultaneousGestures,
   useTapGesture,
   type ComposedGesture,
+  type LongPressGestureConfig,
+  type PanGestureConfig,
+  type PinchGestureConfig,
+  type TapGestureConfig,
 } from 'react-native-gesture-handler';
 import type { PointerHandler } from './pointerHandler';
 
@@ -19,13 +24,22 @@ const LONG_PRESS_DURATION = 550;
 /** A press of any length is a tap unless it has done something else: a slow frame can delay its release. */
 const MAX_TAP_DURATION = 60_000;
 
-/** Recognizes touch and mouse gestures. Their callbacks run on the JavaScript thread, as the frame loop does. */
-export function useGestures(pointer: PointerHandler, interaction: Interaction): ComposedGesture {
+interface GestureConfigs {
+  readonly drag: PanGestureConfig;
+  readonly tap: TapGestureConfig;
+  readonly hold: LongPressGestureConfig;
+  readonly longPress: LongPressGestureConfig;
+  readonly orbit: PanGestureConfig;
+  readonly pinch: PinchGestureConfig;
+}
+
+/** Built apart from the hook calls, where Babel would turn the callbacks into worklets. They need the JavaScript thread. */
+function createConfigs(pointer: PointerHandler, interaction: Interaction): GestureConfigs {
   const toolConfig = { disableReanimated: true, enabled: interaction === 'tools' };
   const pressConfig = { ...toolConfig, maxDistance: DRAG_THRESHOLD };
   const cameraConfig = { disableReanimated: true, enabled: interaction !== 'none' };
-  return useSimultaneousGestures(
-    usePanGesture({
+  return {
+    drag: {
       ...toolConfig,
       maxPointers: 1,
       minDistance: DRAG_THRESHOLD,
@@ -33,27 +47,36 @@ export function useGestures(pointer: PointerHandler, interaction: Interaction): 
       onActivate: (event) => pointer.handleDrag(event),
       onUpdate: (event) => pointer.handleDrag(event),
       onFinalize: () => pointer.handleRelease(),
-    }),
-    useTapGesture({ ...pressConfig, maxDuration: MAX_TAP_DURATION, onActivate: () => pointer.handleTap() }),
-    useLongPressGesture({ ...pressConfig, minDuration: HOLD_DURATION, onActivate: () => pointer.handleHold() }),
-    useLongPressGesture({
-      ...pressConfig,
-      minDuration: LONG_PRESS_DURATION,
-      onActivate: () => pointer.handleLongPress(),
-    }),
-    usePanGesture({
+    },
+    tap: { ...pressConfig, maxDuration: MAX_TAP_DURATION, onActivate: () => pointer.handleTap() },
+    hold: { ...pressConfig, minDuration: HOLD_DURATION, onActivate: () => pointer.handleHold() },
+    longPress: { ...pressConfig, minDuration: LONG_PRESS_DURATION, onActivate: () => pointer.handleLongPress() },
+    orbit: {
       ...cameraConfig,
       minPointers: interaction === 'tools' ? 2 : 1,
       minDistance: DRAG_THRESHOLD,
       averageTouches: true,
       onUpdate: (event) => pointer.handleOrbit(event.changeX, event.changeY),
-    }),
-    usePinchGesture({
+    },
+    pinch: {
       ...cameraConfig,
       onTouchesDown: (event) => {
         if (event.numberOfTouches > 1) pointer.cancelPress();
       },
       onUpdate: (event) => pointer.handleZoom(event.scaleChange),
-    }),
+    },
+  };
+}
+
+/** Recognizes touch and mouse gestures, and passes them to `pointer`. */
+export function useGestures(pointer: PointerHandler, interaction: Interaction): ComposedGesture {
+  const configs = useMemo(() => createConfigs(pointer, interaction), [pointer, interaction]);
+  return useSimultaneousGestures(
+    usePanGesture(configs.drag),
+    useTapGesture(configs.tap),
+    useLongPressGesture(configs.hold),
+    useLongPressGesture(configs.longPress),
+    usePanGesture(configs.orbit),
+    usePinchGesture(configs.pinch),
   );
 }
