@@ -1,3 +1,4 @@
+import { DEFAULT_SIM_PARAMS } from '../src/model/simParams';
 import type { OpenDatabase, SqliteConnection } from '../src/storage/dialect';
 import { createSqliteStorage } from '../src/storage/sqliteStorage';
 
@@ -7,13 +8,12 @@ const CORRUPT_ROW_STATEMENTS = [
   `insert or replace into settings values ('haptics', '"sometimes"')`,
 ];
 
-/** Copies one existing setup until the table has 5,000 rows. */
-const REPLICATE_SETUP_STATEMENT = `
-  with recursive copies(n) as (select 1 union all select n + 1 from copies where n < 4999)
+const MANY_SETUPS_STATEMENT = `
+  with recursive numbers(n) as (select 1 union all select n + 1 from numbers where n < 5000)
   insert or ignore into saved_setups
-  select printf('00000000-0000-4000-8000-%012d', n), 'Setup ' || n, params_json,
-    camera_yaw, camera_pitch, camera_zoom, created_at, updated_at
-  from copies, (select * from saved_setups limit 1)`;
+  select printf('00000000-0000-4000-8000-%012d', n), 'Setup ' || n, '${JSON.stringify(DEFAULT_SIM_PARAMS)}',
+    0.5, 0.4, 1, timestamp, timestamp
+  from (select n, strftime('%Y-%m-%dT%H:%M:%fZ', '2026-01-01', n || ' hours') as timestamp from numbers)`;
 
 /** Runs `statements` on the migrated database before the app reads it. */
 function seedDatabase(openDatabase: OpenDatabase, statements: readonly string[]): OpenDatabase {
@@ -25,13 +25,13 @@ function seedDatabase(openDatabase: OpenDatabase, statements: readonly string[])
   };
 }
 
-function failFirstSetupWrite(openDatabase: OpenDatabase): OpenDatabase {
+function failFirstWrite(openDatabase: OpenDatabase): OpenDatabase {
   let hasFailed = false;
   return async (): Promise<SqliteConnection> => {
     const connection = await openDatabase();
     return {
       getAllAsync: (sql, parameters) => {
-        if (hasFailed || !sql.includes('into "saved_setups"')) return connection.getAllAsync(sql, parameters);
+        if (hasFailed || !sql.startsWith('replace into')) return connection.getAllAsync(sql, parameters);
         hasFailed = true;
         return Promise.reject(new Error('database or disk is full'));
       },
@@ -47,13 +47,13 @@ export function injectStorageFault(fault: string | null, openDatabase: OpenDatab
     case 'refused':
       return () => Promise.reject(new Error('storage access was denied'));
     case 'full':
-      return failFirstSetupWrite(openDatabase);
+      return failFirstWrite(openDatabase);
     case 'corrupt':
       return seedDatabase(openDatabase, CORRUPT_ROW_STATEMENTS);
     case 'newer':
       return seedDatabase(openDatabase, ['pragma user_version = 999']);
     case 'large':
-      return seedDatabase(openDatabase, [REPLICATE_SETUP_STATEMENT]);
+      return seedDatabase(openDatabase, [MANY_SETUPS_STATEMENT]);
     default:
       throw new Error(`storage must be refused, full, corrupt, newer or large, received ${fault}`);
   }

@@ -20,7 +20,7 @@ export function createProviders(services: Services): ComponentType<PropsWithChil
     showToast(translate('shell.writeFailure'), { kind: 'error' }),
   );
   return function Providers({ children }) {
-    useEffect(() => void userDataStore.getState().synchronizeData(), []);
+    useEffect(() => void userDataStore.getState().loadData(), []);
     return (
       <ServicesContext value={services}>
         <UserDataContext value={userDataStore}>{children}</UserDataContext>

@@ -4,6 +4,8 @@ import { EMPTY_USER_DATA, NewerDatabaseError, type StorageService, type UserData
 
 /** A load or write that takes longer is reported as failed. It continues, and its result is still applied. */
 export const STORAGE_TIMEOUT_MS = 10_000;
+/** After a reload, the previous page's SQLite worker can hold the file lock for a few more seconds. */
+const LOAD_RETRY_DELAYS_MS = [500, 1000, 2000, 4000, 8000];
 
 export type StorageStatus = 'loading' | 'ready' | 'unavailable' | 'newerVersion' | 'writeFailed';
 export type UserDataRecipe = (draft: Draft<UserData>) => void;
@@ -11,6 +13,10 @@ export type UserDataRecipe = (draft: Draft<UserData>) => void;
 export interface UserDataState {
   readonly data: UserData;
   readonly status: StorageStatus;
+  /** True while a change that the user requested is in memory only. */
+  readonly hasUnsavedChanges: boolean;
+  /** Call once, at launch. */
+  readonly loadData: () => Promise<void>;
   /**
    * Applies `recipe` in memory, then synchronizes. `recipe` must be pure: it is replayed on data that loads later.
    * `isSilent` omits `onWriteFailure`, for a change that the user did not request.
@@ -36,7 +42,7 @@ export function createUserDataStore(storage: StorageService, onWriteFailure: () 
         const { data } = getState();
         if (data !== storedData) await storage.saveChanges(storedData, data);
         storedData = data;
-        setState({ status: 'ready' });
+        setState((state) => ({ status: 'ready', hasUnsavedChanges: state.hasUnsavedChanges && state.data !== data }));
         return true;
       } catch (error) {
         reportFailure(error);
@@ -63,14 +69,33 @@ export function createUserDataStore(storage: StorageService, onWriteFailure: () 
       });
     }
 
+    async function loadData(): Promise<void> {
+      await synchronizeData();
+      for (const delay of LOAD_RETRY_DELAYS_MS) {
+        if (getState().status !== 'unavailable') return;
+        await new Promise((resolve) => setTimeout(resolve, delay));
+        await synchronizeData();
+      }
+    }
+
     async function updateData(recipe: UserDataRecipe, { isSilent } = { isSilent: false }): Promise<boolean> {
       if (!storedData) earlyRecipes.push(recipe);
-      setState({ data: produce(getState().data, recipe) });
+      setState((state) => ({
+        data: produce(state.data, recipe),
+        hasUnsavedChanges: state.hasUnsavedChanges || !isSilent,
+      }));
       const isStored = await synchronizeData();
       if (!isStored && !isSilent) onWriteFailure();
       return isStored;
     }
 
-    return { data: EMPTY_USER_DATA, status: 'loading', updateData, synchronizeData };
+    return {
+      data: EMPTY_USER_DATA,
+      status: 'loading',
+      hasUnsavedChanges: false,
+      loadData,
+      updateData,
+      synchronizeData,
+    };
   });
 }

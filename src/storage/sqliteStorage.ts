@@ -18,10 +18,12 @@ async function executeAtomically(database: Database, queries: readonly CompiledQ
 
 export function createSqliteStorage(openDatabase: OpenDatabase): StorageService {
   let database: Database | undefined;
+  let isMigrated = false;
   return {
     async loadData(): Promise<UserData> {
       database ??= new Kysely<Tables>({ dialect: createDialect(await openDatabase()) });
       await migrateDatabase(database);
+      isMigrated = true;
       return {
         settings: await readTable(database, SETTING_CODEC),
         progress: await readTable(database, PROGRESS_CODEC),
@@ -29,7 +31,7 @@ export function createSqliteStorage(openDatabase: OpenDatabase): StorageService 
       };
     },
     async saveChanges(previous: UserData, next: UserData): Promise<void> {
-      if (!database) throw new Error('saveChanges requires a successful loadData');
+      if (!database || !isMigrated) throw new Error('saveChanges requires a successful loadData');
       await executeAtomically(database, [
         ...compileChanges(database, SETTING_CODEC, previous.settings, next.settings),
         ...compileChanges(database, PROGRESS_CODEC, previous.progress, next.progress),

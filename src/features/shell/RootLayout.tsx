@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { setLocale } from '../../i18n';
 import { useSettings } from '../../state/settingsStore';
 import { colors, ToastHost, useAppFonts } from '../../ui';
+import { UnloadGuard } from './UnloadGuard';
 
 export { CrashScreen as ErrorBoundary } from './CrashScreen';
 
@@ -29,10 +30,11 @@ export function RootLayout(): ReactElement | null {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="index" />
           {/* On iOS the back swipe would capture drags that orbit and stir. */}
-          <Stack.Screen name="lab" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="lab" dangerouslySingular options={{ gestureEnabled: false }} />
           <Stack.Screen name="terms/[key]" options={{ presentation: TERM_PRESENTATION }} />
         </Stack>
         <ToastHost />
+        <UnloadGuard />
       </ThemeProvider>
     </GestureHandlerRootView>
   );
