@@ -19,6 +19,7 @@ import { STILL_TANK_CASES } from './stillTank';
 import { STIR_CASES } from './stir';
 import { TERM_BALANCE_CASES } from './termBalance';
 import { TILTED_TANK_CASES } from './tiltedTank';
+import { TRY_IT_CASES } from './tryIt';
 import { VISCOUS_DECAY_CASES } from './viscousDecay';
 
 export const VALIDATION_CASES: readonly ValidationCase[] = [
@@ -43,4 +44,5 @@ export const VALIDATION_CASES: readonly ValidationCase[] = [
   ...ROBUSTNESS_CASES,
   ...PRESSURE_OFF_CASES,
   ...REPEATABILITY_CASES,
+  ...TRY_IT_CASES,
 ];

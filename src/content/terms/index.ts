@@ -1,6 +1,7 @@
 import type { SimParams } from '../../model/simParams';
 import type { TermPageKey } from '../../model/termPageKey';
 import type { Vec3 } from '../../model/vector';
+import { LIQUID_VISCOSITIES } from '../liquids';
 
 export interface TryPreset {
   readonly params: Partial<SimParams>;
@@ -12,7 +13,7 @@ export interface TryPreset {
 
 /** What "Try it" opens. The text catalog describes each experiment, and a validation case checks that description. */
 export const TRY_PRESETS: Readonly<Record<TermPageKey, TryPreset>> = {
-  dudt: { params: { scene: 'dam', speed: 0.5 }, probes: [[0.42, 0.17, 0.3]], pauseTime: 0.05 },
+  dudt: { params: { scene: 'dam', speed: 0.5 }, probes: [[0.42, 0.12, 0.25]], pauseTime: 0.05 },
   advection: {
     params: { scene: 'stir', stirStrength: 0.7, tracers: true },
     probes: [[0.72, 0.2, 0.38]],
@@ -26,13 +27,13 @@ export const TRY_PRESETS: Readonly<Record<TermPageKey, TryPreset>> = {
     ],
   },
   viscosity: {
-    params: { scene: 'sphere', gravity: 0, viscosity: 1e-2, tracers: true },
+    params: { scene: 'sphere', gravity: 0, viscosity: LIQUID_VISCOSITIES.honey, tracers: true },
     probes: [[0.32, 0.66, 0.5]],
   },
   gravity: { params: { scene: 'dam', speed: 0.5 }, probes: [[0.38, 0.66, 0.48]], pauseTime: 0.1 },
   divergence: {
     params: { scene: 'dam', pressureOn: false, speed: 0.5 },
-    probes: [[0.25, 0.02, 0.3]],
+    probes: [[0.25, 0.01, 0.3]],
     pauseTime: 0.25,
   },
 };
