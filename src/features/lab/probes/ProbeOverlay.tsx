@@ -1,14 +1,36 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import type { Probe } from '../../../engine/runtime/runtimeTypes';
 import { useTranslation } from '../../../i18n';
 import { formatRound } from '../../../i18n/format';
+import { projectPosition } from '../../../model/camera';
 import { clampNumber } from '../../../model/vector';
 import { Arrow, colors, spacing, Text } from '../../../ui';
 import { useControl } from '../labContext';
-import { useArrowScale } from './ArrowScaleProvider';
-import { ProbeMarker } from './ProbeMarker';
-import { useFrame } from './useProbeArrows';
+import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
+import { MarkerView } from './MarkerView';
+import { getProbeLetter } from './probeSelectors';
+import { useFrame, useProbeArrows, useProjection } from './useProbeArrows';
+
+interface ProbeMarkerProps {
+  readonly probe: Probe;
+  readonly referenceLength: number;
+}
+
+function ProbeMarker({ probe, referenceLength }: ProbeMarkerProps): ReactElement {
+  return (
+    <MarkerView
+      point={projectPosition(useProjection(), probe.position)}
+      letter={getProbeLetter(probe.id)}
+      arrows={useProbeArrows(probe)}
+      arrowScale={useArrowScale()}
+      referenceLength={referenceLength}
+      isSelected={useControl(({ selectedProbeId }) => selectedProbeId === probe.id)}
+      highlightedKey={useHighlightedArrow()}
+    />
+  );
+}
 
 /** The probes with their arrows, and the reference arrow that states the scale. */
 export function ProbeOverlay(): ReactElement | null {

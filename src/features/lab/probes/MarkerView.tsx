@@ -1,40 +1,48 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import type { Probe } from '../../../engine/runtime/runtimeTypes';
 import { useTranslation } from '../../../i18n';
 import type { ArrowKey } from '../../../model/balance';
-import { projectPosition } from '../../../model/camera';
+import type { ViewPoint } from '../../../model/camera';
 import { Arrow, colors, MathText, radii, termColors, Text, useLayout } from '../../../ui';
-import { useControl } from '../labContext';
-import { MAX_SCALE_SHARE } from './arrowGeometry';
-import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
+import { MAX_SCALE_SHARE, type TermArrow } from './arrowGeometry';
 import { ARROW_LABELS, layOutMarker } from './markerLayout';
-import { getProbeLetter } from './probeSelectors';
-import { useProbeArrows, useProjection } from './useProbeArrows';
 
-interface ProbeMarkerProps {
-  readonly probe: Probe;
-  /** The length of an arrow whose magnitude equals the arrow scale, in points. */
+interface MarkerViewProps {
+  readonly point: ViewPoint;
+  readonly letter: string;
+  readonly arrows: readonly TermArrow[];
+  /** An arrow of `arrowScale` m/s² is `referenceLength` points long. */
+  readonly arrowScale: number;
   readonly referenceLength: number;
+  /** Points, before `Layout.scale`. */
+  readonly radius?: number;
+  readonly isSelected?: boolean;
+  readonly highlightedKey?: ArrowKey | null;
 }
 
-export function ProbeMarker({ probe, referenceLength }: ProbeMarkerProps): ReactElement {
+/** A lettered disc with one labelled arrow per term, positioned absolutely in its parent. */
+export function MarkerView({
+  point: { x, y },
+  letter,
+  arrows: termArrows,
+  arrowScale,
+  referenceLength,
+  radius = 12,
+  isSelected = false,
+  highlightedKey,
+}: MarkerViewProps): ReactElement {
   const { t } = useTranslation();
   const { scale } = useLayout();
-  const { x, y } = projectPosition(useProjection(), probe.position);
-  const isSelected = useControl(({ selectedProbeId }) => selectedProbeId === probe.id);
-  const highlightedKey = useHighlightedArrow();
   // Perspective lengthens an arrow by a few percent at the edge of the view.
   const metrics = {
-    markerRadius: 12 * scale,
-    unitLength: referenceLength / useArrowScale(),
+    markerRadius: radius * scale,
+    unitLength: referenceLength / arrowScale,
     maxLength: 1.1 * MAX_SCALE_SHARE * referenceLength,
     fontSize: 14 * scale,
   };
-  const arrows = layOutMarker(useProbeArrows(probe), metrics);
+  const arrows = layOutMarker(termArrows, metrics);
   const extent = metrics.markerRadius + metrics.maxLength + 10;
-  const letter = getProbeLetter(probe.id);
   const getOpacity = (key: ArrowKey): number => (highlightedKey && key !== highlightedKey ? 0.6 : 1);
   return (
     <View
