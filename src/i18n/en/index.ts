@@ -6,3 +6,4 @@ export { shell } from './shell';
 export { terms } from './terms';
 export { simulation } from './simulation';
 export { lab } from './lab';
+export { lessons } from './lessons';

@@ -1,0 +1,35 @@
+import { hydrostatic } from './hydrostatic';
+import { incompressible } from './incompressible';
+import { sphere } from './sphere';
+import { swirl } from './swirl';
+
+export const lessons = {
+  steps: ['Predict', 'Watch', 'Compare', 'Explain'],
+  stepList: 'Lesson steps',
+  stepName: 'Go to {{name}}',
+  stepCounter: 'Step {{number}} of {{total}}',
+  continue: 'Continue',
+  finish: 'Finish',
+  replay: 'Replay',
+  restart: 'Start again',
+  openLab: 'Open in the Lab',
+  next: 'Next: {{title}}',
+  view: 'The experiment: {{names}}',
+  theory: 'Theory',
+  graph: 'Graph of {{y}} against {{x}}',
+  probeFields: {
+    speed: 'Speed at {{letter}}',
+    pressure: 'Pressure at {{letter}}',
+    dynamicPressure: 'Pressure at {{letter}}',
+  },
+  probeMedia: { air: 'In air', solid: 'In solid' },
+  verdict: { right: 'Your prediction was right', wrong: 'Your prediction was wrong' },
+  evidence: 'What your run measured',
+  marks: { correct: 'Correct answer', wrong: 'Ruled out', chosen: 'Your prediction' },
+  measuring: 'Measuring… {{progress}}',
+  unmeasured: 'The measurements appear here once the experiment has run.',
+  limits: 'Limits of the model',
+  explore: 'Try this in the Lab',
+  units: { centimeters: 'cm', energy: 'J', flowRate: 'L/s', force: 'N', percent: '%' },
+  pages: { swirl, hydrostatic, sphere, incompressible },
+} as const;
