@@ -26,6 +26,7 @@ function createProject(displayName, preset, testMatch) {
     displayName,
     preset,
     testMatch,
+    resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,

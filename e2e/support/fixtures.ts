@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startStaticServer } from './staticServer';
 
-const EXPORT_DIRECTORIES = {
+export const EXPORT_DIRECTORIES = {
   production: process.env.E2E_EXPORT_DIRECTORY ?? 'dist',
   dev: process.env.E2E_DEV_EXPORT_DIRECTORY ?? 'dev/dist',
 };
