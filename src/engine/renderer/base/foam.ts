@@ -1,5 +1,6 @@
 import { POUR_RADIUS, STIR_RADIUS, type PhysicsParameters } from '../../../model/physics';
-import { computeLength, normalizeVector, ZERO_VECTOR } from '../../../model/vector';
+import { getDownDirection } from '../../../model/pour';
+import { computeLength, ZERO_VECTOR } from '../../../model/vector';
 import { formatFloat } from '../../gpu/glsl';
 import { createUniforms } from '../../gpu/uniforms';
 import type { DisplayOptions } from '../rendererTypes';
@@ -7,10 +8,10 @@ import type { SceneModule } from '../sceneModule';
 import type { TargetPair } from '../targetPool';
 
 const FOAM_FRAGMENT = /* glsl */ `
-const float FOAM_LIFETIME = 0.55; // s
+const float FOAM_LIFETIME = 0.7; // s
 const float FOAM_GROWTH_RATE = 9.0; // 1/s
 // Deformation rates at which entrainment starts and saturates, in 1/s.
-const vec2 ENTRAINMENT_RATES = vec2(9, 26);
+const vec2 ENTRAINMENT_RATES = vec2(6, 18);
 const float FOAM_CELL_SIZE = TANK_EDGE / FOAM_GRID_SIZE;
 out vec4 foam;
 
@@ -69,9 +70,8 @@ export function createFoamStage({ device, solver, uniforms, glsl }: SceneModule)
   });
   return (foam, { stir, pour }, { gravity, stirStrength }) => {
     const stirWeight = Math.min(2, 6 * stirStrength * computeLength(stir?.velocity ?? ZERO_VECTOR));
-    const streamDirection = computeLength(gravity) > 0 ? normalizeVector(gravity) : [0, -1, 0];
     markers.stirMarker.setVector(stir ? [...stir.from, stirWeight, ...stir.to] : [0, 0, 0, 0]);
-    markers.pourMarker.setVector(pour ? [...pour.target, 0.6, ...streamDirection] : [0, 0, 0, 0]);
+    markers.pourMarker.setVector(pour ? [...pour.target, 0.6, ...getDownDirection(gravity)] : [0, 0, 0, 0]);
     pass.draw(foam.swap());
     uniforms.foamVolume.texture = foam.current.texture;
   };

@@ -58,7 +58,7 @@ void main() {
   vec3 toEye = normalize(eyePosition - particle.xyz);
   float submersion = 0.5 * (sampleSurface(particle.xyz + 0.04 * toEye) + sampleSurface(particle.xyz + 0.2 * toEye));
   float opacity = smoothstep(0.0, 0.3, particle.w) * computeVisibility(particle.xyz) * mix(0.85, 0.4, submersion);
-  float size = mix(0.005, 0.012, pow(fract(0.618034 * float(gl_VertexID)), 4.0)); // m
+  float size = mix(0.004, 0.011, pow(fract(0.618034 * float(gl_VertexID)), 4.0)); // m
   float diameter = size * computePointsPerMetre(particle.xyz) * pixelRatio; // pixels
   gl_PointSize = max(diameter, 2.0);
   tint = opacity * min(0.5 * diameter, 1.0) * vec4(mix(vec3(0.9, 0.97, 1), vec3(0.6, 0.9, 1), submersion), 1);

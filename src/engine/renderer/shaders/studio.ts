@@ -18,21 +18,32 @@ vec3 rotateToStudio(vec3 direction) {
 
 // In studio axes.
 const vec3 KEY_LIGHT = normalize(vec3(-0.55, 0.75, 0.4));
-const vec3 BACK_LIGHT = normalize(vec3(0.42, 0.62, -0.66));
+const vec3 BACK_LIGHT = normalize(vec3(0.3, 0.8, -0.52));
+const vec3 SIDE_LIGHT = normalize(vec3(0.9, 0.12, -0.4));
 
-float computeBand(float value, float center, float halfWidth, float softness) {
-  return clamp((halfWidth - abs(value - center)) / softness + 0.5, 0.0, 1.0);
+// 1 toward the light, falling off faster for a higher sharpness.
+float computeLobe(vec3 ray, vec3 light, float sharpness) {
+  return exp2(sharpness * (dot(ray, light) - 1.0));
+}
+
+// A thin ring around the light, at the given cosine. It draws the surface's contours as bright lines.
+float computeRing(vec3 ray, vec3 light, float cosine) {
+  float offset = (dot(ray, light) - cosine) / (1.0 - cosine);
+  return exp2(-45.0 * offset * offset);
 }
 
 vec3 sampleStudio(vec3 direction) {
   vec3 ray = rotateToStudio(direction);
-  vec3 radiance = mix(vec3(0.01, 0.07, 0.16), vec3(0.35, 0.75, 1.3), smoothstep(0.0, 0.7, ray.y));
-  float backdrop = smoothstep(0.1, 0.3, ray.y) * smoothstep(0.6, 1.0, -0.85 * ray.z - 0.5 * ray.x);
-  radiance += vec3(0.9, 1.9, 2.8) * backdrop;
-  radiance += vec3(22, 23, 24) * smoothstep(0.945, 0.975, dot(ray, KEY_LIGHT));
-  radiance += vec3(26, 25, 23) * smoothstep(0.972, 0.99, dot(ray, BACK_LIGHT));
-  float strips = computeBand(ray.z, -0.35, 0.12, 0.1) * computeBand(ray.y, 0.3, 0.4, 0.3);
-  return radiance + vec3(3.5, 6, 8) * strips;
+  // Lit water below, a dark horizon and a bright ceiling.
+  vec3 radiance = vec3(0.002, 0.01, 0.04) + vec3(0.1, 0.7, 1.2) * smoothstep(0.0, 0.5, -ray.y);
+  radiance += vec3(0.3, 0.9, 1.7) * smoothstep(0.3, 0.9, ray.y);
+  // A wide panel behind the tank, which level water mirrors.
+  float panel = smoothstep(0.12, 0.2, ray.y) * (1.0 - smoothstep(0.25, 0.62, ray.y));
+  radiance += vec3(1.5, 3.6, 5) * panel * smoothstep(0.72, 1.05, -0.8 * ray.z - 0.6 * ray.x);
+  radiance += vec3(0.6, 5, 7) * (computeLobe(ray, KEY_LIGHT, 14.0) + computeLobe(ray, BACK_LIGHT, 22.0));
+  radiance += vec3(16, 34, 40) * computeRing(ray, KEY_LIGHT, 0.86) * (1.0 - smoothstep(0.45, 0.95, ray.y));
+  radiance += vec3(4, 11, 14) * computeRing(vec3(abs(ray.x), ray.yz), SIDE_LIGHT, 0.86) * smoothstep(-0.4, 0.3, ray.y);
+  return radiance + 260.0 * (computeLobe(ray, KEY_LIGHT, 320.0) + computeLobe(ray, BACK_LIGHT, 1400.0));
 }
 
 // Schlick's approximation for water, with a lower exponent that widens the bright rim.

@@ -83,10 +83,17 @@ vec3 getSolidColor(float brightness) {
   return mix(vec3(0.09, 0.15, 0.25), vec3(1.1, 1.07, 1.02), brightness);
 }
 
-// From 0 to 1: the line, about 1.5 samples wide or more, where the surface meets the glass.
+// The distance in m between neighboring rays, on the glass.
+float computeSampleSize() {
+  return min(length(dFdx(entry)), length(dFdy(entry)));
+}
+
+// From 0 to 1: the coverage of the line, 6 mm wide, where the surface meets the glass.
 float computeWaterline(float wallFraction) {
-  float width = clamp(1.1 * fwidth(wallFraction), 0.0018 / VOXEL_SIZE, 0.35);
-  return 1.0 - smoothstep(0.0, width, abs(wallFraction - SURFACE_LEVEL));
+  float halfWidth = 0.003 / computeSampleSize(); // samples
+  float slope = length(vec2(dFdx(wallFraction), dFdy(wallFraction))) + 1e-4;
+  float offset = abs(wallFraction - SURFACE_LEVEL) / min(slope * max(halfWidth, 1.2), SURFACE_LEVEL);
+  return min(halfWidth, 1.0) * (1.0 - smoothstep(0.0, 1.0, offset));
 }
 
 // From 0 to 1: the coverage of the 10 cm grid at a position on a wall. wallAxis is 1 on the wall's axis.

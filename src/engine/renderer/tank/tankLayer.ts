@@ -5,7 +5,7 @@ import type { SceneModule } from '../sceneModule';
 import { getAtlasSize } from '../shaders/volumeAtlas';
 import { createColoredWaterStage } from './coloredWater';
 import { createFieldVolumeStage } from './fieldVolume';
-import { createPlainWaterPass } from './plainWater';
+import { createPlainWaterStage } from './plainWater';
 import { createSolidStage } from './solids';
 import { createTankEdgePass } from './tankEdges';
 import { createUpscaleStage } from './upscale';
@@ -14,7 +14,7 @@ import { createUpscaleStage } from './upscale';
 export function createTankLayerFactory(scene: SceneModule): LayerFactory {
   const { device, solver, uniforms } = scene;
   const drawSolids = createSolidStage(scene);
-  const plainWaterPass = createPlainWaterPass(scene);
+  const drawPlainWater = createPlainWaterStage(scene);
   const storeField = createFieldVolumeStage(scene);
   const drawColoredWater = createColoredWaterStage(scene);
   const upscaleImage = createUpscaleStage(scene);
@@ -52,7 +52,7 @@ export function createTankLayerFactory(scene: SceneModule): LayerFactory {
         if (colorField) updateField(colorField, frame);
         device.clearTarget(image);
         if (colorField) drawColoredWater(colorField, fieldVolume.texture, simulation.definition, image);
-        else plainWaterPass.draw(image);
+        else drawPlainWater(frame.display, image);
       },
       draw({ region }) {
         upscaleImage(image.texture, region);

@@ -1,16 +1,27 @@
+import { BACKGROUND_COLOR } from '../../../model/colorMaps';
 import type { DrawRegion, Texture } from '../../gpu/target';
 import { createUniforms } from '../../gpu/uniforms';
 import type { SceneModule } from '../sceneModule';
-import { STUDIO_GLSL } from '../shaders/studio';
+import { formatColor } from '../shaders/glslLibrary';
 import { createFrontWallVertex, FRONT_WALL_VERTEX_COUNT } from './rayMarch';
 
 const UPSCALE_FRAGMENT = /* glsl */ `
 in vec3 imageCoordinate;
 out vec4 color;
+
 void main() {
+  vec2 center = imageCoordinate.xy / imageCoordinate.z;
+  vec2 texel = 1.0 / vec2(textureSize(waterImage, 0));
+  // Smoothing along an edge, and not across it, removes its stair steps. Three samples give the edge's direction.
+  float above = texture(waterImage, center + texel * vec2(0, 0.9)).g;
+  float left = texture(waterImage, center + texel * vec2(-0.78, -0.45)).g;
+  float right = texture(waterImage, center + texel * vec2(0.78, -0.45)).g;
+  vec2 tangent = vec2(0.577 * (left + right - 2.0 * above), right - left);
+  vec2 offset = 0.7 * texel * tangent / (length(tangent) + 0.05);
   // Dividing by the coverage removes the cleared texels beyond the silhouette from the filter.
-  vec4 filtered = textureProj(waterImage, imageCoordinate) + 1e-3 * vec4(BACKGROUND_COLOR, 1);
-  color = vec4(filtered.rgb / filtered.a, 1);
+  vec4 sum = texture(waterImage, center - offset) + texture(waterImage, center + offset);
+  sum += 1e-3 * vec4(${formatColor(BACKGROUND_COLOR)}, 1);
+  color = vec4(sum.rgb / sum.a, 1);
 }`;
 
 /** Returns a function that copies the ray-marched image into the view, with the silhouette at the view's resolution. */
@@ -20,7 +31,7 @@ export function createUpscaleStage(scene: SceneModule): (image: Texture, region:
     name: 'upscaleImage',
     uniforms,
     vertex: scene.glsl + createFrontWallVertex('viewTransform'),
-    fragment: STUDIO_GLSL + UPSCALE_FRAGMENT,
+    fragment: UPSCALE_FRAGMENT,
     vertexCount: FRONT_WALL_VERTEX_COUNT,
   });
   return (image, region) => {
