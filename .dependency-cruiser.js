@@ -37,7 +37,7 @@ module.exports = {
     {
       name: 'no-tooling-in-app',
       from: { path: '^(src/|index\\.ts$)', pathNot: TEST_FILE },
-      to: { path: '^(dev|harness|e2e)/' },
+      to: { path: '^(dev|harness|e2e|scripts)/' },
     },
     {
       name: 'no-circular-imports',

@@ -34,8 +34,8 @@ export async function openModulePage<Module>(browser: Browser, modulePath: strin
     moduleHandle: moduleHandle as JSHandle<Module>,
     callExport: (name, ...args) =>
       moduleHandle.evaluate((exports, call) => exports[call.name]?.(...call.args), {
-        name: name as string,
-        args: args as never[],
+        name,
+        args,
       }) as Promise<never>,
   };
 }

@@ -5,7 +5,9 @@ import { PARAM_RANGES } from '../../src/model/simParams';
 import { computeLength, type Vec3 } from '../../src/model/vector';
 
 /** Simulated seconds. */
-export const MAX_TIME = 600;
+const MAX_TIME = 600;
+/** Largest prescribed speed in m/s. The step count grows in proportion to speed. */
+export const MAX_SPEED = 10;
 /** Largest length of `events`, `commands` and `sampleTimes`. */
 export const MAX_LIST_LENGTH = 10_000;
 /** Admits a vector of the largest length whose components are rounded to three digits. */
@@ -48,6 +50,7 @@ export const parametersSchema = type({
   'viscosity?': createRangeSchema(PARAM_RANGES.viscosity),
   'pressureOn?': 'boolean',
   'stirStrength?': createRangeSchema(PARAM_RANGES.stirStrength),
+  'streamSpeed?': createRangeSchema({ min: 0, max: MAX_SPEED }),
 });
 
 export const eventsSchema = parametersSchema.and({ time: timeSchema }).array().atMostLength(MAX_LIST_LENGTH);

@@ -16,7 +16,7 @@ test.each([
   [/^scene must be .*"dam".*, received 'lake'$/, { scene: 'lake' }],
   ['sampleTimes[1] must be in ascending order, at least 2, received 1', { sampleTimes: [2, 1] }],
   ['sampleTimes must be non-empty, received []', { sampleTimes: [] }],
-  ['sampleTimes[0] must be at most 600, received Infinity', { sampleTimes: [Infinity] }],
+  ['sampleTimes[0] must be at most 600, received 3600', { sampleTimes: [3600] }],
   ["viscosity must be a number, received '1e-3'", { viscosity: '1e-3' }],
   ['viscosity must be at least 0.000001, received -1', { viscosity: -1 }],
   ['viscocity is not a known key, received 0.001', { viscocity: 1e-3 }],

@@ -47,6 +47,7 @@ const caseSchema = parametersSchema
     'trackExtremes?': 'boolean',
     'stepsPerFrame?': createRangeSchema({ min: 1, max: MAX_STEPS_PER_FRAME }).divisibleBy(1),
     'trialSteps?': 'boolean',
+    'rewinds?': 'boolean',
   })
   .onDeepUndeclaredKey('reject');
 

@@ -8,12 +8,19 @@ import type { CaseSetup, Extremes, Sample, SimulationCase } from './simulationCa
 import type { SliceReader } from './sliceReader';
 
 export function createCaseSimulation(solver: Solver, setup: CaseSetup): Simulation {
-  const { scene, events = [], gravity, viscosity, pressureOn, stirStrength } = { ...DEFAULT_PHYSICS, ...setup };
+  const {
+    scene,
+    events = [],
+    gravity,
+    viscosity,
+    pressureOn,
+    stirStrength,
+    streamSpeed,
+  } = { ...DEFAULT_PHYSICS, ...setup };
   const definition = typeof scene === 'string' ? SCENES[scene] : scene;
-  const sortedEvents = [...(definition.events ?? []), ...events].sort((first, second) => first.time - second.time);
   return solver.createSimulation(
-    { ...definition, events: sortedEvents },
-    { gravity, viscosity, pressureOn, stirStrength },
+    { ...definition, events: [...(definition.events ?? []), ...events] },
+    { gravity, viscosity, pressureOn, stirStrength, streamSpeed },
   );
 }
 
@@ -34,11 +41,9 @@ function* measureWithProbes(simulation: Simulation, positions: readonly Vec3[]):
   const probes: Sample['probes'][number][] = [];
   for (let index = 0; ; index += PROBE_CAPACITY) {
     simulation.setProbes(positions.slice(index, index + PROBE_CAPACITY));
-    const measurements = yield* measureState(simulation);
+    const { probeMedia, isFinite, ...measurements } = yield* measureState(simulation);
     probes.push(...measurements.probes);
-    if (index + PROBE_CAPACITY < positions.length) continue;
-    const { time, stepCount, timeStep, volume, maxSpeed, kineticEnergy, centerOfMass, isFull, ranges } = measurements;
-    return { time, stepCount, timeStep, volume, maxSpeed, kineticEnergy, centerOfMass, isFull, ranges, probes };
+    if (index + PROBE_CAPACITY >= positions.length) return { ...measurements, probes };
   }
 }
 
@@ -62,6 +67,17 @@ export function* advanceToTime(
   return history;
 }
 
+/** Advances to `stopTime`, and then restores a snapshot of the starting state. */
+function* advanceAndRewind(simulation: Simulation, stopTime: number): FrameTask<void> {
+  const snapshot = simulation.saveSnapshot();
+  try {
+    yield* advanceToTime(simulation, stopTime);
+    snapshot.restore();
+  } finally {
+    snapshot.dispose();
+  }
+}
+
 function findExtremes(states: readonly Pick<Sample, 'volume' | 'maxSpeed'>[]): Extremes {
   return {
     minVolume: states.reduce((min, { volume }) => Math.min(min, volume), Infinity),
@@ -71,11 +87,12 @@ function findExtremes(states: readonly Pick<Sample, 'volume' | 'maxSpeed'>[]): E
 }
 
 export function* runCase(solver: Solver, readSlice: SliceReader, simulationCase: SimulationCase): FrameTask<Sample[]> {
-  const { sampleTimes, probes = [], slices, trackExtremes } = simulationCase;
+  const { sampleTimes, probes = [], slices, trackExtremes, rewinds } = simulationCase;
   const simulation = createCaseSimulation(solver, simulationCase);
   try {
     const samples: Sample[] = [];
     for (const sampleTime of sampleTimes) {
+      if (rewinds) yield* advanceAndRewind(simulation, sampleTime);
       const history = yield* advanceToTime(simulation, sampleTime, simulationCase);
       const sample = yield* measureWithProbes(simulation, probes);
       if (slices) simulation.bindFields();

@@ -1,15 +1,16 @@
 import { type } from 'arktype';
+import { MAX_SHAPE_COUNT } from '../../src/model/sceneDefinition';
 import {
   createRangeSchema,
   eventsSchema,
   MAX_LIST_LENGTH,
+  MAX_SPEED,
   rejectValue,
   tankPointSchema,
   timeSchema,
 } from './parameterSchema';
 import { findSceneViolations } from './sceneConstraints';
-import { MAX_SHAPE_COUNT } from '../../src/model/sceneDefinition';
-import { MAX_SPEED, radiusSchema, shapeSchema, solidSchema, velocitySchema } from './shapeSchema';
+import { radiusSchema, shapeSchema, solidSchema, velocitySchema } from './shapeSchema';
 
 const signedSpeedSchema = createRangeSchema({ min: -MAX_SPEED, max: MAX_SPEED });
 

@@ -2,10 +2,8 @@ import { type, type Traversal } from 'arktype';
 import { TANK_SIZE } from '../../src/model/physics';
 import { AXES, MAX_WAVE_MODE_COUNT, type Shape } from '../../src/model/sceneDefinition';
 import { computeLength, subtractVectors } from '../../src/model/vector';
-import { createPointSchema, createRangeSchema, createVectorSchema, rejectValue } from './parameterSchema';
+import { createPointSchema, createRangeSchema, createVectorSchema, MAX_SPEED, rejectValue } from './parameterSchema';
 
-/** Largest prescribed speed in m/s. The step count grows in proportion to speed. */
-export const MAX_SPEED = 10;
 /** rad/s. */
 const MAX_ANGULAR_SPEED = 20;
 /** A shape may extend past the tank, to this coordinate in m. */

@@ -1,4 +1,4 @@
-import type { Measurements, ProbeReading } from '../../src/model/measurements';
+import type { Measurements } from '../../src/model/measurements';
 import type { GridSize, PhysicsParameters } from '../../src/model/physics';
 import type { Axis, ParameterEvent, SceneDefinition } from '../../src/model/sceneDefinition';
 import type { SceneId } from '../../src/model/sceneId';
@@ -38,6 +38,8 @@ export interface SimulationCase extends Partial<PhysicsParameters> {
   readonly stepsPerFrame?: number;
   /** Runs the trial step of the term arrow field in every frame. Must not change any result. */
   readonly trialSteps?: boolean;
+  /** Runs the interval before each sample twice, from a snapshot. Must not change any result. */
+  readonly rewinds?: boolean;
 }
 
 export type CaseSetup = Omit<SimulationCase, 'gridSize' | 'sampleTimes'>;
@@ -49,10 +51,7 @@ export interface Extremes {
   readonly maxSpeed: number;
 }
 
-type SampledKey = 'time' | 'stepCount' | 'timeStep' | 'volume' | 'maxSpeed' | 'kineticEnergy' | 'centerOfMass';
-
-export interface Sample extends Pick<Measurements, SampledKey | 'isFull' | 'ranges'> {
-  readonly probes: readonly (ProbeReading | null)[];
+export interface Sample extends Omit<Measurements, 'probeMedia' | 'isFinite'> {
   /** One matrix per request. Rows follow y (z for axis y), and columns follow x (z for axis x). */
   readonly slices?: readonly number[][][];
   readonly extremes?: Extremes;

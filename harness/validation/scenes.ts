@@ -1,8 +1,6 @@
 import type { SceneDefinition, Shape, WallCondition } from '../../src/model/sceneDefinition';
 import type { Vec3 } from '../../src/model/vector';
 
-export const TANK_CENTER: Vec3 = [0.5, 0.5, 0.5];
-
 export const NO_SLIP: WallCondition = { type: 'noSlip' };
 export const FREE_SLIP: WallCondition = { type: 'freeSlip' };
 export const PERIODIC: WallCondition = { type: 'periodic' };

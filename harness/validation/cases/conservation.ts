@@ -1,8 +1,8 @@
 import { DEFAULT_PHYSICS, DENSITY } from '../../../src/model/physics';
+import { createRange, getElement } from '../../../src/model/series';
 import { computeDotProduct } from '../../../src/model/vector';
 import { checkWorstError, type Check } from '../check';
 import { createBlock, createGravity, SLAB_SCENE } from '../scenes';
-import { createRange, getElement } from '../series';
 import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
 
 interface Variant extends CaseSetup {

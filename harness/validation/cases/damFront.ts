@@ -1,6 +1,6 @@
+import { findZeroCrossings, getElement, interpolatePoints, type Point } from '../../../src/model/series';
 import { checkWorstError, type Check } from '../check';
 import { createBlock, createGravity, FREE_SLIP_WALLS } from '../scenes';
-import { findZeroCrossings, getElement, interpolatePoints, type Point } from '../series';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 /**

@@ -1,7 +1,8 @@
+import { TANK_CENTER } from '../../../src/model/camera';
 import type { InflowPulse } from '../../../src/model/sceneDefinition';
 import { checkRelativeError, checkWorstError, type Check } from '../check';
 import { getProbe } from '../samples';
-import { createTunnel, TANK_CENTER } from '../scenes';
+import { createTunnel } from '../scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 interface Variant extends InflowPulse {

@@ -1,8 +1,8 @@
 import type { PhysicsParameters } from '../../../src/model/physics';
+import { createRange } from '../../../src/model/series';
 import type { Check } from '../check';
 import { checkRest } from '../restChecks';
 import { createGravity, createPool } from '../scenes';
-import { createRange } from '../series';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 /** Simulated seconds. */

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { createRange, getElement } from '../../../src/model/series';
 import { checkAtMost, type Check } from '../check';
 import { createBlock } from '../scenes';
-import { createRange, getElement } from '../series';
 import { defineCases, type CaseInput, type ValidationContext } from '../validationCase';
 
 const END_TIME = 0.4;
@@ -70,6 +70,11 @@ export const REPEATABILITY_CASES = defineCases('Repeatability', checkRepeatabili
     isQuick: true,
   },
   { name: 'a trial step in every frame', changes: { stepsPerFrame: 3, trialSteps: true }, isQuick: true },
+  {
+    name: 'replayed from snapshots',
+    changes: { rewinds: true, probes: PROBES, sampleTimes: [0.07, 0.2, END_TIME] },
+    isQuick: true,
+  },
   {
     name: 'beside a second simulation',
     changes: { stepsPerFrame: 3, trialSteps: true, probes: PROBES },

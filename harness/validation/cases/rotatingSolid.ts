@@ -1,8 +1,9 @@
+import { TANK_CENTER } from '../../../src/model/camera';
 import { DENSITY } from '../../../src/model/physics';
+import { getElement, interpolatePoints, type Point } from '../../../src/model/series';
 import { checkRelativeError, checkWorstError, type Check } from '../check';
 import { getProbe } from '../samples';
-import { createGravity, createPool, FREE_SLIP_WALLS, TANK_CENTER } from '../scenes';
-import { getElement, interpolatePoints, type Point } from '../series';
+import { createGravity, createPool, FREE_SLIP_WALLS } from '../scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 const VISCOSITY = 1e-2;
@@ -63,5 +64,6 @@ async function checkRotatingSolid(
 
 export const ROTATING_SOLID_CASES = defineCases('Rotating cylinder', checkRotatingSolid, [
   { name: 'R 0.22 m, −4 rad/s, g 3.71', radius: 0.22, depth: 0.2, angularSpeed: -4, gravity: 3.71, isQuick: true },
+  { name: 'R 0.22 m, 2 rad/s, g 20', radius: 0.22, depth: 0.2, angularSpeed: 2, gravity: 20, isQuick: true },
   { name: 'R 0.45 m, 4 rad/s', radius: 0.45, depth: 0.4, angularSpeed: 4, gravity: 9.81 },
 ]);

@@ -1,7 +1,7 @@
 import type { WaveMode } from '../../../src/model/sceneDefinition';
+import { createRange, findZeroCrossings, getElement, type Point } from '../../../src/model/series';
 import { checkBetween, checkRelativeError, type Check } from '../check';
 import { createGravity, FREE_SLIP_WALLS } from '../scenes';
-import { createRange, findZeroCrossings, getElement, type Point } from '../series';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 const PERIOD_COUNT = 5;

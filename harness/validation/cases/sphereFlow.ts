@@ -1,9 +1,10 @@
+import { TANK_CENTER } from '../../../src/model/camera';
 import type { SceneDefinition } from '../../../src/model/sceneDefinition';
+import { createRange, findZeroCrossings, type Point } from '../../../src/model/series';
 import { addVectors, scaleVector, type Vec3 } from '../../../src/model/vector';
 import { checkRelativeError, checkWorstError, type Check } from '../check';
 import { getProbe } from '../samples';
-import { createTunnel, TANK_CENTER } from '../scenes';
-import { createRange, findZeroCrossings, type Point } from '../series';
+import { createTunnel } from '../scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 /** Wake length over diameter, by Reynolds number: Johnson and Patel 1999, J. Fluid Mech. 378, 19. */

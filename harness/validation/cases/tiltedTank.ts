@@ -1,8 +1,8 @@
+import { TANK_CENTER } from '../../../src/model/camera';
 import { DEFAULT_PHYSICS, EARTH_GRAVITY } from '../../../src/model/physics';
 import { normalizeVector, scaleVector, type Vec3 } from '../../../src/model/vector';
 import type { Check } from '../check';
 import { checkRest } from '../restChecks';
-import { TANK_CENTER } from '../scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 interface Variant {
