@@ -3,6 +3,7 @@ import type { Cancel, Clock } from '../../src/services/clock';
 /** A display whose time passes only on request. Times are in ms. */
 export class ScriptedClock implements Clock {
   private time = 0;
+  private refreshTime = 0;
   private readonly requests = new Set<{ readonly callback: () => void }>();
 
   constructor(public refreshRate: number) {}
@@ -29,7 +30,8 @@ export class ScriptedClock implements Clock {
   /** Advances to the next refresh, and calls the callbacks that were waiting for it. */
   runRefresh(): void {
     const interval = 1000 / this.refreshRate;
-    this.time = interval * (Math.floor(this.time / interval + 1e-6) + 1);
+    this.refreshTime += interval * (Math.floor((this.time - this.refreshTime) / interval) + 1);
+    this.time = this.refreshTime;
     for (const request of [...this.requests]) if (this.requests.delete(request)) request.callback();
   }
 

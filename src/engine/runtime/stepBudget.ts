@@ -42,7 +42,9 @@ export class StepBudget {
     this.renderTimeAge = stepCount === 0 ? 0 : this.renderTimeAge + 1;
     if (stepCount === 0) return;
     this.isExhausted = isExhausted;
-    if (!this.isExhausted) this.fullSpeedPace = null;
+    // The display makes some frames of a held pace shorter than its mean. Only a longer one shows that it can end.
+    const isShortFrame = speed < 1 && frameTime < (this.fullSpeedPace?.frameTime ?? 0) - 1;
+    if (!isExhausted && !isShortFrame) this.fullSpeedPace = null;
     if (speed < 1 && this.fullSpeedPace) return this.holdBudget(this.fullSpeedPace);
     this.isOverloaded = this.isExhausted && frameTime > MAX_FRAME_TIME;
     this.value = clampNumber(Math.sqrt(this.value * this.estimateBudget(frameTime, stepCount)), 1, MAX_BUDGET);
