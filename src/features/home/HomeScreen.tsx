@@ -14,7 +14,7 @@ import { SetupsCard } from './SetupsCard';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { width, isWide, scale } = useLayout();
+  const { isWide } = useLayout();
   const secondaryCards = (
     <View style={[styles.stack, isWide && styles.sideColumn]}>
       <EquationCard />
@@ -32,7 +32,9 @@ export function HomeScreen(): ReactElement {
     >
       <StorageNotice />
       <View style={styles.row}>
-        <LabCard style={[styles.mainColumn, { minHeight: isWide ? 390 * scale : 0.54 * width }]} />
+        <View style={styles.mainColumn}>
+          <LabCard />
+        </View>
         {isWide && secondaryCards}
       </View>
       {LESSON_GROUPS.map(({ key, lessonIds }) => (

@@ -9,6 +9,7 @@ import { LESSON_IDS, type LessonId } from '../../model/lessonId';
 import { useLessonProgress } from '../../state/progressStore';
 import { useStorageStatus } from '../../state/userDataContext';
 import { Card, colors, Icon, spacing, Text } from '../../ui';
+import { Picture } from './Picture';
 
 const BADGES = {
   notStarted: { icon: Circle, color: colors.muted },
@@ -23,6 +24,7 @@ export function LessonCard({ lessonId }: { readonly lessonId: LessonId }): React
   const title = t(`home.lessonTitles.${lessonId}`);
   return (
     <Card testID={`lesson-${lessonId}`} onPress={() => router.navigate(`/lessons/${lessonId}`)} style={styles.card}>
+      <Picture name={lessonId} />
       <View style={styles.content}>
         <Text variant="label" isBold>
           {t('home.numberedTitle', { number: LESSON_IDS.indexOf(lessonId) + 1, title })}
