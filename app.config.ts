@@ -12,6 +12,7 @@ const config: ExpoConfig = {
   slug: 'fluid-lab',
   description,
   version,
+  icon: './assets/icon.png',
   scheme: 'fluidlab',
   // Tilt maps the sensor's axes to the screen's without a rotation.
   orientation: 'portrait',
@@ -26,6 +27,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BACKGROUND_COLOR },
     // Without this permission, Android 12 and later deliver about 5 motion samples per second. It shows no prompt.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
@@ -35,10 +37,12 @@ const config: ExpoConfig = {
       ...(isDevelopmentBuild ? [] : ['INTERNET', 'SYSTEM_ALERT_WINDOW']),
     ].map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single', themeColor: BACKGROUND_COLOR },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BACKGROUND_COLOR },
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
   plugins: [
     ['expo-router', { asyncRoutes: false, sitemap: false }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR }],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     ['expo-sensors', { motionPermission: 'Fluid Lab uses motion to tilt the water when you tilt your phone.' }],
   ],
 };

@@ -7,8 +7,6 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
-    <!-- Prevents a request for /favicon.ico, which is outside the app when it is hosted under a sub-path. -->
-    <link rel="icon" href="data:," />
     <style>
       html,
       body,

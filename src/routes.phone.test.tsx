@@ -1,0 +1,48 @@
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { createMemoryDatabase } from '../dev/memoryDatabase';
+import { ROUTE_PATHS } from '../scripts/routePaths';
+import { createProviders } from './createApp';
+import { common, home, settings, setups, shell } from './i18n/en';
+import { createPlatformServices } from './platform/createPlatformServices';
+import { createSqliteStorage } from './storage/sqliteStorage';
+
+async function renderRoute(initialUrl) {
+  const storage = createSqliteStorage(createMemoryDatabase().openDatabase);
+  await renderRouter('src/app', { initialUrl, wrapper: createProviders({ ...createPlatformServices(), storage }) });
+  return storage;
+}
+
+function getExpectedText(route) {
+  const [, name, parameter] = route.split('/');
+  return {
+    '': shell.appName,
+    lab: common.scenes.dam,
+    setups: setups.empty,
+    settings: settings.quality.title,
+    lessons: home.lessonTitles[parameter],
+    terms: common.terms[parameter],
+  }[name];
+}
+
+let consoleError;
+beforeEach(() => {
+  consoleError = jest.spyOn(console, 'error').mockClear();
+});
+afterEach(() => expect(consoleError).not.toHaveBeenCalled());
+
+test.each([
+  ...ROUTE_PATHS.map((route) => [route, getExpectedText(route)]),
+  ['/missing', 'Page not found'],
+  ['/lessons/missing', 'Lesson not found'],
+  ['/terms/missing', 'Term not found'],
+])('%s mounts and shows "%s"', async (route, expectedText) => {
+  await renderRoute(route);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a setting that is changed from Home reaches the database', async () => {
+  const storage = await renderRoute('/');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+  await fireEvent.press(await screen.findByRole('switch', { name: 'Haptics' }));
+  expect((await storage.loadData()).settings).toEqual({ haptics: false });
+});
