@@ -26,8 +26,7 @@ float readOpenVolume(ivec3 cell) {
 }
 
 vec3 readVelocity(ivec3 cell) {
-  ivec3 wrapped = wrapCell(cell, GRID_SIZE);
-  return 0.5 * (fetchVelocity(velocityField, wrapped) + fetchUpperVelocity(velocityField, wrapped));
+  return fetchCenterVelocity(velocityField, wrapCell(cell, GRID_SIZE));
 }
 
 float sampleVelocityComponent(vec3 gridPosition, vec3 axis) {
@@ -52,9 +51,7 @@ vec3 sampleVelocity(vec3 position) {
 vec3 differentiateVelocity(ivec3 cell, ivec3 axis) {
   vec3 hasWalls = vec3(axis) * (1.0 - periodicAxes);
   float spacing = (2.0 - sumWallValues(cell, hasWalls, hasWalls)) * CELL_SIZE;
-  vec3 upper = fetchVelocity(velocityField, cell + axis) + fetchUpperVelocity(velocityField, cell + axis);
-  vec3 lower = fetchVelocity(velocityField, cell - axis) + fetchUpperVelocity(velocityField, cell - axis);
-  return 0.5 * (upper - lower) / spacing;
+  return (fetchCenterVelocity(velocityField, cell + axis) - fetchCenterVelocity(velocityField, cell - axis)) / spacing;
 }
 
 vec3 readVorticity(ivec3 cell) {

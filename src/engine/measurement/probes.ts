@@ -30,8 +30,29 @@ float computeWeight(vec3 offset) {
   return weights.x * weights.y * weights.z + 1e-9;
 }
 
-vec3 computeFaceValue(int slot, ivec3 cell) {
-  if (slot == ${VELOCITY_SLOT}) return fetchVelocity(velocityField, cell);
+// The faces that hold the liquid's velocity, those on the walls included.
+vec3 maskVelocityFaces(ivec3 cell) {
+  vec3 isWall = (1.0 - periodicAxes) * (vec3(equal(cell, ivec3(0))) + vec3(equal(cell, ivec3(GRID_SIZE))));
+  return maskFaces(fetchFaceCodes(velocityField, cell), FACE_EXTRAPOLATED) * max(fetchOpenFaces(cell), isWall);
+}
+
+// Subtracts the error that linear interpolation makes on a parabola, for a probe at offset from the cell's centre.
+vec3 fetchCurvedVelocity(ivec3 cell, vec3 offset) {
+  vec3 center = fetchVelocity(velocityField, cell);
+  vec3 velocity = center;
+  for (int axisIndex = 0; axisIndex < 3; axisIndex++) {
+    ivec3 axis = ivec3(equal(ivec3(axisIndex), ivec3(0, 1, 2)));
+    vec3 share = min(abs(offset[axisIndex] + 0.5 * vec3(axis)), 1.0);
+    ivec3 codes = min(fetchFaceCodes(velocityField, cell - axis), fetchFaceCodes(velocityField, cell + axis));
+    vec3 second = fetchVelocity(velocityField, cell - axis) + fetchVelocity(velocityField, cell + axis) - 2.0 * center;
+    float isInside = float(cell[axisIndex] > 0 && cell[axisIndex] < GRID_SIZE - 1);
+    velocity -= isInside * maskFaces(codes, FACE_INTERIOR) * 0.5 * share * (1.0 - share) * second;
+  }
+  return velocity;
+}
+
+vec3 computeFaceValue(int slot, ivec3 cell, vec3 offset) {
+  if (slot == ${VELOCITY_SLOT}) return fetchCurvedVelocity(cell, offset);
   ivec3 wrapped = wrapCell(cell, GRID_SIZE);
   int termIndex = slot == ${STIR_SLOT} ? ${TERM_KEYS.indexOf('advection')} : slot;
   vec3 term = computeFaceTerm(termIndex, wrapped);
@@ -69,8 +90,8 @@ void main() {
       computeWeight(offset + 0.5 * vec3(STEP_Y)),
       computeWeight(offset + 0.5 * vec3(STEP_Z))
     );
-    weight *= slot == ${VELOCITY_SLOT} ? maskFaces(fetchFaceCodes(velocityField, cell), FACE_EXTRAPOLATED) : maskSolvedFaces(cell);
-    faceSum += weight * computeFaceValue(slot, cell);
+    weight *= slot == ${VELOCITY_SLOT} ? maskVelocityFaces(cell) : maskSolvedFaces(cell);
+    faceSum += weight * computeFaceValue(slot, cell, offset);
     faceWeight += weight;
 
     bool isInside = (1.0 - periodicAxes) * vec3(cell - wrapped) == vec3(0.0);

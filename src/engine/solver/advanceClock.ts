@@ -31,15 +31,18 @@ void main() {
   for (int index = 0; index < columnCount; index++) {
     ivec2 offset = ivec2(index & 7, index >> 3);
     ivec3 base = origin + ivec3(offset.x, 0, offset.y);
+    vec4 fraction = fetchColumnValues(nextFractionField, base, GRID_SIZE);
+    uvec4 apertures = fetchColumn(apertureField, base, GRID_SIZE);
     uint layerBits = 0u;
     for (int layer = 0; layer < 4; layer++) {
-      uvec4 faces = fetchCell(nextVelocityField, base + layer * STEP_Y);
-      ivec3 codes = decodeFaceCodes(faces);
-      vec3 velocity = decodeVelocity(faces) * maskFaces(codes, FACE_LIQUID);
-      speedBits = max(speedBits, floatBitsToUint(dot(velocity, velocity)));
+      ivec3 cell = base + layer * STEP_Y;
+      vec3 velocity = fetchCenterVelocity(nextVelocityField, cell);
+      bool isLiquid = apertures[layer] != 0u && (fraction[layer] >= 0.5 || floodedFlag > 0.0);
+      speedBits = max(speedBits, isLiquid ? floatBitsToUint(dot(velocity, velocity)) : 0u);
+      ivec3 codes = fetchFaceCodes(nextVelocityField, cell);
       layerBits |= uint(codes != ivec3(FACE_EMPTY)) << layer;
+      occupancy |= uint(any(greaterThanEqual(codes, ivec3(FACE_EXTRAPOLATED)))) << NEAR_LIQUID_SHIFT;
     }
-    vec4 fraction = fetchColumnValues(nextFractionField, base, GRID_SIZE);
     uvec4 edges = uvec4(equal(offset.xxyy, ivec4(0, 7, 0, 7)));
     uvec4 layerGroups = edges << uvec4(4, 8, 12, 16);
     uvec4 wetEdges = edges << uvec4(1, 2, 3, 4);

@@ -52,12 +52,33 @@ vec4 computeSlabVolume(vec4 fraction, mat3x4 normal, int axisIndex, mat3x4 displ
   return min(max(width * area, width - (1.0 - fraction)), fraction);
 }
 
-// Cell volumes that cross the lower faces of the column at base, toward the upper cells.
-vec4 computeFlux(ivec3 base, int axisIndex, vec4 lowerFraction, vec4 upperFraction, uvec4 lowerWords, uvec4 upperWords) {
+// The wet share of a face that the pressure solve assumes: 1 in the liquid, 0 in the air, and on the surface the weight
+// of the air cell's level. With it, the work of pressure equals the change of potential energy exactly.
+vec4 computeConjugateArea(vec4 lowerLevel, vec4 upperLevel, int axisIndex) {
+  vec4 deeper = min(lowerLevel, upperLevel);
+  vec4 shallower = max(lowerLevel, upperLevel);
+  vec4 area = getHeightAxis()[axisIndex] > 0.0 ? computeAirWeight(deeper, shallower) : deeper / min(deeper - shallower, -1e-9);
+  return mix(area, vec4(1.0), lessThan(shallower, vec4(0.0))) * vec4(lessThan(deeper, vec4(0.0)));
+}
+
+// On a surface that steps across the grid, geometric fluxes let rounding noise grow into currents. The conjugate area
+// replaces them there, below a speed of √(g·Δx)/10.
+vec4 computeConjugateShare(mat3x4 velocity) {
+  float obliqueness = min(float(GRID_SIZE) * (getLargestLevel() - 0.5), 1.0) * pressureFlag * (1.0 - floodedFlag);
+  vec4 speedRatio = matrixCompMult(velocity, velocity) * vec3(100.0 / max(length(gravityVector) * CELL_SIZE, 1e-12));
+  return obliqueness * max(1.0 - speedRatio, 0.0);
+}
+
+// Cell volumes that cross the lower faces of the column at base, toward the upper cells. lower and upper hold the
+// fractions and the levels on the two sides.
+vec4 computeFlux(ivec3 base, int axisIndex, mat2x4 lower, mat2x4 upper, uvec4 lowerWords, uvec4 upperWords) {
+  vec4 lowerFraction = lower[0];
+  vec4 upperFraction = upper[0];
   float cellsPerSpeed = getDriftTime() / CELL_SIZE;
-  mat3x4 displacement = fetchColumnVelocity(velocityField, base) * cellsPerSpeed;
+  mat3x4 velocity = fetchColumnVelocity(velocityField, base);
+  mat3x4 displacement = velocity * cellsPerSpeed;
   // Spray just above the surface would hover in the extrapolated velocity: it sinks at the speed of a short fall.
-  vec4 towardSurface = vec4(ivec4(upperWords >> ATTACHED_SHIFT) - ivec4(lowerWords >> ATTACHED_SHIFT));
+  vec4 towardSurface = decodeFlags(upperWords, ATTACHED_SHIFT) - decodeFlags(lowerWords, ATTACHED_SHIFT);
   float settling = downDirection[axisIndex] * min(0.5 * sqrt(length(gravityVector) * CELL_SIZE) * cellsPerSpeed, 0.25);
   displacement[axisIndex] += towardSurface * max(towardSurface * settling, 0.0) * (1.0 - floodedFlag);
   vec4 courant = clamp(displacement[axisIndex], -0.75, 0.75);
@@ -68,17 +89,27 @@ vec4 computeFlux(ivec3 base, int axisIndex, vec4 lowerFraction, vec4 upperFracti
   uvec4 forwardMask = uvec4(-ivec4(isForward));
   uvec4 words = (lowerWords & forwardMask) | (upperWords & ~forwardMask);
   vec4 planar = sign(courant) * computeSlabVolume(fraction, decodeNormals(words), axisIndex, displacement);
-  vec4 mixedness = vec4(ivec4(words >> ATTACHED_SHIFT)) * min(fraction, 1.0 - fraction);
-  return mix(fraction * courant, planar, greaterThan(mixedness, vec4(SMALLEST_FRACTION)));
+  vec4 mixedness = decodeFlags(words, ATTACHED_SHIFT) * min(fraction, 1.0 - fraction);
+  vec4 flux = mix(fraction * courant, planar, greaterThan(mixedness, vec4(SMALLEST_FRACTION)));
+  vec4 conjugateShare = decodeFlags(lowerWords & upperWords, ATTACHED_SHIFT) * computeConjugateShare(velocity);
+  flux = mix(flux, courant * computeConjugateArea(lower[1], upper[1], axisIndex), conjugateShare);
+
+  // Mist falls one whole cell per step. Carried by the flow it would diffuse through the air, and no tile could be skipped.
+  bool isFallingForward = downDirection[axisIndex] > 0.0;
+  vec4 mist = isFallingForward ? decodeFlags(lowerWords, MIST_SHIFT) * lowerFraction : -decodeFlags(upperWords, MIST_SHIFT) * upperFraction;
+  return (1.0 - decodeFlags(words, MIST_SHIFT)) * flux + getHeightAxis()[axisIndex] * mist;
 }
 
 void main() {
   ivec3 base = getTileCell();
   vec4 fraction = fetchColumnValues(fractionField, base, GRID_SIZE);
+  mat2x4 ownCells = mat2x4(fraction, fetchColumnValues(levelSetField, base, GRID_SIZE));
   uvec4 normal = fetchColumn(normalField, base, GRID_SIZE);
   uvec4 apertures = fetchColumn(apertureField, base, GRID_SIZE);
   uvec4 sideFractions[6];
   uvec4 sideNormals[6];
+  uvec4 sideLevels[6];
+  fetchSides(levelSetField, base, GRID_SIZE, sideLevels);
   fetchSides(fractionField, base, GRID_SIZE, sideFractions);
   fetchSides(normalField, base, GRID_SIZE, sideNormals);
 
@@ -92,8 +123,10 @@ void main() {
     (axis, step, index) => /* glsl */ `{
     vec4 lower = uintBitsToFloat(sideFractions[${2 * index}]);
     vec4 upper = uintBitsToFloat(sideFractions[${2 * index + 1}]);
-    vec4 inflow = computeFlux(base, ${index}, lower, fraction, sideNormals[${2 * index}], normal);
-    vec4 outflow = computeFlux(base + ${step}, ${index}, fraction, upper, normal, sideNormals[${2 * index + 1}]);
+    mat2x4 lowerCells = mat2x4(lower, uintBitsToFloat(sideLevels[${2 * index}]));
+    mat2x4 upperCells = mat2x4(upper, uintBitsToFloat(sideLevels[${2 * index + 1}]));
+    vec4 inflow = computeFlux(base, ${index}, lowerCells, ownCells, sideNormals[${2 * index}], normal);
+    vec4 outflow = computeFlux(base + ${step}, ${index}, ownCells, upperCells, normal, sideNormals[${2 * index + 1}]);
     gain += decodeApertures(apertures, ${2 * index}) * inflow - decodeApertures(apertures, ${2 * index + 1}) * outflow;
     continuation += 0.2 * (1.0 - downDirection.${axis} * downDirection.${axis}) * (lower + upper - 2.0 * fraction);
     ivec4 indices = base.${axis} + ${step}.y * COLUMN_OFFSETS;

@@ -37,6 +37,24 @@ mat4x3 fetchCorners(ivec3 cell, ivec3 a, ivec3 b, ivec3 minCodes, vec3 center, m
   );
 }
 
+// The second difference of three liquid faces in a row, scaled for one step, when one of them is on the surface.
+vec3 weighRipple(vec3 second, ivec3 codesA, ivec3 codesB, ivec3 codesC) {
+  vec3 isOnSurface = vec3(equal(min(codesA, min(codesB, codesC)), ivec3(FACE_LIQUID)));
+  vec3 speed = 0.101 * sqrt(length(gravityVector) * CELL_SIZE) + 0.102 * abs(second);
+  return isOnSurface * min(speed * readTimeStep() / CELL_SIZE, 0.031) * second;
+}
+
+// Upwinding dissipates in proportion to the flow speed, but a cell-sized ripple moves at √(g·Δx) even in still liquid,
+// and would grow on a surface that crosses the grid obliquely. This fourth difference is 0 for any linear field.
+vec3 filterRipples(ivec3 cell, ivec3 axis, vec3 lowerSecond, vec3 second, vec3 upperSecond) {
+  ivec3 own = fetchFaceCodes(velocityField, cell);
+  ivec3 lower = fetchFaceCodes(velocityField, cell - axis);
+  ivec3 upper = fetchFaceCodes(velocityField, cell + axis);
+  vec3 change = 2.0 * weighRipple(second, lower, own, upper);
+  change -= weighRipple(lowerSecond, fetchFaceCodes(velocityField, cell - 2 * axis), lower, own);
+  return change - weighRipple(upperSecond, own, upper, fetchFaceCodes(velocityField, cell + 2 * axis));
+}
+
 // m/s² on the three faces of a cell.
 vec3 computeAdvection(ivec3 cell) {
   uvec4 faces = fetchCell(velocityField, cell);
@@ -58,27 +76,39 @@ vec3 computeAdvection(ivec3 cell) {
   vec3 ySums = vec3(4.0 * center.y, pairSum.y + vec2(xSides[0].y + xyCorners[2].y, zSides[0].y + yzCorners[1].y)).yxz;
   vec3 zSums = vec3(pairSum.z + vec2(xSides[0].z + xzCorners[2].z, ySides[0].z + yzCorners[2].z), 4.0 * center.z);
 
+  float cellsPerSpeed = readTimeStep() / CELL_SIZE;
+  // A parcel moves with the velocity at its departure point, which differs from that at the face by this much.
+  vec3 departureChange = vec3(0.0);
+  ${repeatForAxes((axis) => `departureChange += 0.125 * cellsPerSpeed * ${axis}Sums * (${axis}Sides[0] - ${axis}Sides[1]);`)}
+
   vec3 change = vec3(0.0);
   vec3 smallest = center;
   vec3 largest = center;
+  vec3 undershoot = vec3(0.0);
+  vec3 overshoot = vec3(0.0);
   ${repeatForAxes(
     (axis, step) => /* glsl */ `
-  vec3 ${axis}Courant = clamp(0.25 * readTimeStep() / CELL_SIZE * ${axis}Sums, -0.6, 0.6);
+  vec3 ${axis}Courant = clamp(cellsPerSpeed * (0.25 * ${axis}Sums + departureChange.${axis}), -0.6, 0.6);
   {
     vec3 courant = ${axis}Courant;
     vec3 lower = ${axis}Sides[0];
     vec3 upper = ${axis}Sides[1];
     vec3 farLower = fetchMidpointVelocity(cell - 2 * ${step}, minCodes, lower);
     vec3 farUpper = fetchMidpointVelocity(cell + 2 * ${step}, minCodes, upper);
-    // The normal component continues linearly through a wall.
-    float hasWalls = 1.0 - periodicAxes.${axis};
-    farLower.${axis} += cell.${axis} == 1 ? hasWalls * (lower.${axis} - center.${axis}) : 0.0;
-    farUpper.${axis} += cell.${axis} == GRID_SIZE - 1 ? hasWalls * (upper.${axis} - center.${axis}) : 0.0;
+    // Beyond a wall, the normal component continues linearly and the others are mirrored.
+    vec3 isAtWall = (1.0 - periodicAxes.${axis}) * vec3(equal(ivec3(cell.${axis}), ivec3(0, 1, GRID_SIZE - 1)));
+    vec3 isNormal = vec3(${step});
+    farLower += mix(isAtWall.x * (upper - center), isAtWall.y * (lower - center), isNormal);
+    farUpper += isAtWall.z * (mix(lower, upper, isNormal) - center);
     vec3 second = (upper - center) - (center - lower);
     vec3 forwardThird = (farUpper - upper) - (upper - center) - second;
     vec3 backwardThird = second - (center - lower) + (lower - farLower);
     vec3 third = mix(backwardThird, forwardThird, lessThan(courant, vec3(0.0)));
     change += courant * (0.5 * (lower - upper + courant * second) + (1.0 - courant * courant) * third / 6.0);
+    change += filterRipples(cell, ${step}, second - backwardThird, second, second + forwardThird);
+    // A smooth extremum may lie between two samples, beyond them by up to 1/8 of the second difference.
+    undershoot += max(second + min(min(forwardThird, -backwardThird), 0.0), 0.0) / 8.0;
+    overshoot -= min(second + max(max(forwardThird, -backwardThird), 0.0), 0.0) / 8.0;
     smallest = min(smallest, min(lower, upper));
     largest = max(largest, max(lower, upper));
   }`,
@@ -86,7 +116,7 @@ vec3 computeAdvection(ivec3 cell) {
   change += computeCrossTerm(center, xCourant, yCourant, xSides, ySides, xyCorners);
   change += computeCrossTerm(center, xCourant, zCourant, xSides, zSides, xzCorners);
   change += computeCrossTerm(center, yCourant, zCourant, ySides, zSides, yzCorners);
-  return clamp(change, smallest - center, largest - center) / readTimeStep();
+  return clamp(change, smallest - center - undershoot, largest - center + overshoot) / readTimeStep();
 }`,
 );
 

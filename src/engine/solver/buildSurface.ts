@@ -1,12 +1,13 @@
 import type { DrawTiles, SolverContext } from './context';
 import { PLANE_CUT_GLSL } from './grid/planeCut';
-import { WALLS_GLSL } from './scene/walls';
+import { SOLIDS_GLSL } from './scene/solids';
 import { SURFACE_GLSL } from './surface';
 
 const FRAGMENT = /* glsl */ `
 ${SURFACE_GLSL}
 ${PLANE_CUT_GLSL}
-${WALLS_GLSL}
+${SOLIDS_GLSL}
+const float MIST_FRACTION = 0.02;
 layout(location = 0) out uvec4 levelWords;
 layout(location = 1) out uvec4 normalWords;
 
@@ -25,6 +26,16 @@ mat3x4 fetchFractions(ivec3 base) {
 
 vec4 getLargest(mat3x4 values) {
   return max(values[0], max(values[1], values[2]));
+}
+
+vec4 getSmallest(mat3x4 values) {
+  return min(values[0], min(values[1], values[2]));
+}
+
+// 1 where the face toward gravity is fully open.
+vec4 maskOpenBelow(ivec3 base) {
+  int side = int(dot(getHeightAxis(), vec3(0.0, 2.0, 4.0) + step(0.0, downDirection)));
+  return step(0.99, decodeApertures(fetchColumn(apertureField, base, GRID_SIZE), side));
 }
 
 void main() {
@@ -47,23 +58,27 @@ void main() {
   vec4 largest = getLargest(mat3x4(getLargest(center), getLargest(left), getLargest(right)));
   largest = getLargest(mat3x4(largest, getLargest(back), getLargest(front)));
   largest = getLargest(mat3x4(largest, max(leftBack, leftFront), max(rightBack, rightFront)));
-  normalWords = uvec4(greaterThanEqual(largest, vec4(0.5))) << ATTACHED_SHIFT;
+  vec4 smallest = getSmallest(mat3x4(getSmallest(center), getSmallest(left), getSmallest(right)));
+  smallest = getSmallest(mat3x4(smallest, getSmallest(back), getSmallest(front)));
+  smallest = getSmallest(mat3x4(smallest, min(leftBack, leftFront), min(rightBack, rightFront)));
+  vec4 amount = abs(fetchColumnValues(nextFractionField, base, GRID_SIZE));
+  vec4 isAttached = step(0.5, largest);
+  vec4 isMist = (1.0 - isAttached) * step(amount, vec4(MIST_FRACTION)) * maskOpenBelow(base);
+  isMist *= float(gravityVector != vec3(0.0) && floodedFlag == 0.0);
+  normalWords = uvec4((ivec4(isAttached) << ATTACHED_SHIFT) | (ivec4(isMist) << MIST_SHIFT));
   normalWords |= encodeNormalComponent(scale * normalX, 0);
   normalWords |= encodeNormalComponent(scale * normalY, 1);
   normalWords |= encodeNormalComponent(scale * normalZ, 2);
 
-  mat3x4 lower = mat3x4(left[1], center[0], back[1]);
-  mat3x4 upper = mat3x4(right[1], center[2], front[1]);
   vec4 level = max(abs(computeCutDistance(center[1], downDirection)) / dot(abs(downDirection), getHeightAxis()), 1e-6);
   level *= 1.0 - 2.0 * step(0.5, center[1]);
-  vec4 smallest = -getLargest(mat3x4(getLargest(-lower), getLargest(-upper), -center[1]));
   if (floodedFlag > 0.0) {
     bool isMiddleOutflow = isOutflowCell(base + STEP_Y);
     level = vec4(isOutflowCell(base), isMiddleOutflow, isMiddleOutflow, isOutflowCell(base + 3 * STEP_Y)) - 0.5;
     smallest = 0.5 - level;
   }
   levelWords = floatBitsToUint(level) & ~(WET_FLAG | SUBMERGED_FLAG);
-  levelWords |= WET_FLAG * uvec4(notEqual(fetchColumnValues(nextFractionField, base, GRID_SIZE), vec4(0.0)));
+  levelWords |= WET_FLAG * uvec4(greaterThan(amount, isMist));
   levelWords |= SUBMERGED_FLAG * uvec4(greaterThanEqual(smallest, vec4(0.5)));
 }`;
 

@@ -16,9 +16,8 @@ out uvec4 faces;
 
 // Row 0 is the increment in m/s. Row 1 is 1 where it is known: between two liquid cells, and on closed faces.
 mat2x3 predictIncrement(ivec3 cell) {
-  ivec3 codes = fetchFaceCodes(stageField, cell);
-  uvec3 signBits = fetchLowerWords(levelSetField, cell) & fetchWord(levelSetField, cell, GRID_SIZE);
-  vec3 isInterior = maskFaces(codes, FACE_LIQUID) * vec3(ivec3(signBits >> 31));
+  ivec3 codes = fetchFaceCodes(velocityField, cell);
+  vec3 isInterior = maskFaces(codes, FACE_INTERIOR);
   vec3 isInside = max(vec3(lessThan(cell, ivec3(GRID_SIZE))), periodicAxes);
   vec3 acceleration = previousAppliedGravity + computePressureAcceleration(pressureField, levelSetField, cell);
   return mat2x3(isInside * isInterior * readTimeStep() * acceleration, isInterior + vec3(equal(codes, ivec3(FACE_SOLID))));
@@ -29,6 +28,23 @@ mat2x3 linkToIncrement(ivec3 cell, int side, ivec3 offset, vec3 center) {
   return linkToSide(cell, side, neighbor[0], neighbor[1], center, 0.0);
 }
 
+// The sweeps pass no momentum through the free surface, which would resist rigid rotation. Zero shear stress needs
+// ∂u/∂y = −∂v/∂x there; this is that flux, with ∂v/∂x taken on the liquid's side.
+vec3 computeSurfaceFlux(ivec3 cell, ivec3 offset) {
+  vec3 axis = vec3(abs(offset));
+  ivec3 inner = cell + max(-offset, 0);
+  vec3 difference = vec3(0.0);
+  vec3 isKnown = (1.0 - axis) * dot(maskFaces(fetchFaceCodes(velocityField, inner), FACE_SOLID), axis);
+  ${repeatForAxes(
+    (
+      name,
+      step,
+    ) => `difference.${name} = dot(fetchVelocity(velocityField, inner) - fetchVelocity(velocityField, inner - ${step}), vec3(offset));
+  isKnown.${name} *= dot(maskFaces(fetchFaceCodes(velocityField, inner - ${step}), FACE_SOLID), axis);`,
+  )}
+  return isKnown * (maskFaces(fetchFaceCodes(velocityField, cell + offset), FACE_SOLID) - 1.0) * difference;
+}
+
 void main() {
   ivec3 cell = getTileCell();
   mat2x3 center = predictIncrement(cell);
@@ -37,7 +53,9 @@ void main() {
     (_, step, index) => `stencil += linkToIncrement(cell, ${2 * index}, -${step}, center[0]);
   stencil += linkToIncrement(cell, ${2 * index + 1}, ${step}, center[0]);`,
   )}
-  vec3 velocity = fetchVelocity(stageField, cell) + center[1] * getDiffusionNumber() * stencil[0];
+  vec3 flux = center[1] * stencil[0];
+  ${repeatForAxes((_, step) => `flux += computeSurfaceFlux(cell, -${step}) + computeSurfaceFlux(cell, ${step});`)}
+  vec3 velocity = fetchVelocity(stageField, cell) + getDiffusionNumber() * flux;
   faces = encodeFaces(velocity, fetchFaceCodes(stageField, cell));
 }`;
 

@@ -51,8 +51,9 @@ void main() {
 
   vec3 isWet = min(isLowerWet + isOwnWet + liquidCount, 1.0);
   vec3 codes = max(isWet * float(FACE_PENDING), max(isSpray * float(FACE_SPRAY), isLiquid * float(FACE_LIQUID)));
-  vec3 hasIncrement = isLiquid * max(liquidCount - 1.0, 0.0) * pressureFlag * (1.0 - resetFlag);
-  faces = encodeMidpointFaces(velocity, hasIncrement * 0.5 * readTimeStep() * acceleration, ivec3(codes));
+  vec3 isInterior = isLiquid * max(liquidCount - 1.0, 0.0) * pressureFlag;
+  vec3 halfIncrement = isInterior * (1.0 - resetFlag) * 0.5 * readTimeStep() * acceleration;
+  faces = encodeMidpointFaces(velocity, halfIncrement, ivec3(max(codes, isInterior * float(FACE_INTERIOR))));
 }`;
 
 /** Adds gravity, subtracts the pressure gradient and classifies each face. */

@@ -3,19 +3,24 @@ import { COLUMNS_GLSL } from './grid/columns';
 
 /**
  * A word of the level set is the cell centre's height, in cells, above the level plane that holds the cell's
- * volume fraction, with two flags in its lowest bits. A word of `normalField` holds the outward normal in 10 bits per axis, and one flag.
+ * volume fraction, with two flags in its lowest bits. A word of `normalField` holds the outward normal in 10 bits per axis, and two flags.
  */
 export const SURFACE_GLSL = guardGlsl(
   'SURFACE_GLSL',
   /* glsl */ `
 ${COLUMNS_GLSL}
-const uint WET_FLAG = 1u; // The volume fraction is not 0.
-const uint SUBMERGED_FLAG = 2u; // The cell and its six neighbours are liquid.
+const uint WET_FLAG = 1u; // The volume fraction is not 0, and is not mist.
+const uint SUBMERGED_FLAG = 2u; // Every cell of the 19-point stencil is liquid.
 const int ATTACHED_SHIFT = 30; // A cell of the 19-point stencil is liquid.
+const int MIST_SHIFT = 31; // A trace of liquid that is not attached, and can fall.
 const float VOLUME_CORRECTION_RATE = 10.0; // 1/s
 
 uvec4 encodeNormalComponent(vec4 component, int axisIndex) {
   return uvec4(ivec4(511.0 * component) & 1023) << (10 * axisIndex);
+}
+
+vec4 decodeFlags(uvec4 words, int shift) {
+  return vec4((ivec4(words) >> shift) & 1);
 }
 
 mat3x4 decodeNormals(uvec4 words) {
@@ -34,22 +39,33 @@ vec3 getLevelSlopes() {
   return abs(downDirection) / dot(abs(downDirection), getHeightAxis());
 }
 
+// The level of an empty cell. A full cell has its negative.
+float getLargestLevel() {
+  return dot(getLevelSlopes(), vec3(0.5));
+}
+
+// How far to trust the air cell's level against the liquid cell's, from 0 to 1. The level of a full or empty cell is only
+// a bound, and near a corner of the cell it is a root of the fraction, which magnifies every error.
+vec4 computeAirWeight(vec4 liquidLevel, vec4 airLevel) {
+  float trustedLevel = mix(getLargestLevel(), 0.5, 0.6);
+  vec4 airMargin = max(trustedLevel - airLevel, 1e-7);
+  return airMargin / (airMargin + max(trustedLevel + liquidLevel, 1e-7));
+}
+
 // 1/θ, where θ is the share of the way from a liquid cell's centre to an air cell's centre that lies in the liquid.
 // Exact for liquid at rest under any gravity vector.
 vec4 computeGhostFactor(vec4 liquidLevel, vec4 airLevel, vec4 isHeightAxis) {
-  vec3 slopes = getLevelSlopes();
-  float largestLevel = 0.5 * (slopes.x + slopes.y + slopes.z);
   vec4 depth = max(-liquidLevel, 1e-9);
   vec4 height = max(airLevel, 0.0);
-  // The level of a full or empty cell is only a bound, so that cell takes whatever the two levels lack of one cell.
-  vec4 liquidMargin = max(largestLevel - depth, 1e-6);
-  vec4 airMargin = max(largestLevel - height, 1e-6);
-  vec4 deficit = max(1.0 - depth - height, 0.0) / (liquidMargin + airMargin);
-  // Across the height axis this holds only for a surface that is steeper than a level one can be.
-  vec3 sideSlopes = slopes - getHeightAxis();
-  float restMargin = max(largestLevel - max(sideSlopes.x, max(sideSlopes.y, sideSlopes.z)), 1e-6);
-  deficit *= max(1.0 - 2.0 * min(liquidMargin, airMargin) / restMargin, isHeightAxis);
-  vec4 factor = 1.0 + (height + deficit * liquidMargin) / (depth + deficit * airMargin);
+  // Along the height axis the two levels should differ by one cell. Across it, that holds only for a surface that is
+  // steeper than a level one can be.
+  vec3 sideSlopes = getLevelSlopes() - getHeightAxis();
+  float restMargin = max(getLargestLevel() - max(sideSlopes.x, max(sideSlopes.y, sideSlopes.z)), 1e-6);
+  vec4 steepness = clamp(1.0 - 2.0 * (getLargestLevel() - max(depth, height)) / restMargin, 0.0, 1.0);
+  vec4 mismatch = 1.0 - depth - height;
+  mismatch = mix(steepness * max(mismatch, 0.0), mismatch, isHeightAxis);
+  vec4 depthChange = mismatch * computeAirWeight(-depth, height);
+  vec4 factor = 1.0 + max(height + (mismatch - depthChange), 0.5 * height) / max(depth + depthChange, 0.5 * depth);
   return mix(min(factor, 1e3), vec4(1.0), lessThan(airLevel, vec4(0.0)));
 }
 

@@ -4,7 +4,7 @@ import { WALLS_GLSL } from '../scene/walls';
 /**
  * A velocity texel describes the −x, −y and −z faces of its cell. Channels xyz hold the midpoint velocity, which is
  * u + ½·(the last step's gravity and pressure increment), because advection reads that 25 times. Channel w holds a
- * 9-bit code per face and a 5-bit exponent. A code below FACE_LIQUID is a status; any other is the mantissa of the
+ * 9-bit code per face and a 5-bit exponent. A code below FACE_INTERIOR is a status; any other is the mantissa of the
  * half increment.
  */
 export const FACES_GLSL = guardGlsl(
@@ -16,7 +16,8 @@ const int FACE_PENDING = 1; // Touches spray, and takes its velocity from its ne
 const int FACE_SPRAY = 2; // Touches only cells less than half full, and falls ballistically.
 const int FACE_EXTRAPOLATED = 3;
 const int FACE_SOLID = 4;
-const int FACE_LIQUID = 5;
+const int FACE_LIQUID = 5; // Touches a liquid cell. Exactly this code means that the other cell is air.
+const int FACE_INTERIOR = 6;
 const int ZERO_INCREMENT_CODE = 258;
 const ivec3 FACE_CODE_SHIFTS = ivec3(0, 9, 18);
 const int INCREMENT_EXPONENT_SHIFT = 27;
@@ -43,7 +44,7 @@ ivec3 selectCodes(ivec3 whenFalse, ivec3 whenTrue, bvec3 condition) {
 vec3 decodeVelocity(uvec4 faces) {
   ivec3 codes = decodeFaceCodes(faces);
   float unit = decodeIncrementUnit(int(faces.w >> INCREMENT_EXPONENT_SHIFT));
-  return uintBitsToFloat(faces.xyz) - maskFaces(codes, FACE_LIQUID) * vec3(codes - ZERO_INCREMENT_CODE) * unit;
+  return uintBitsToFloat(faces.xyz) - maskFaces(codes, FACE_INTERIOR) * vec3(codes - ZERO_INCREMENT_CODE) * unit;
 }
 
 // Encodes faces with a half increment of 0.
@@ -52,15 +53,15 @@ uvec4 encodeFaces(vec3 velocity, ivec3 codes) {
   return uvec4(floatBitsToUint(velocity), shifted.x | shifted.y | shifted.z);
 }
 
-// halfIncrement must be 0 on faces that are not liquid.
+// halfIncrement must be 0 on faces that are not interior.
 uvec4 encodeMidpointFaces(vec3 velocity, vec3 halfIncrement, ivec3 codes) {
   vec3 magnitude = abs(halfIncrement);
-  float smallestUnit = max(magnitude.x, max(magnitude.y, magnitude.z)) / 253.0;
+  float smallestUnit = max(magnitude.x, max(magnitude.y, magnitude.z)) / 252.0;
   int exponent = clamp((floatBitsToInt(smallestUnit) >> 23) + 1 - INCREMENT_EXPONENT_BIAS, 1, 31);
   float unit = decodeIncrementUnit(exponent);
-  vec3 mantissa = clamp(floor(halfIncrement / unit + 0.5), -253.0, 253.0);
-  bvec3 isLiquid = greaterThanEqual(codes, ivec3(FACE_LIQUID));
-  ivec3 mantissaCodes = selectCodes(codes, ivec3(mantissa) + ZERO_INCREMENT_CODE, isLiquid);
+  vec3 mantissa = clamp(floor(halfIncrement / unit + 0.5), -252.0, 252.0);
+  bvec3 isInterior = greaterThanEqual(codes, ivec3(FACE_INTERIOR));
+  ivec3 mantissaCodes = selectCodes(codes, ivec3(mantissa) + ZERO_INCREMENT_CODE, isInterior);
   uvec4 faces = encodeFaces(velocity + mantissa * unit, mantissaCodes);
   return uvec4(faces.xyz, faces.w | (uint(exponent) << INCREMENT_EXPONENT_SHIFT));
 }
@@ -81,6 +82,10 @@ vec3 fetchUpperVelocity(usampler2D field, ivec3 cell) {
     fetchVelocity(field, cell + STEP_Y).y,
     fetchVelocity(field, cell + STEP_Z).z
   );
+}
+
+vec3 fetchCenterVelocity(usampler2D field, ivec3 cell) {
+  return 0.5 * (fetchVelocity(field, cell) + fetchUpperVelocity(field, cell));
 }
 
 // One vec4 per axis for four vertically adjacent cells. Faces on a wall are meaningless: their aperture is 0.

@@ -4,8 +4,14 @@ import { formatFloat, guardGlsl } from '../../gpu/glsl';
 import type { RenderTarget, TargetFormats } from '../../gpu/target';
 import { CLOCK_GLSL } from './clock';
 
-/** A tile is 8 × 8 texels: one layer of cells in a cell target, or four layers in a column target. */
-export type TileLayout = 'cells' | 'columns';
+/** A tile is 8 × 8 texels: one layer of cells in a cell target, or four layers in a column target. `liquidColumns` leaves out those that hold only spray and mist. */
+export type TileLayout = 'cells' | 'columns' | 'liquidColumns';
+
+const ACTIVITY_CONDITIONS: Record<TileLayout, string> = {
+  cells: '((findActiveLayers(origin & -BLOCK_SIZE) >> (origin.y & 3)) & 1u) != 0u',
+  columns: 'isColumnTileActive(origin)',
+  liquidColumns: 'isBlockRequired(origin) || (fetchOccupancy(origin) >> NEAR_LIQUID_SHIFT) != 0u',
+};
 
 export function countTiles(gridSize: GridSize, layout: TileLayout): number {
   return gridSize ** 3 / (layout === 'cells' ? 64 : 256);
@@ -19,7 +25,7 @@ export function createBlockTarget(device: Device, gridSize: GridSize, ...formats
 /**
  * Channel x of a block texel is its occupancy. Bits 0 to 19 are five groups of one bit per layer, set when a face is
  * not empty: anywhere, and on the block's −x, +x, −z and +z edges. Bits 20 to 26 are set when a cell holds liquid:
- * anywhere, and on the −x, +x, −z, +z, −y and +y edges.
+ * anywhere, and on the −x, +x, −z, +z, −y and +y edges. Bit 27 is set when a face is within one cell of the liquid.
  */
 export const BLOCKS_GLSL = guardGlsl(
   'BLOCKS_GLSL',
@@ -28,6 +34,7 @@ const ivec3 BLOCK_SIZE = ivec3(8, 4, 8);
 const ivec3 BLOCK_COUNT = GRID_SIZE / BLOCK_SIZE;
 const int BLOCKS_PER_LAYER = BLOCK_COUNT.x * BLOCK_COUNT.z;
 const int WET_SHIFT = 20;
+const int NEAR_LIQUID_SHIFT = 27;
 
 ivec3 getBlockOrigin(ivec2 texel) {
   return BLOCK_SIZE * ivec3(texel.x % BLOCK_COUNT.x, texel.y, texel.x / BLOCK_COUNT.x);
@@ -92,10 +99,6 @@ ${TILE_ACTIVITY_GLSL}
 flat out vec4 tileOrigin;
 flat out vec4 tileClock;
 
-bool isCellTileActive(ivec3 origin) {
-  return ((findActiveLayers(origin & -BLOCK_SIZE) >> (origin.y & 3)) & 1u) != 0u;
-}
-
 void main() {
   ivec3 origin = getBlockOrigin(ivec2(gl_VertexID % BLOCKS_PER_LAYER, 0));
   int layer = gl_VertexID / BLOCKS_PER_LAYER;
@@ -103,7 +106,7 @@ void main() {
   ivec2 slice = ${isCellLayout ? 'ivec2(layer & 7, layer >> 3)' : 'ivec2(layer, 0)'};
   ivec2 sliceCount = ${isCellLayout ? 'ivec2(8, GRID_SIZE / 8)' : 'ivec2(GRID_SIZE / 4, 1)'};
   vec2 center = vec2(origin.xz + 4 + GRID_SIZE * slice) / vec2(GRID_SIZE * sliceCount);
-  bool isActive = ${isCellLayout ? 'isCellTileActive' : 'isColumnTileActive'}(origin);
+  bool isActive = ${ACTIVITY_CONDITIONS[layout]};
   gl_Position = vec4(isActive ? 2.0 * center - 1.0 : vec2(-4.0), 0.0, 1.0);
   gl_PointSize = 8.0;
   tileOrigin = vec4(origin, 0.0);

@@ -57,14 +57,19 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
   const intermediate = createColumnPairTarget(device, gridSize);
 
   const uniforms = createLevelUniforms();
-  const drawResidual = context.createTilePass('computeResidual', 'columns', RESIDUAL_FRAGMENT, uniforms);
+  const drawResidual = context.createTilePass('computeResidual', 'liquidColumns', RESIDUAL_FRAGMENT, uniforms);
   const restrictFine = context.createPass('restrictFine', createRestrictionFragment('fine'), uniforms);
   const restrictCoarse = context.createPass('restrictCoarse', createRestrictionFragment('coarse'), uniforms);
   const solveCoarsest = context.createPass('solveCoarsest', createCoarsestFragment(Math.min(...coarseSizes)), uniforms);
   const prolongCoarse = context.createPass('prolongCoarse', createProlongationFragment('coarse'), uniforms);
   const smoothCoarse = context.createPass('smoothCoarse', COARSE_SMOOTHING_FRAGMENT, uniforms);
-  const drawFineError = context.createTilePass('prolongFine', 'columns', createProlongationFragment('fine'), uniforms);
-  const drawCorrection = context.createTilePass('correctPressure', 'columns', CORRECTION_FRAGMENT, uniforms);
+  const drawFineError = context.createTilePass(
+    'prolongFine',
+    'liquidColumns',
+    createProlongationFragment('fine'),
+    uniforms,
+  );
+  const drawCorrection = context.createTilePass('correctPressure', 'liquidColumns', CORRECTION_FRAGMENT, uniforms);
 
   function bindLevel(level: Level, geometry: Geometry): void {
     uniforms.levelSize.setScalar(level.size);
