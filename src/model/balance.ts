@@ -62,14 +62,10 @@ export function classifyBalance(reading: ProbeReading): Balance {
   const hasGravity = gravityMagnitude >= ACCELERATION_NOISE_FLOOR;
   // Pressure and gravity mostly cancel and would hide every other term, so they compete as their sum.
   const excess = addVectors(pressure, gravity);
+  const getExcessKey = (direction: Vec3): ForceKey =>
+    computeDotProduct(gravity, direction) > computeDotProduct(pressure, direction) ? 'gravity' : 'pressure';
   const forces: Force[] = [
-    {
-      key:
-        computeCosine(excess, gravity) > ALIGNED_COSINE && computeLength(pressure) < gravityMagnitude
-          ? 'gravity'
-          : 'pressure',
-      vector: excess,
-    },
+    { key: getExcessKey(excess), vector: excess },
     { key: 'advection', vector: advection },
     { key: 'viscosity', vector: viscosity },
     { key: 'stir', vector: reading.stir },
@@ -90,7 +86,8 @@ export function classifyBalance(reading: ProbeReading): Balance {
     return { kind: 'freeFall', terms: ['gravity'] };
   }
   if (computeLength(dudt) > NEGLIGIBLE_SHARE * magnitude) {
-    const terms = [findMaximum(forces, (vector) => computeDotProduct(vector, dudt)).key];
+    const leading = findMaximum(forces, (vector) => computeDotProduct(vector, dudt));
+    const terms = [leading.vector === excess ? getExcessKey(dudt) : leading.key];
     const cosine = reading.speed < SPEED_NOISE_FLOOR ? 1 : computeCosine(dudt, reading.velocity);
     if (Math.abs(cosine) < ALIGNED_COSINE) return { kind: 'turning', terms };
     return { kind: cosine > 0 ? 'accelerating' : 'decelerating', terms };
@@ -99,7 +96,10 @@ export function classifyBalance(reading: ProbeReading): Balance {
   if (computeDotProduct(opposing.vector, largest.vector) > -NEGLIGIBLE_SHARE * magnitude ** 2)
     return { kind: 'largest', terms: [largest.key] };
   const terms = [largest.key, opposing.key];
-  if (!terms.includes('pressure')) return { kind: 'steady', terms };
-  const otherTerms = terms.filter((key) => key !== 'pressure');
-  return { kind: 'steady', terms: hasGravity ? ['pressure', 'gravity', ...otherTerms] : ['pressure', ...otherTerms] };
+  const excessKey = getExcessKey(excess);
+  if (!terms.includes(excessKey)) return { kind: 'steady', terms };
+  const partnerKey = excessKey === 'pressure' ? 'gravity' : 'pressure';
+  const partners: ForceKey[] =
+    computeLength(reading.terms[partnerKey]) > NEGLIGIBLE_SHARE * magnitude ? [partnerKey] : [];
+  return { kind: 'steady', terms: [excessKey, ...partners, ...terms.filter((key) => key !== excessKey)] };
 }

@@ -10,7 +10,9 @@ import { useLayout } from './useLayout';
 /** The operator before a term. Advection and pressure carry their own minus. */
 const OPERATORS: Readonly<Partial<Record<TermKey, string>>> = { advection: '=', viscosity: '+', gravity: '+' };
 /** The equation's width as a multiple of its font size, touch targets included. */
-const WIDTH_IN_EMS = 18.5;
+const WIDTH_IN_EMS = 19;
+/** Below this width in points, the touch targets leave no room for gaps. */
+const MIN_SPACED_WIDTH = 320;
 
 interface EquationProps {
   readonly onPressTerm: (term: TermKey) => void;
@@ -31,7 +33,7 @@ export function Equation({ onPressTerm, highlightedTerms = [], maxSize = 22 }: E
     <View
       role="group"
       aria-label={t('common.equation')}
-      style={styles.equation}
+      style={[styles.equation, { gap: width < MIN_SPACED_WIDTH ? 1 : 0.16 * size }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
     >
       {TERM_KEYS.map((term) => (
@@ -55,6 +57,6 @@ export function Equation({ onPressTerm, highlightedTerms = [], maxSize = 22 }: E
 }
 
 const styles = StyleSheet.create({
-  equation: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
+  equation: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   term: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
 });

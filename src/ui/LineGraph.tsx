@@ -27,7 +27,7 @@ interface LineGraphProps {
   readonly series: readonly GraphSeries[];
   readonly accessibilityLabel: string;
   /** Of the plot with its tick labels, in points before `Layout.scale`. */
-  readonly height?: number;
+  readonly minHeight?: number;
   readonly testID?: string;
 }
 
@@ -88,19 +88,19 @@ function Grid({ plot, x, y, fontSize }: GraphLayout & { readonly fontSize: numbe
   );
 }
 
-/** Fills the width of its parent. */
+/** Fills the width of its parent, and grows into its free height. */
 export function LineGraph({
   xAxis,
   yAxis,
   series,
   accessibilityLabel,
-  height = 130,
+  minHeight = 115,
   testID,
 }: LineGraphProps): ReactElement {
   const { scale, fontScale } = useLayout();
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setBounds] = useState({ width: 0, height: minHeight });
   const clipId = useId();
-  const size = { width, height: height * scale, fontSize: 11 * scale * Math.min(fontScale, 1.3) };
+  const size = { width, height, fontSize: 11 * scale * Math.min(fontScale, 1.3) };
   const layout = layOutGraph(
     series.flatMap(({ points }) => points),
     xAxis,
@@ -111,9 +111,9 @@ export function LineGraph({
   const margin = 4 * scale;
   const legendEntries = series.filter((entry) => entry === series.find(({ label }) => label === entry.label));
   return (
-    <View testID={testID} accessible role="img" aria-label={accessibilityLabel}>
+    <View testID={testID} accessible role="img" aria-label={accessibilityLabel} style={styles.grow}>
       <View style={styles.header}>
-        <Text variant="caption" isBold style={styles.title}>
+        <Text variant="caption" isBold style={styles.grow}>
           {formatAxisTitle(yAxis)}
         </Text>
         <View style={styles.legend}>
@@ -129,8 +129,11 @@ export function LineGraph({
           ))}
         </View>
       </View>
-      <View style={{ height: size.height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        <Svg width={width} height={size.height} style={styles.drawing}>
+      <View
+        style={[styles.grow, { minHeight: minHeight * scale }]}
+        onLayout={(event) => setBounds(event.nativeEvent.layout)}
+      >
+        <Svg width={width} height={height} style={styles.drawing}>
           <Defs>
             <ClipPath id={clipId}>
               <Rect
@@ -158,7 +161,7 @@ export function LineGraph({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginBottom: spacing.xs },
-  title: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
   legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   drawing: { position: 'absolute' },

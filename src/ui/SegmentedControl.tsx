@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Button } from './Button';
+import { Button, IconButton } from './Button';
 import type { IconComponent } from './Icon';
 import { colors, radii } from './theme';
 
@@ -17,6 +17,8 @@ interface SegmentedControlProps<Value> {
   readonly options: readonly Option<Value>[];
   readonly value: Value | null;
   readonly onChange: (value: Value) => void;
+  /** A column of icons; every option must have one. */
+  readonly isVertical?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -25,22 +27,27 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isVertical = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
-      {options.map(({ value: optionValue, ...option }) => (
-        <Button
-          key={optionValue}
-          role="radio"
-          aria-checked={optionValue === value}
-          variant={optionValue === value ? 'selected' : 'plain'}
-          isCompact
-          onPress={() => onChange(optionValue)}
-          style={[styles.segment, optionValue === value && styles.selected]}
-          {...option}
-        />
-      ))}
+    <View role="radiogroup" aria-label={label} style={[styles.group, isVertical && styles.vertical, style]}>
+      {options.map(({ value: optionValue, icon, ...option }) => {
+        const isSelected = optionValue === value;
+        const props = {
+          ...option,
+          role: 'radio',
+          'aria-checked': isSelected,
+          variant: isSelected ? 'selected' : 'plain',
+          onPress: () => onChange(optionValue),
+          style: [styles.segment, isSelected && styles.selected],
+        } as const;
+        return isVertical && icon ? (
+          <IconButton key={optionValue} icon={icon} {...props} />
+        ) : (
+          <Button key={optionValue} icon={icon} isCompact {...props} />
+        );
+      })}
     </View>
   );
 }
@@ -52,6 +59,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.overlay,
     boxShadow: `inset 0 0 0 1px ${colors.border}`,
   },
+  vertical: { flexDirection: 'column' },
   segment: { flexGrow: 1, flexShrink: 1, borderWidth: 1, borderColor: 'transparent' },
   selected: { borderColor: colors.accent },
 });

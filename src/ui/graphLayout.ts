@@ -3,6 +3,7 @@ import { formatFixed } from '../i18n/format';
 import type { ViewRectangle } from '../model/camera';
 import type { ValueRange } from '../model/measurements';
 import type { Point } from '../model/series';
+import { clampNumber } from '../model/vector';
 
 export interface GraphAxis {
   readonly label: string;
@@ -26,6 +27,7 @@ export interface GraphLayout {
   readonly y: AxisLayout;
 }
 
+const MAX_TICK_COUNT = 6;
 const DEFAULT_MIN_SPAN = 0.01;
 /** Multiples of the font size. */
 const DIGIT_WIDTH = 0.62;
@@ -49,7 +51,7 @@ function computeDomain(
 }
 
 function layOutAxis(axis: GraphAxis, values: readonly number[], [start, end]: Point, spacing: number): AxisLayout {
-  const tickCount = Math.max(2, Math.floor(Math.abs(end - start) / spacing));
+  const tickCount = clampNumber(Math.floor(Math.abs(end - start) / spacing), 2, MAX_TICK_COUNT);
   const scale = scaleLinear(computeDomain(axis, values, tickCount), [start, end]);
   const tickValues = scale.ticks(tickCount);
   const [first = 0, second = first + 1] = tickValues;
@@ -68,7 +70,8 @@ export function layOutGraph(
   { width, height, fontSize }: { readonly width: number; readonly height: number; readonly fontSize: number },
 ): GraphLayout {
   const [xValues, yValues] = [points.map((point) => point[0]), points.map((point) => point[1])];
-  const [top, bottom] = [0.6 * fontSize, height - 1.7 * fontSize];
+  const top = 0.6 * fontSize;
+  const bottom = Math.max(top, height - 1.7 * fontSize);
   const y = layOutAxis(yAxis, yValues, [bottom, top], Y_TICK_SPACING * fontSize);
   const left = fontSize * (0.7 + DIGIT_WIDTH * Math.max(1, ...y.ticks.map(({ text }) => text.length)));
   const right = Math.max(left, width - fontSize);

@@ -13,7 +13,7 @@ export { Slider } from './Slider';
 export { Fraction, MathText, TermSymbol } from './TermSymbol';
 export { Text, useTextStyle, type TextProps } from './Text';
 export { TextField } from './TextField';
-export { applyOpacity, colors, fonts, MIN_TOUCH_SIZE, radii, spacing, termColors } from './theme';
+export { applyOpacity, colors, fonts, MIN_TOUCH_SIZE, radii, spacing, termColors, typography } from './theme';
 export { showToast, ToastHost, useToastAnchor } from './toast';
 export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';

@@ -8,17 +8,18 @@ import { ToolBar } from './bars/ToolBar';
 import { Controls } from './controls/Controls';
 import { useControl, useController } from './labContext';
 import { ProbePanel } from './probes/ProbePanel';
+import { useLabLayout } from './useLabLayout';
 
-/** Points. The panel's height is fixed, so that a changing reading never moves the tank. */
-const PANEL_HEIGHT = 276;
 /** Shares of the window's height. */
-const MAX_PANEL_SHARE = 0.38;
+const MAX_PANEL_SHARE = 0.425;
 const MAX_DRAWER_SHARE = 0.47;
 const MAX_CONTENT_WIDTH = 620;
 
 /** The narrow layout: the tools, the drawer or the live values, and the playback bar. */
 export function BottomSheet(): ReactElement {
   const { height, fontScale } = useLayout();
+  // The height is fixed, so that a changing reading never moves the tank.
+  const panelHeight = Math.min(useLabLayout().panel.sheetHeight * Math.max(1, fontScale), MAX_PANEL_SHARE * height);
   const { bottom } = useSafeAreaInsets();
   const { controls } = useController();
   const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
@@ -32,7 +33,7 @@ export function BottomSheet(): ReactElement {
   );
   return (
     <>
-      {!isDrawerOpen && <ToolBar style={styles.tools} />}
+      {!isDrawerOpen && <ToolBar />}
       <View style={[styles.sheet, { paddingBottom: bottom }]}>
         {isDrawerOpen && (
           <ScrollView
@@ -44,13 +45,7 @@ export function BottomSheet(): ReactElement {
           </ScrollView>
         )}
         {!isDrawerOpen && hasProbes && (
-          <ScrollView
-            style={[
-              styles.scrollArea,
-              { height: Math.min(PANEL_HEIGHT * Math.max(1, fontScale), MAX_PANEL_SHARE * height) },
-            ]}
-            contentContainerStyle={styles.content}
-          >
+          <ScrollView style={[styles.scrollArea, { height: panelHeight }]} contentContainerStyle={styles.content}>
             <ProbePanel />
           </ScrollView>
         )}
@@ -65,7 +60,6 @@ export function BottomSheet(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tools: { alignSelf: 'center', marginBottom: spacing.sm },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.lg,

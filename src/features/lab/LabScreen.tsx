@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { registerOpenLab } from '../../state/labStore';
-import { colors, spacing, useLayout } from '../../ui';
+import { colors, spacing } from '../../ui';
 import { SimulationView } from '../simulation/SimulationView';
 import { useSimulationController } from '../simulation/useSimulationController';
 import { Legends } from './bars/Legends';
@@ -17,18 +17,18 @@ import { ControllerContext } from './labContext';
 import { ArrowScaleProvider } from './probes/ArrowScaleProvider';
 import { ProbeAnnouncer } from './probes/ProbeAnnouncer';
 import { ProbeOverlay } from './probes/ProbeOverlay';
-import { SideColumn, useSideColumnWidth, type SideColumnHandle } from './SideColumn';
+import { SideColumn, type SideColumnHandle } from './SideColumn';
 import { TankFrame } from './TankFrame';
+import { useLabLayout } from './useLabLayout';
 import { useLabLink } from './useLabLink';
 
 /** Subscribes to no parameter and no readout: each part below subscribes to what it shows. */
 export function LabScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
   const controller = useSimulationController();
   const sideColumnRef = useRef<SideColumnHandle>(null);
-  const sideColumnWidth = useSideColumnWidth();
+  const hasSideColumn = useLabLayout().sideColumnWidth > 0;
   useLabLink();
   useEffect(() => connectController(controller), [controller]);
   useEffect(() => registerOpenLab(), []);
@@ -49,18 +49,21 @@ export function LabScreen(): ReactElement {
               <TopBar />
               <StatusStrip />
               <Legends />
-              <TankFrame rightInset={sideColumnWidth} />
-              {isWide ? (
-                <View style={[styles.wideFooter, { paddingBottom: insets.bottom + spacing.lg }]}>
+              <TankFrame />
+              {hasSideColumn ? (
+                <View style={[styles.wideFooter, { paddingBottom: insets.bottom + spacing.xs }]}>
                   <ToolBar />
-                  <PlaybackBar onPressControls={() => sideColumnRef.current?.scrollToControls()} />
+                  <PlaybackBar
+                    style={styles.playback}
+                    onPressControls={() => sideColumnRef.current?.scrollToControls()}
+                  />
                 </View>
               ) : (
                 <BottomSheet />
               )}
             </KeyboardAvoidingView>
           </View>
-          {isWide && <SideColumn ref={sideColumnRef} />}
+          {hasSideColumn && <SideColumn ref={sideColumnRef} />}
           <ProbeAnnouncer />
         </View>
       </ArrowScaleProvider>
@@ -72,14 +75,14 @@ const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background, overflow: 'hidden' },
   fill: { flex: 1 },
   bars: { flex: 1, pointerEvents: 'box-none' },
+  playback: { marginBottom: spacing.sm },
   wideFooter: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.xxl,
-    rowGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
     pointerEvents: 'box-none',
   },
 });

@@ -2,26 +2,20 @@ import { useImperativeHandle, useRef, type ComponentRef, type ReactElement, type
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing, useLayout } from '../../ui';
+import { colors, spacing } from '../../ui';
 import { Controls } from './controls/Controls';
 import { ProbePanel } from './probes/ProbePanel';
-
-const COLUMN_WIDTH = 420;
+import { useLabLayout } from './useLabLayout';
 
 export interface SideColumnHandle {
   readonly scrollToControls: () => void;
 }
 
-/** Points; 0 in the narrow layout. */
-export function useSideColumnWidth(): number {
-  const { isWide, width, scale, fontScale } = useLayout();
-  return isWide ? Math.round(Math.min(COLUMN_WIDTH * scale * Math.max(1, fontScale), 0.42 * width)) : 0;
-}
-
 /** The wide layout: the live values above the controls. */
 export function SideColumn({ ref }: { readonly ref: Ref<SideColumnHandle> }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const width = useSideColumnWidth();
+  const width = useLabLayout().sideColumnWidth;
+  const section = { paddingHorizontal: 0.04 * width, paddingVertical: spacing.md };
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const panelHeight = useRef(0);
@@ -32,12 +26,12 @@ export function SideColumn({ ref }: { readonly ref: Ref<SideColumnHandle> }): Re
     <View style={[styles.column, { width, paddingTop: top, paddingBottom: bottom }]}>
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
         <View
-          style={[styles.section, styles.panel]}
+          style={[section, styles.panel]}
           onLayout={(event) => (panelHeight.current = event.nativeEvent.layout.height)}
         >
           <ProbePanel />
         </View>
-        <View style={styles.section}>
+        <View style={section}>
           <Controls />
         </View>
       </ScrollView>
@@ -47,6 +41,6 @@ export function SideColumn({ ref }: { readonly ref: Ref<SideColumnHandle> }): Re
 
 const styles = StyleSheet.create({
   column: { borderLeftWidth: 1, borderColor: colors.border },
-  section: { paddingHorizontal: 20, paddingVertical: spacing.md },
+
   panel: { borderBottomWidth: 1, borderColor: colors.border },
 });

@@ -2,11 +2,12 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { ViewRectangle } from '../../model/camera';
-import { spacing, useToastAnchor } from '../../ui';
+import { MIN_TOUCH_SIZE, spacing, useToastAnchor } from '../../ui';
 import { RealTimeFactor } from './bars/StatusStrip';
 import { ToolHint } from './bars/ToolHint';
 import { useController } from './labContext';
 import { HighlightButton } from './probes/HighlightButton';
+import { useHasToolRail, useLabLayout } from './useLabLayout';
 
 const REFRAME_DURATION_MS = 250;
 
@@ -21,12 +22,13 @@ function interpolateRectangle(from: ViewRectangle, to: ViewRectangle, progress: 
 }
 
 /** Fills the space that the bars and panels leave, and moves the tank into it. Its parent must coincide with the view. */
-export function TankFrame({ rightInset }: { readonly rightInset: number }): ReactElement {
+export function TankFrame(): ReactElement {
   const controller = useController();
   const isMotionReduced = useReducedMotion();
   const [targetFrame, setTargetFrame] = useState<ViewRectangle | null>(null);
   const currentFrame = useRef<ViewRectangle | null>(null);
-  useToastAnchor('top', (targetFrame?.y ?? 0) + spacing.md, rightInset);
+  const railWidth = useHasToolRail() ? MIN_TOUCH_SIZE + spacing.xs : 0;
+  useToastAnchor('top', (targetFrame?.y ?? 0) + spacing.md, useLabLayout().sideColumnWidth + railWidth);
 
   useEffect(() => {
     if (!targetFrame) return;
@@ -61,7 +63,7 @@ export function TankFrame({ rightInset }: { readonly rightInset: number }): Reac
         <RealTimeFactor />
         <ToolHint />
       </View>
-      <HighlightButton />
+      <HighlightButton left={railWidth + spacing.xs} />
     </View>
   );
 }

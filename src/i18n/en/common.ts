@@ -16,7 +16,7 @@ export const common = {
   },
   units: {
     acceleration: 'm/s²',
-    degrees: '°',
+    degrees: 'degrees',
     length: 'm',
     pressure: 'Pa',
     rate: 's⁻¹',

@@ -30,7 +30,7 @@ export const lab = {
     },
   },
   tilt: { label: 'Tilt', unavailable: 'Motion sensor unavailable' },
-  status: { step: 'step', reynolds: 'Re', realTimeFactor: '{{factor}}× real time' },
+  status: { step: 'step', reynolds: 'Re', atRest: 'at rest', realTimeFactor: '{{factor}}× real time' },
   fieldArrows: { velocity: 'Velocity', scale: '1 floor square = {{value}} {{unit}}' },
   tools: { label: 'Tool', orbit: 'Orbit', stir: 'Stir', pour: 'Pour' },
   hints: {
@@ -101,6 +101,7 @@ export const lab = {
     air: 'This probe is in the air. Drag it into the water.',
     solid: 'This probe is inside a solid. Drag it into the water.',
     pending: 'Measuring…',
+    sumTitle: 'Sum',
     sum: 'The terms drawn head to tail add up to the time change',
     volumeCorrection: 'Volume correction is acting',
     clearHighlight: 'Stop highlighting {{name}}',

@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { formatFixed, formatSignificant } from '../../../i18n/format';
-import { colors, spacing, Text, useLayout } from '../../../ui';
+import { colors, spacing, Text } from '../../../ui';
 import { useReadout } from '../labContext';
 import { Readout } from '../Readout';
 import { ReynoldsButton, ReynoldsNumber } from '../reynolds/ReynoldsButton';
+import { useReynoldsRegime } from '../reynolds/useReynolds';
+import { useLabLayout } from '../useLabLayout';
 
 const LITRES_PER_CUBIC_METRE = 1000;
 
 export function StatusStrip(): ReactElement {
   const { t } = useTranslation();
-  const { width } = useLayout();
+  const width = useLabLayout().viewWidth;
+  const isAtRest = useReynoldsRegime() === 'atRest';
   const textProps = { variant: width < 600 ? 'caption' : 'label', maxFontScale: Math.max(1, width / 330) } as const;
   const labelProps = { ...textProps, color: colors.muted };
   return (
@@ -38,6 +41,7 @@ export function StatusStrip(): ReactElement {
       <ReynoldsButton>
         <Text {...textProps} color={colors.accent}>
           {t('lab.status.reynolds')} <ReynoldsNumber testID="reynolds-number" {...textProps} />
+          {isAtRest && <Text {...labelProps}> {t('lab.status.atRest')}</Text>}
         </Text>
       </ReynoldsButton>
     </View>

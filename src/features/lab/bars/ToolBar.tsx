@@ -3,7 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Shell from 'lucide-react-native/icons/shell';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SCENES } from '../../../content/scenes';
 import { useTranslation } from '../../../i18n';
 import { isFlooded } from '../../../model/sceneDefinition';
@@ -11,17 +11,19 @@ import { useParam } from '../../../state/labStore';
 import { IconButton, SegmentedControl, spacing, useLayout } from '../../../ui';
 import { TOOLS } from '../../simulation/controllerTypes';
 import { useControl, useController } from '../labContext';
+import { useHasToolRail } from '../useLabLayout';
 
 const TOOL_ICONS = { orbit: Rotate3d, stir: Shell, pour: Droplet } as const;
 
-export function ToolBar({ style }: { readonly style?: StyleProp<ViewStyle> }): ReactElement {
+export function ToolBar(): ReactElement {
   const { t } = useTranslation();
-  const { scale } = useLayout();
+  const { scale, controlSize } = useLayout();
+  const isRail = useHasToolRail();
   const { setTool, addProbe } = useController();
   const tool = useControl((controls) => controls.tool);
   const canPour = !isFlooded(SCENES[useParam('scene')]);
   return (
-    <View style={[styles.bar, style]}>
+    <View style={[styles.bar, isRail && [styles.rail, { marginTop: -TOOLS.length * controlSize - spacing.sm }]]}>
       <SegmentedControl
         label={t('lab.tools.label')}
         options={TOOLS.map((value) => ({
@@ -32,11 +34,28 @@ export function ToolBar({ style }: { readonly style?: StyleProp<ViewStyle> }): R
         }))}
         value={tool}
         onChange={setTool}
-        style={{ minWidth: 244 * scale }}
+        isVertical={isRail}
+        style={!isRail && { minWidth: 244 * scale }}
       />
       <IconButton label={t('lab.probe.add')} icon={Crosshair} onPress={addProbe} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  bar: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  // A negative top margin lays the rail over the tank's frame, whose sides are empty.
+  rail: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.sm,
+  },
+});

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { useLabStore } from '../../../state/labStore';
-import { colors, radii, spacing, Text } from '../../../ui';
+import { colors, MIN_TOUCH_SIZE, radii, spacing, Text } from '../../../ui';
 import type { SimulationControls, Tool } from '../../simulation/controllerTypes';
 import { useControl, useReadout } from '../labContext';
+import { useHasToolRail } from '../useLabLayout';
 
 function selectHint({ tool, usedTools, probes, isPlaying }: SimulationControls): Tool | 'paused' | null {
   if (tool !== 'orbit' && !isPlaying && probes.length === 0) return 'paused';
@@ -18,15 +19,17 @@ export function ToolHint(): ReactElement | null {
   const isRunning = useReadout(({ status }) => status === 'running');
   const hasHighlight = useLabStore(({ highlightedTerm }) => highlightedTerm !== null);
   const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
+  const hasToolRail = useHasToolRail();
   if (!hint || !isRunning || hasHighlight || isDrawerOpen) return null;
   return (
-    <Text variant="caption" maxFontScale={1.4} style={styles.hint}>
+    <Text variant="caption" maxFontScale={1.4} style={[styles.hint, hasToolRail && styles.besideRail]}>
       {t(`lab.hints.${hint}`)}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
+  besideRail: { marginHorizontal: MIN_TOUCH_SIZE + spacing.xs },
   hint: {
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,

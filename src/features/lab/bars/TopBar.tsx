@@ -13,16 +13,19 @@ import { BackButton, Button, colors, Menu, spacing, Text, useLayout } from '../.
 import { KeyboardShortcuts } from '../keyboard/KeyboardShortcuts';
 import { useController } from '../labContext';
 import { getSceneChanges } from '../sceneStartup';
+import { useLabLayout } from '../useLabLayout';
 import { useTilt } from './useTilt';
 
 const SCENE_ICONS = { dam: WavesArrowDown, stir: Tornado, sphere: CircleDot, still: GlassWater } as const;
 const COLOR_CHOICES = ['none', 'speed', 'pressure', 'dynamicPressure', 'vorticity'] as const;
 /** Below this width in points, the color menu shows an icon, so that the longest scene name fits. */
 const MIN_LABELLED_WIDTH = 385;
+/** From this width, the sensor note fits beside the Tilt toggle. */
+const MIN_WIDE_WIDTH = 640;
 
-function SceneMenu(): ReactElement {
+function SceneMenu({ isWide }: { readonly isWide: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { isWide, scale } = useLayout();
+  const { scale } = useLayout();
   const { resetExperiment } = useController();
   const scene = useParam('scene');
   const name = t(`common.scenes.${scene}`);
@@ -49,12 +52,13 @@ function SceneMenu(): ReactElement {
 
 function ColorMenu(): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useLayout();
+  const { fontScale } = useLayout();
+  const { viewWidth } = useLabLayout();
   const choice = useLabStore(({ params }) => getColorField(params) ?? 'none');
   return (
     <Menu
       label={t('lab.color.label', { name: t(`lab.color.names.${choice}`) })}
-      trigger={width < MIN_LABELLED_WIDTH * fontScale ? Palette : t('lab.color.trigger')}
+      trigger={viewWidth < MIN_LABELLED_WIDTH * fontScale ? Palette : t('lab.color.trigger')}
       variant={choice === 'none' ? 'secondary' : 'selected'}
       options={COLOR_CHOICES.map((value) => ({
         value,
@@ -74,7 +78,7 @@ function ColorMenu(): ReactElement {
 
 export function TopBar(): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const isWide = useLabLayout().viewWidth >= MIN_WIDE_WIDTH;
   const { isEnabled, isUnavailable, toggleTilt } = useTilt();
   const sensorNote = (
     <Text variant="caption" color={colors.muted} maxFontScale={1.2} style={[styles.sensorNote, isWide && styles.fill]}>
@@ -85,7 +89,7 @@ export function TopBar(): ReactElement {
     <View style={isWide ? styles.wideBar : styles.bar}>
       <View style={styles.row}>
         <BackButton />
-        <SceneMenu />
+        <SceneMenu isWide={isWide} />
         <ColorMenu />
         {isWide && sensorNote}
         <Button

@@ -4,6 +4,9 @@ import type { SimParams } from '../../../model/simParams';
 import { updateParams, useParam } from '../../../state/labStore';
 import { Chip } from '../../../ui';
 
+/** More choices form rows of three. */
+const MAX_SINGLE_ROW_COUNT = 4;
+
 interface Choice<Value> {
   readonly value: Value;
   readonly label: string;
@@ -37,6 +40,7 @@ export function ParamChips<Key extends keyof SimParams>({
           key={choice.label}
           isSelected={value === currentValue}
           onPress={() => updateParams({ [paramKey]: value })}
+          style={[styles.chip, choices.length > MAX_SINGLE_ROW_COUNT && styles.third]}
           {...choice}
         />
       ))}
@@ -44,4 +48,8 @@ export function ParamChips<Key extends keyof SimParams>({
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  chip: { flexGrow: 1 },
+  third: { minWidth: '30%' },
+});

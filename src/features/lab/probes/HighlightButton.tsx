@@ -6,7 +6,7 @@ import { clearHighlightedTerm, useLabStore } from '../../../state/labStore';
 import { colors, Icon, MIN_TOUCH_SIZE, radii, spacing, termColors, Text, Touchable } from '../../../ui';
 
 /** Names the highlighted term, and clears the highlight. */
-export function HighlightButton(): ReactElement | null {
+export function HighlightButton({ left }: { readonly left: number }): ReactElement | null {
   const { t } = useTranslation();
   const term = useLabStore(({ highlightedTerm }) => highlightedTerm);
   if (!term) return null;
@@ -16,7 +16,7 @@ export function HighlightButton(): ReactElement | null {
     <Touchable
       aria-label={t('lab.probe.clearHighlight', { name })}
       onPress={clearHighlightedTerm}
-      style={styles.target}
+      style={[styles.target, { left }]}
     >
       <View style={[styles.pill, { borderColor: color }]}>
         <Text testID="highlighted-term" variant="caption" isBold color={color} maxFontScale={1.3}>
@@ -29,7 +29,7 @@ export function HighlightButton(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  target: { position: 'absolute', right: spacing.xs, bottom: 0, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { position: 'absolute', bottom: 0, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

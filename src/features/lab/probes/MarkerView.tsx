@@ -18,6 +18,8 @@ interface MarkerViewProps {
   /** Points, before `Layout.scale`. */
   readonly radius?: number;
   readonly isSelected?: boolean;
+  /** Thin arrows without labels, which would collide with those of a nearby marker. */
+  readonly isSecondary?: boolean;
   readonly highlightedKey?: ArrowKey | null;
 }
 
@@ -30,6 +32,7 @@ export function MarkerView({
   referenceLength,
   radius = 12,
   isSelected = false,
+  isSecondary = false,
   highlightedKey,
 }: MarkerViewProps): ReactElement {
   const { t } = useTranslation();
@@ -59,39 +62,40 @@ export function MarkerView({
             from={from}
             to={to}
             color={termColors[key]}
-            strokeWidth={scale * (key === highlightedKey ? 5 : 3)}
+            strokeWidth={scale * (key === highlightedKey ? 5 : 3) * (isSecondary ? 0.55 : 1)}
             opacity={getOpacity(key)}
             isTruncated={isTruncated}
             isOutlined
           />
         ))}
       </Svg>
-      {arrows.map(({ key, label }) => (
-        <View
-          key={key}
-          style={[
-            styles.centered,
-            styles.label,
-            {
-              left: extent + label.x,
-              top: extent + label.y,
-              width: label.width,
-              height: label.height,
-              opacity: getOpacity(key),
-            },
-          ]}
-        >
-          {key === 'stir' ? (
-            <Text variant="caption" isBold color={termColors.stir} maxFontScale={1}>
-              {t('common.terms.stir')}
-            </Text>
-          ) : (
-            <MathText size={metrics.fontSize} color={termColors[key]}>
-              {ARROW_LABELS[key].text}
-            </MathText>
-          )}
-        </View>
-      ))}
+      {!isSecondary &&
+        arrows.map(({ key, label }) => (
+          <View
+            key={key}
+            style={[
+              styles.centered,
+              styles.label,
+              {
+                left: extent + label.x,
+                top: extent + label.y,
+                width: label.width,
+                height: label.height,
+                opacity: getOpacity(key),
+              },
+            ]}
+          >
+            {key === 'stir' ? (
+              <Text variant="caption" isBold color={termColors.stir} maxFontScale={1}>
+                {t('common.terms.stir')}
+              </Text>
+            ) : (
+              <MathText size={metrics.fontSize} color={termColors[key]}>
+                {ARROW_LABELS[key].text}
+              </MathText>
+            )}
+          </View>
+        ))}
       <View
         testID={`probe-${letter}`}
         style={[

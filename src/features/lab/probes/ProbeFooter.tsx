@@ -7,6 +7,7 @@ import { useLabStore } from '../../../state/labStore';
 import { colors, MathText, spacing, termColors, Text, useLayout } from '../../../ui';
 import { useReadout } from '../labContext';
 import { Readout } from '../Readout';
+import { useLabLayout } from '../useLabLayout';
 import { selectReading } from './probeSelectors';
 import { describeBalance, formatMeasurement } from './probeText';
 
@@ -28,6 +29,7 @@ export function ProbeFooter({
 }: ProbeFooterProps): ReactElement {
   const { t } = useTranslation();
   const { scale, fontScale } = useLayout();
+  const { sentenceVariant } = useLabLayout().panel;
   const isHighlighted = useLabStore(({ highlightedTerm }) => highlightedTerm === 'divergence');
   const isCorrecting = useReadout(
     (readouts) => Math.abs(selectReading(readouts, id)?.volumeCorrection ?? 0) >= MIN_VOLUME_CORRECTION,
@@ -37,7 +39,7 @@ export function ProbeFooter({
     <View style={styles.footer}>
       <Readout
         testID="probe-balance"
-        variant="label"
+        variant={sentenceVariant}
         selectText={(readouts) => {
           const reading = selectReading(readouts, id);
           return reading ? describeBalance(reading) : ' ';

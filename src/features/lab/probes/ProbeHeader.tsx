@@ -5,6 +5,7 @@ import { useTranslation } from '../../../i18n';
 import { Chip, colors, IconButton, spacing, Text, useLayout } from '../../../ui';
 import { useControl, useController } from '../labContext';
 import { Readout } from '../Readout';
+import { useLabLayout } from '../useLabLayout';
 import { getProbeLetter, selectReading } from './probeSelectors';
 import { formatMeasurement, formatPressure } from './probeText';
 
@@ -21,10 +22,10 @@ interface ProbeHeaderProps {
 /** The probe selector, and the selected probe's speed and pressure. */
 export function ProbeHeader({ probeId, hasReading }: ProbeHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { width, scale, fontScale } = useLayout();
+  const { scale, fontScale } = useLayout();
   const { selectProbe, removeProbe } = useController();
   const probes = useControl((controls) => controls.probes);
-  const isCrowded = width < 240 + 46 * probes.length;
+  const isCrowded = useLabLayout().panelWidth < 240 + 46 * probes.length;
   const values = (
     <View style={[styles.values, isCrowded && styles.stacked]}>
       {hasReading &&

@@ -19,6 +19,7 @@ interface ProbeMarkerProps {
 }
 
 function ProbeMarker({ probe, referenceLength }: ProbeMarkerProps): ReactElement {
+  const isSelected = useControl(({ selectedProbeId }) => selectedProbeId === probe.id);
   return (
     <MarkerView
       point={projectPosition(useProjection(), probe.position)}
@@ -26,7 +27,8 @@ function ProbeMarker({ probe, referenceLength }: ProbeMarkerProps): ReactElement
       arrows={useProbeArrows(probe)}
       arrowScale={useArrowScale()}
       referenceLength={referenceLength}
-      isSelected={useControl(({ selectedProbeId }) => selectedProbeId === probe.id)}
+      isSelected={isSelected}
+      isSecondary={!isSelected}
       highlightedKey={useHighlightedArrow()}
     />
   );
@@ -39,7 +41,7 @@ export function ProbeOverlay(): ReactElement | null {
   const frame = useFrame();
   const arrowScale = useArrowScale();
   if (probes.length === 0) return null;
-  const referenceLength = clampNumber(0.16 * Math.min(frame.width, frame.height), 32, 120);
+  const referenceLength = clampNumber(0.19 * Math.min(frame.width, frame.height), 32, 140);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={[styles.reference, { left: frame.x + spacing.sm, top: frame.y }]}>

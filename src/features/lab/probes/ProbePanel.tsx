@@ -9,11 +9,12 @@ import type { TermKey } from '../../../model/measurements';
 import type { TermPageKey } from '../../../model/termPageKey';
 import { colors, Equation, radii, spacing, Text, useLayout } from '../../../ui';
 import { useControl, useReadout } from '../labContext';
+import { useLabLayout } from '../useLabLayout';
 import { useHighlightedArrow } from './ArrowScaleProvider';
 import { ProbeFooter } from './ProbeFooter';
 import { ProbeHeader } from './ProbeHeader';
 import { selectMedium, selectReading } from './probeSelectors';
-import { TERM_TABLE_HEIGHT, TermTable } from './TermTable';
+import { TermTable } from './TermTable';
 
 function openTermPage(term: TermPageKey): void {
   router.navigate(`/terms/${term}`);
@@ -21,6 +22,7 @@ function openTermPage(term: TermPageKey): void {
 
 /** Tints the highlighted term, or else the terms that the balance sentence names. */
 function LiveEquation({ probe }: { readonly probe: Probe }): ReactElement {
+  const { equationSize } = useLabLayout().panel;
   const highlightedKey = useHighlightedArrow();
   const balanceTerms = useReadout(
     useShallow((readouts): TermKey[] => {
@@ -31,7 +33,7 @@ function LiveEquation({ probe }: { readonly probe: Probe }): ReactElement {
   return (
     <Equation
       highlightedTerms={highlightedKey ? [highlightedKey] : balanceTerms}
-      maxSize={20}
+      maxSize={equationSize}
       onPressTerm={openTermPage}
     />
   );
@@ -41,6 +43,7 @@ function ProbeValues({ probe }: { readonly probe: Probe }): ReactElement {
   const { t } = useTranslation();
   const medium = useReadout((readouts) => selectMedium(readouts, probe.id));
   const { scale } = useLayout();
+  const { panel } = useLabLayout();
   const hasReading = medium === 'liquid';
   return (
     <>
@@ -49,7 +52,7 @@ function ProbeValues({ probe }: { readonly probe: Probe }): ReactElement {
       {hasReading ? (
         <TermTable probe={probe} onPressTerm={openTermPage} />
       ) : (
-        <View style={[styles.notice, { minHeight: TERM_TABLE_HEIGHT * scale }]}>
+        <View style={[styles.notice, { minHeight: panel.tableHeight * scale }]}>
           <Text variant="label" color={colors.muted} style={styles.centered}>
             {t(`lab.probe.${medium}`)}
           </Text>
@@ -63,9 +66,10 @@ function ProbeValues({ probe }: { readonly probe: Probe }): ReactElement {
 /** The live values of the selected probe. */
 export function ProbePanel(): ReactElement {
   const { t } = useTranslation();
+  const { gap } = useLabLayout().panel;
   const probe = useControl(({ probes, selectedProbeId }) => probes.find(({ id }) => id === selectedProbeId));
   return (
-    <View role="region" aria-label={t('lab.probe.panel')} style={styles.panel}>
+    <View role="region" aria-label={t('lab.probe.panel')} style={{ gap }}>
       {probe ? (
         <ProbeValues probe={probe} />
       ) : (
@@ -84,7 +88,6 @@ export function ProbePanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 2 },
   empty: { gap: spacing.sm, paddingVertical: spacing.md },
   notice: { justifyContent: 'center', padding: spacing.lg, borderRadius: radii.md, backgroundColor: colors.card },
   centered: { textAlign: 'center' },

@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useTranslation } from '../../../i18n';
-import { Arrow, colors, radii, spacing, termColors } from '../../../ui';
+import { Arrow, colors, radii, spacing, termColors, Text } from '../../../ui';
 import { offsetPoint, type TermArrow } from './arrowGeometry';
 import { layOutSum } from './sumLayout';
 
-/** Each force is moved this many points to its own side, so that opposite forces do not hide each other. */
-const SIDE_OFFSET = 3.5;
+/** Each force is moved this many stroke widths to its own side, so that opposite forces do not hide each other. */
+const SIDE_OFFSET = 1.8;
+
+/** Points that the title takes from the drawing. */
+const TITLE_HEIGHT = 10;
 
 interface SumDiagramProps {
   readonly arrows: readonly TermArrow[];
@@ -17,19 +20,23 @@ interface SumDiagramProps {
 
 export function SumDiagram({ arrows, width, height }: SumDiagramProps): ReactElement {
   const { t } = useTranslation();
+  const strokeWidth = height / 54;
   return (
     <View accessible role="img" aria-label={t('lab.probe.sum')} style={styles.diagram}>
-      <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
-        {layOutSum(arrows, width - spacing.xl, height - spacing.xl).map(({ key, from, to }) => {
+      <Text variant="caption" color={colors.muted} maxFontScale={1.2} style={styles.title}>
+        {t('lab.probe.sumTitle')}
+      </Text>
+      <Svg width={width} height={height} viewBox={`${-width / 2} ${-(height + TITLE_HEIGHT) / 2} ${width} ${height}`}>
+        {layOutSum(arrows, width - spacing.xl, height - spacing.xl - TITLE_HEIGHT).map(({ key, from, to }) => {
           const normal = { x: from.y - to.y, y: to.x - from.x };
-          const factor = key === 'dudt' ? 0 : SIDE_OFFSET / Math.hypot(normal.x, normal.y);
+          const factor = key === 'dudt' ? 0 : (SIDE_OFFSET * strokeWidth) / Math.hypot(normal.x, normal.y);
           return (
             <Arrow
               key={key}
               from={offsetPoint(from, normal, factor)}
               to={offsetPoint(to, normal, factor)}
               color={termColors[key]}
-              strokeWidth={height / 54}
+              strokeWidth={strokeWidth}
             />
           );
         })}
@@ -39,5 +46,6 @@ export function SumDiagram({ arrows, width, height }: SumDiagramProps): ReactEle
 }
 
 const styles = StyleSheet.create({
+  title: { position: 'absolute', left: 6, top: 4 },
   diagram: { justifyContent: 'center', borderRadius: radii.md, backgroundColor: colors.card },
 });

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 import { useTranslation } from '../../../i18n';
 import type { ArrowKey } from '../../../model/balance';
-import { applyOpacity, Arrow, colors, radii, spacing, termColors, Text, Touchable, useLayout } from '../../../ui';
-import { MAX_SCALE_SHARE, offsetPoint, type TermArrow } from './arrowGeometry';
+import { applyOpacity, colors, radii, spacing, termColors, Text, Touchable, typography, useLayout } from '../../../ui';
+import { useLabLayout } from '../useLabLayout';
+import { MAX_SCALE_SHARE, type TermArrow } from './arrowGeometry';
 import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
 import { formatMeasurement } from './probeText';
 
-const ICON_SIZE = 18;
-const ICON_CENTER = { x: ICON_SIZE / 2, y: ICON_SIZE / 2 };
-const ICON_ARROW_LENGTH = 14;
+/** The panel width that a row needs, as a multiple of its font size. */
+const MIN_ROW_EMS = 17;
 
 interface TermRowProps {
   readonly arrowKey: ArrowKey;
@@ -22,13 +21,18 @@ interface TermRowProps {
 /** A term's name, direction, bar and magnitude. It repeats the equation's button, so it is not a tab stop. */
 export function TermRow({ arrowKey, arrow, onPress }: TermRowProps): ReactElement {
   const { t } = useTranslation();
-  const { width, scale, fontScale } = useLayout();
+  const { scale, fontScale } = useLayout();
+  const { panel, panelWidth } = useLabLayout();
   const isHighlighted = useHighlightedArrow() === arrowKey;
   const magnitude = arrow?.magnitude ?? 0;
   const share = Math.min(1, magnitude / (MAX_SCALE_SHARE * useArrowScale()));
   const color = termColors[arrowKey];
-  const textProps = { variant: 'caption', maxFontScale: Math.min(2, width / 210) } as const;
-  const textScale = scale * Math.min(fontScale, textProps.maxFontScale);
+  const baseFontSize = scale * typography[panel.rowVariant].fontSize;
+  const textProps = {
+    variant: panel.rowVariant,
+    maxFontScale: Math.min(2, panelWidth / (MIN_ROW_EMS * baseFontSize)),
+  } as const;
+  const fontSize = baseFontSize * Math.min(fontScale, textProps.maxFontScale);
   return (
     <Touchable
       role="listitem"
@@ -36,19 +40,10 @@ export function TermRow({ arrowKey, arrow, onPress }: TermRowProps): ReactElemen
       onPress={onPress}
       style={[styles.row, isHighlighted && { backgroundColor: applyOpacity(color, 0.15) }]}
     >
-      <Text {...textProps} color={color} isBold style={{ width: 78 * textScale }}>
+      <Text {...textProps} color={color} isBold style={{ width: 6.5 * fontSize }}>
         {t(`common.terms.${arrowKey}`)}
       </Text>
-      <Svg width={ICON_SIZE * scale} height={ICON_SIZE * scale} viewBox={`0 0 ${ICON_SIZE} ${ICON_SIZE}`}>
-        {arrow && (
-          <Arrow
-            from={offsetPoint(ICON_CENTER, arrow.vector, -ICON_ARROW_LENGTH / 2 / magnitude)}
-            to={offsetPoint(ICON_CENTER, arrow.vector, ICON_ARROW_LENGTH / 2 / magnitude)}
-            color={color}
-            strokeWidth={1.5}
-          />
-        )}
-      </Svg>
+      <DirectionIcon arrow={arrow} />
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${100 * share}%`, backgroundColor: color }]} />
       </View>
@@ -56,7 +51,7 @@ export function TermRow({ arrowKey, arrow, onPress }: TermRowProps): ReactElemen
         testID={`term-${arrowKey}-magnitude`}
         {...textProps}
         color={colors.muted}
-        style={[styles.magnitude, { minWidth: 60 * textScale }]}
+        style={[styles.magnitude, { minWidth: 5 * fontSize }]}
       >
         <Text {...textProps} isBold isNumeric color={arrow ? colors.text : colors.muted}>
           {formatMeasurement(magnitude)}

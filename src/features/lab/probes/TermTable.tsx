@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Probe } from '../../../engine/runtime/runtimeTypes';
 import { TERM_KEYS, type TermKey } from '../../../model/measurements';
 import { spacing, useLayout } from '../../../ui';
+import { useLabLayout } from '../useLabLayout';
 import { ARROW_KEYS } from './arrowGeometry';
 import { SumDiagram } from './SumDiagram';
 import { TermRow } from './TermRow';
 import { useProbeArrows } from './useProbeArrows';
-
-/** Points. Six rows fit, so that the stir row does not change the height. */
-export const TERM_TABLE_HEIGHT = 120;
 
 interface TermTableProps {
   readonly probe: Probe;
@@ -18,14 +16,15 @@ interface TermTableProps {
 
 /** The head-to-tail sum beside one row per term. */
 export function TermTable({ probe, onPressTerm }: TermTableProps): ReactElement {
-  const { width, scale, fontScale } = useLayout();
+  const { scale, fontScale } = useLayout();
+  const { panel, panelWidth } = useLabLayout();
   const arrows = useProbeArrows(probe);
   const keys = arrows.some(({ key }) => key === 'stir') ? ARROW_KEYS : TERM_KEYS;
-  const height = TERM_TABLE_HEIGHT * scale;
+  const height = panel.tableHeight * scale;
   const isStacked = fontScale > 1.15;
   return (
-    <View style={isStacked ? styles.stacked : styles.table}>
-      <SumDiagram arrows={arrows} width={width < 360 && !isStacked ? 72 : 0.84 * height} height={height} />
+    <View style={isStacked ? styles.stacked : [styles.table, { gap: panel.gap }]}>
+      <SumDiagram arrows={arrows} width={(isStacked ? 0.5 : 0.24) * panelWidth} height={height} />
       <View role="list" style={[styles.rows, { minHeight: height }]}>
         {keys.map((key) => (
           <TermRow
@@ -41,7 +40,7 @@ export function TermTable({ probe, onPressTerm }: TermTableProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  table: { flexDirection: 'row', gap: spacing.xs },
+  table: { flexDirection: 'row' },
   stacked: { flexDirection: 'column-reverse', alignItems: 'center', gap: spacing.sm },
   rows: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
 });

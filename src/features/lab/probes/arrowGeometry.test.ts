@@ -54,7 +54,7 @@ test('the head-to-tail chain closes on ∂u/∂t and fits its box', () => {
 
 test('the arrow scale is round, ignores fluctuation and does not magnify noise', () => {
   expect(updateArrowScale(MIN_ARROW_SCALE, 9.81)).toBe(10);
-  expect([4.5, 13].map((magnitude) => updateArrowScale(10, magnitude))).toEqual([10, 10]);
+  expect([5.5, 13].map((magnitude) => updateArrowScale(10, magnitude))).toEqual([10, 10]);
   expect(updateArrowScale(10, 1e-6)).toBe(MIN_ARROW_SCALE);
 });
 
@@ -87,4 +87,13 @@ test('marker arrows share one scale, and a longer one than the limit is marked a
     ['pressure', 40, false],
     ['advection', 20, false],
   ]);
+});
+
+test('the label of a short arrow lies beside a longer parallel arrow', () => {
+  const arrows = [
+    { key: 'gravity', vector: { x: 0, y: 6 } },
+    { key: 'dudt', vector: { x: 0, y: 2 } },
+  ];
+  const { label } = layOutMarker(arrows, { markerRadius: 12, unitLength: 10, maxLength: 90, fontSize: 14 })[1];
+  expect(Math.abs(label.x + label.width / 2)).toBeGreaterThan(label.width / 2);
 });

@@ -7,8 +7,9 @@ export const ARROW_KEYS: readonly ArrowKey[] = ['dudt', ...FORCE_KEYS];
 /** m/s². Keeps noise from being magnified into arrows. */
 export const MIN_ARROW_SCALE = 0.05;
 /** The scale is kept while the largest magnitude stays between these multiples of it. */
-const MIN_SCALE_SHARE = 0.4;
+const MIN_SCALE_SHARE = 0.5;
 export const MAX_SCALE_SHARE = 1.4;
+const ROUND_MANTISSAS = [1, 1.5, 2, 3, 5, 7, 10];
 
 export interface TermArrow {
   readonly key: ArrowKey;
@@ -18,13 +19,13 @@ export interface TermArrow {
   readonly vector: ViewPoint;
 }
 
-/** The magnitude of the reference arrow in m/s²: 1, 2 or 5 times a power of ten, with hysteresis. */
+/** The magnitude of the reference arrow in m/s²: a round number, with hysteresis. */
 export function updateArrowScale(scale: number, largestMagnitude: number): number {
   if (largestMagnitude >= MIN_SCALE_SHARE * scale && largestMagnitude <= MAX_SCALE_SHARE * scale) return scale;
   const lowerBound = Math.max(largestMagnitude / 1.2, MIN_ARROW_SCALE);
   const exponent = Math.floor(Math.log10(lowerBound));
   return (
-    [1, 2, 5, 10].map((mantissa) => Number(`${mantissa}e${exponent}`)).find((value) => value >= lowerBound) ?? scale
+    ROUND_MANTISSAS.map((mantissa) => Number(`${mantissa}e${exponent}`)).find((value) => value >= lowerBound) ?? scale
   );
 }
 
@@ -51,6 +52,8 @@ export function projectTerms(
     };
   }).filter(({ magnitude }) => magnitude >= ACCELERATION_NOISE_FLOOR);
 }
+
+export const ORIGIN: ViewPoint = { x: 0, y: 0 };
 
 export function offsetPoint(point: ViewPoint, vector: ViewPoint, factor = 1): ViewPoint {
   return { x: point.x + factor * vector.x, y: point.y + factor * vector.y };

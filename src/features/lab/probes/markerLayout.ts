@@ -1,6 +1,6 @@
 import type { ArrowKey } from '../../../model/balance';
-import type { ViewRectangle } from '../../../model/camera';
-import { offsetPoint, type TermArrow } from './arrowGeometry';
+import type { ViewPoint, ViewRectangle } from '../../../model/camera';
+import { offsetPoint, ORIGIN, type TermArrow } from './arrowGeometry';
 import type { Segment } from './sumLayout';
 
 /** One-line symbols, with their widths as multiples of the font size. */
@@ -17,6 +17,10 @@ const MIN_ARROW_LENGTH = 4;
 const LABEL_GAP = 4;
 /** Angles from an arrow's direction at which its label is tried, in rad. */
 const LABEL_ANGLES = [0, 0.8, -0.8, 1.6, -1.6, 2.2, -2.2];
+/** The overlap in square points that justifies turning a label by 1 rad. */
+const ANGLE_COST = 20;
+/** Shares of an arrow's reach at which a square stands in for its shaft. */
+const SHAFT_SAMPLES = [0.4, 0.55, 0.7, 0.85, 1];
 
 export interface MarkerArrow extends Segment {
   readonly isTruncated: boolean;
@@ -32,35 +36,61 @@ interface MarkerMetrics {
   readonly fontSize: number;
 }
 
-function areOverlapping(a: ViewRectangle, b: ViewRectangle): boolean {
-  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+function computeOverlapArea(a: ViewRectangle, b: ViewRectangle): number {
+  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
+  return Math.max(0, width) * Math.max(0, height);
 }
 
-/** Arrows from the rim of a marker at (0, 0), each with a label near its head that avoids the other labels. */
+function createRectangle(center: ViewPoint, width: number, height = width): ViewRectangle {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
+/** The candidate around the arrow's head that covers the least of `obstacles`. */
+function positionLabel({ key, to }: Segment, fontSize: number, obstacles: readonly ViewRectangle[]): ViewRectangle {
+  const [width, height] = [ARROW_LABELS[key].width * fontSize, 1.4 * fontSize];
+  const candidates = LABEL_ANGLES.map((offset) => {
+    const angle = Math.atan2(to.y, to.x) + offset;
+    const shift = { x: Math.cos(angle) * (width / 2 + 2 * LABEL_GAP), y: Math.sin(angle) * (height / 2 + LABEL_GAP) };
+    const label = createRectangle(offsetPoint(to, shift), width, height);
+    return {
+      label,
+      cost: obstacles.reduce(
+        (area, obstacle) => area + computeOverlapArea(label, obstacle),
+        ANGLE_COST * Math.abs(offset),
+      ),
+    };
+  });
+  return candidates.reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).label;
+}
+
+/** Arrows from the rim of a marker at (0, 0), longest first. Each label avoids the marker, arrows and other labels. */
 export function layOutMarker(
   arrows: readonly TermArrow[],
   { markerRadius, unitLength, maxLength, fontSize }: MarkerMetrics,
 ): MarkerArrow[] {
-  const markerArrows: MarkerArrow[] = [];
-  const longestFirst = arrows
-    .map(({ key, vector: { x, y } }) => ({ key, angle: Math.atan2(y, x), length: unitLength * Math.hypot(x, y) }))
+  const segments = arrows
+    .map(({ key, vector }) => ({ key, vector, length: unitLength * Math.hypot(vector.x, vector.y) }))
     .filter(({ length }) => length >= MIN_ARROW_LENGTH)
-    .sort((a, b) => b.length - a.length);
-  for (const { key, angle, length } of longestFirst) {
-    const direction = { x: Math.cos(angle), y: Math.sin(angle) };
-    const from = offsetPoint({ x: 0, y: 0 }, direction, markerRadius);
-    const to = offsetPoint(from, direction, Math.min(length, maxLength));
-    const [width, height] = [ARROW_LABELS[key].width * fontSize, 1.4 * fontSize];
-    const positionLabel = (offset: number): ViewRectangle => ({
-      x: to.x + Math.cos(angle + offset) * (width / 2 + 2 * LABEL_GAP) - width / 2,
-      y: to.y + Math.sin(angle + offset) * (height / 2 + LABEL_GAP) - height / 2,
-      width,
-      height,
+    .sort((a, b) => b.length - a.length)
+    .map(({ key, vector, length }) => {
+      const getPoint = (distance: number): ViewPoint => offsetPoint(ORIGIN, vector, (distance * unitLength) / length);
+      return {
+        key,
+        from: getPoint(markerRadius),
+        to: getPoint(markerRadius + Math.min(length, maxLength)),
+        isTruncated: length > maxLength,
+      };
     });
-    const freeLabel = LABEL_ANGLES.map(positionLabel).find(
-      (candidate) => !markerArrows.some(({ label }) => areOverlapping(label, candidate)),
-    );
-    markerArrows.push({ key, from, to, isTruncated: length > maxLength, label: freeLabel ?? positionLabel(0) });
-  }
-  return markerArrows;
+  const obstacles = [
+    createRectangle(ORIGIN, 2 * markerRadius),
+    ...segments.flatMap(({ to }) =>
+      SHAFT_SAMPLES.map((share) => createRectangle(offsetPoint(ORIGIN, to, share), 2 * LABEL_GAP)),
+    ),
+  ];
+  return segments.map((segment) => {
+    const label = positionLabel(segment, fontSize, obstacles);
+    obstacles.push(label);
+    return { ...segment, label };
+  });
 }

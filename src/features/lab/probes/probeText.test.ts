@@ -23,6 +23,8 @@ test.each([
   ['Pressure speeds up the flow here.', { velocity: ZERO, pressure: [6, 9.81, 0] }],
   ['Gravity speeds up the flow here.', { velocity: [0, -1, 0], pressure: [0, 4, 0] }],
   ['Pressure slows the flow here.', { velocity: [0, -1, 0], pressure: [0, 30, 0] }],
+  ['Gravity speeds up the flow here.', { velocity: [0, -1, 0], pressure: [5, 7, 0], advection: [-4.5, 0, 0] }],
+  ['Gravity balances pressure and advection.', { pressure: [0, 8, 0], advection: [0, 1.81, 0] }],
   ['Gravity is the largest term.', { pressure: ZERO, dudt: ZERO }],
 ])('%s', (expected, changes) => {
   expect(describeBalance(createReading(changes))).toBe(expected);

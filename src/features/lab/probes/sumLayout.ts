@@ -1,10 +1,9 @@
 import type { ArrowKey } from '../../../model/balance';
 import type { ViewPoint } from '../../../model/camera';
-import { MIN_ARROW_SCALE, offsetPoint, type TermArrow } from './arrowGeometry';
+import { MIN_ARROW_SCALE, offsetPoint, ORIGIN, type TermArrow } from './arrowGeometry';
 
 /** Gravity first, so that pressure visibly undoes it. */
 const CHAIN_ORDER: readonly ArrowKey[] = ['gravity', 'pressure', 'advection', 'viscosity', 'stir'];
-const ORIGIN: ViewPoint = { x: 0, y: 0 };
 
 export interface Segment {
   readonly key: ArrowKey;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TOUCH_SIZE, Text, Touchable, type TextProps } from '../../../ui';
+import { MIN_TOUCH_SIZE, radii, spacing, Text, Touchable, type TextProps } from '../../../ui';
 import { ReynoldsDialog } from './ReynoldsDialog';
 import { useReynoldsText } from './useReynolds';
 
@@ -31,5 +31,12 @@ export function ReynoldsButton({ children, style }: ReynoldsButtonProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginHorizontal: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sm,
+  },
 });
