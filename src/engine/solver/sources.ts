@@ -16,7 +16,9 @@ float computePourShare() {
 
 // Cells from the stream's edge, positive inside.
 float computeStreamDepth(vec3 position) {
-  return (${formatFloat(POUR_RADIUS)} - length(cross(position - pourEntry, downDirection))) / CELL_SIZE;
+  // The edge is a ramp one cell wide, which adds Δx²/12 to the squared radius.
+  float radius = sqrt(${formatFloat(POUR_RADIUS ** 2)} - CELL_SIZE * CELL_SIZE / 12.0);
+  return (radius - length(cross(position - pourEntry, downDirection))) / CELL_SIZE;
 }
 
 // Cell volumes per second.

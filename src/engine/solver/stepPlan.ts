@@ -15,8 +15,8 @@ export interface StepPlan {
 
 /** V-cycles for a solve that has no useful guess. */
 export const COLD_CYCLE_COUNT = 16;
-/** With fewer, the leftover divergence makes waves grow. */
-const CYCLES_PER_SECOND = 180;
+/** s. In a longer step, the divergence that one cycle leaves makes waves grow. */
+const MAX_SINGLE_CYCLE_TIME_STEP = 1 / 120;
 /** Below this ν·dt/Δx², one sweep leaves about 1% of the viscous increment unresolved. */
 const MAX_FUSED_DIFFUSION_NUMBER = 0.002;
 const DIFFUSION_TOLERANCE = 0.01;
@@ -26,7 +26,7 @@ const MIN_GRAVITY_ALIGNMENT = 0.9;
 const MAX_GUESS_SCALE = 2;
 
 export function countCycles(timeStep: number): number {
-  return Math.max(1, Math.round(CYCLES_PER_SECOND * timeStep));
+  return timeStep > MAX_SINGLE_CYCLE_TIME_STEP ? 2 : 1;
 }
 
 /** Chebyshev sweeps that bring the error of the implicit diffusion below DIFFUSION_TOLERANCE of its increment. */

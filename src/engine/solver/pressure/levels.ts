@@ -18,6 +18,8 @@ const UNIFORM_TYPES = {
   guessScale: 'float',
   firstCycleFlag: 'float',
   guessGain: 'float',
+  /** [share of the change since the previous step to add to the next guess, scale of the previous pressure]. */
+  guessTrend: 'vec2',
 } as const;
 
 export type LevelUniforms = UniformsOf<typeof UNIFORM_TYPES>;

@@ -96,7 +96,7 @@ void main() {
   errorWords = floatBitsToUint(smoothStoredError(getLevelBase()));
 }`;
 
-/** The last sweep of a cycle adds the error to the guess, and keeps `guessGain` of it for the next guess. */
+/** The last sweep of a cycle adds the error to the guess, and makes the next guess. */
 export const CORRECTION_FRAGMENT = /* glsl */ `
 ${createSweepGlsl('fine')}
 ${GUESS_GLSL}
@@ -114,5 +114,8 @@ void main() {
   vec4 guess = transformGuess(fetchColumn(pressureGuess, base, GRID_SIZE));
   vec4 error = smoothStoredError(base);
   pressureWords = constrainPressure(base, guess + error);
-  guessWords = constrainPressure(base, guess + guessGain * error);
+  vec4 trend = guess + error - guessTrend.y * fetchColumnValues(pressureField, base, GRID_SIZE);
+  vec4 largestTrend = length(gravityVector) * CELL_SIZE + 0.1 * abs(guess); // An impact does not repeat.
+  trend = guessTrend.x * clamp(trend, -largestTrend, largestTrend);
+  guessWords = constrainPressure(base, guess + guessGain * error + trend);
 }`;

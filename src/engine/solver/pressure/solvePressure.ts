@@ -9,10 +9,11 @@ import { createRestrictionFragment } from './restriction';
 import { COARSE_SMOOTHING_FRAGMENT, CORRECTION_FRAGMENT, createProlongationFragment } from './smoothing';
 
 /**
- * The next step sees this step's error twice: in the guess and in the leftover divergence. Keeping only part of the last
- * correction in the guess makes that stable for modes that a cycle over-corrects by up to a half.
+ * The next step sees this step's error twice: in the guess and in the leftover divergence. After a single cycle, keeping
+ * only this share of the correction in the guess makes that stable for modes that the cycle over-corrects by up to a
+ * half. After two cycles no mode is over-corrected, and the guess is extrapolated in time: one that lags makes waves grow.
  */
-const GUESS_GAIN = 0.6;
+const SINGLE_CYCLE_GAIN = 0.6;
 
 interface Level {
   readonly size: number;
@@ -97,11 +98,13 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
 
   return (geometry, previous, output, cycleCount, guessScale) => {
     uniforms.pressureGuess.texture = previous.secondTexture;
+    uniforms.guessTrend.setScalar(guessScale, 1);
     for (let cycle = 0; cycle < cycleCount; cycle++) {
       const target = (cycleCount - cycle) % 2 === 1 ? output : intermediate;
       uniforms.guessScale.setScalar(cycle === 0 ? guessScale : 1);
       uniforms.firstCycleFlag.setScalar(Number(cycle === 0));
-      uniforms.guessGain.setScalar(cycle === cycleCount - 1 ? GUESS_GAIN : 1);
+      uniforms.guessGain.setScalar(cycleCount === 1 ? SINGLE_CYCLE_GAIN : 1);
+      uniforms.guessTrend.setScalar(Number(cycle > 0 && cycle === cycleCount - 1 && guessScale > 0));
       drawResidual(fine.system);
       if (fine.coarser) solveCoarser(fine, fine.coarser, geometry);
       drawFineError(fine.firstSweep);

@@ -1,12 +1,10 @@
-import { TANK_SIZE } from '../../../model/physics';
+import { TANK_CENTER } from '../../../model/physics';
 import type { Solid } from '../../../model/sceneDefinition';
-import { computeCrossProduct, subtractVectors, ZERO_VECTOR, type Vec3 } from '../../../model/vector';
+import { computeCrossProduct, subtractVectors, ZERO_VECTOR } from '../../../model/vector';
 import { guardGlsl } from '../../gpu/glsl';
 import { COLUMNS_GLSL } from '../grid/columns';
 import type { SolverUniforms } from '../uniforms';
 import { WALLS_GLSL } from './walls';
-
-const TANK_CENTER: Vec3 = [TANK_SIZE / 2, TANK_SIZE / 2, TANK_SIZE / 2];
 
 /**
  * An aperture is the open share of a face: 0 on a wall or inside a solid. A word of `apertureField` holds the six
