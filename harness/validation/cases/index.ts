@@ -6,6 +6,7 @@ import { CONSERVATION_CASES } from './conservation';
 import { DAM_FRONT_CASES } from './damFront';
 import { INFLOW_PULSE_CASES } from './inflowPulse';
 import { INITIAL_VOLUME_CASES } from './initialVolume';
+import { LESSON_CASES } from './lessons';
 import { PARAMETER_CHANGE_CASES } from './parameterChange';
 import { POUR_CASES } from './pour';
 import { PRESSURE_OFF_CASES } from './pressureOff';
@@ -44,5 +45,6 @@ export const VALIDATION_CASES: readonly ValidationCase[] = [
   ...ROBUSTNESS_CASES,
   ...PRESSURE_OFF_CASES,
   ...REPEATABILITY_CASES,
+  ...LESSON_CASES,
   ...TRY_IT_CASES,
 ];

@@ -59,9 +59,9 @@ export const HYDROSTATIC_LESSON = {
   sampleTimes: [0, 2],
   probes: PROBES,
   view: {
-    camera: { yaw: -0.2, pitch: 0.16, zoom: 1.1 },
+    camera: { yaw: 0, pitch: 0.12, zoom: 1 },
     color: { field: 'pressure', min: 0, max: 6000 },
-    arrows: { keys: ['pressure', 'gravity'], scale: 15 },
+    arrows: { keys: ['pressure', 'gravity'], scale: 10 },
     probeField: 'pressure',
     slowSpeed: 0.5,
   },

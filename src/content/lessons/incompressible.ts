@@ -48,8 +48,8 @@ export const INCOMPRESSIBLE_LESSON = {
   sampleTimes: createRange(0, STOP_TIME, 0.025),
   probes: [PROBE],
   view: {
-    camera: { yaw: 0.4, pitch: 0.3, zoom: 1.05 },
-    arrows: { keys: ['pressure', 'gravity'], scale: 15 },
+    camera: { yaw: 0.4, pitch: 0.3, zoom: 0.96 },
+    arrows: { keys: ['pressure', 'gravity'], scale: 10 },
     probeField: 'pressure',
     slowSpeed: 0.1,
   },

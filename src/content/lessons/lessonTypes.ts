@@ -34,7 +34,7 @@ export type Quantities = Readonly<Record<string, Quantity>>;
 
 export type LessonSample = Pick<
   Measurements,
-  'time' | 'volume' | 'maxSpeed' | 'kineticEnergy' | 'centerOfMass' | 'probes'
+  'time' | 'volume' | 'maxSpeed' | 'kineticEnergy' | 'centerOfMass' | 'solidForce' | 'probes'
 >;
 /** The samples of one run in time order. The last is the current state. */
 export type History = readonly LessonSample[];

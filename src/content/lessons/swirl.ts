@@ -38,9 +38,9 @@ export const SWIRL_LESSON = {
   sampleTimes: createRange(0, STOP_TIME, 0.1),
   probes: [PROBE],
   view: {
-    camera: { yaw: 0.35, pitch: 0.6, zoom: 1.05 },
+    camera: { yaw: 0.35, pitch: 0.6, zoom: 1 },
     tracers: true,
-    arrows: { keys: ['stir', 'viscosity'], scale: 0.5 },
+    arrows: { keys: ['stir', 'viscosity'], scale: 0.3 },
     probeField: 'speed',
     slowSpeed: 0.5,
   },

@@ -1,0 +1,28 @@
+import { LESSONS } from '../../../src/content/lessons';
+import { LESSON_GROUPS, type LessonId } from '../../../src/model/lessonId';
+import { getElement } from '../../../src/model/series';
+import type { Check } from '../check';
+import { checkLessonClaims } from '../lessons/claims';
+import { defineCases, type ValidationContext } from '../validationCase';
+
+/** Runs the comparison and derives its results as the Lesson Player does. */
+async function checkLesson(
+  context: ValidationContext,
+  { lessonId }: { readonly lessonId: LessonId },
+): Promise<Check[]> {
+  const { runs, probes, sampleTimes, deriveResults } = LESSONS[lessonId];
+  const histories = await context.simulateCases(
+    runs.map(({ definition, parameters }) => ({ scene: definition, ...parameters, probes, sampleTimes })),
+  );
+  const results = Object.entries(deriveResults(getElement(histories, 0), getElement(histories, 1)));
+  return checkLessonClaims(lessonId, Object.fromEntries(results.map(([name, [value]]) => [name, value])));
+}
+
+/** `npm test` checks the claims of the `basics` group in e2e/lessons.spec.ts, which already runs them at 32³. */
+export const LESSON_CASES = defineCases(
+  'Lesson',
+  checkLesson,
+  LESSON_GROUPS.flatMap(({ key, lessonIds }) =>
+    lessonIds.map((lessonId) => ({ name: lessonId, lessonId, isQuick: key !== 'basics' })),
+  ),
+);

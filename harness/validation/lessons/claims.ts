@@ -1,0 +1,16 @@
+import type { LessonId } from '../../../src/model/lessonId';
+import type { Check } from '../check';
+import { checkHydrostaticClaims, checkIncompressibleClaims, checkSphereClaims, checkSwirlClaims } from './basicClaims';
+import type { LessonClaims } from './claimTypes';
+
+const CLAIMS: { readonly [Id in LessonId]: LessonClaims<Id> } = {
+  swirl: checkSwirlClaims,
+  hydrostatic: checkHydrostaticClaims,
+  sphere: checkSphereClaims,
+  incompressible: checkIncompressibleClaims,
+};
+
+/** `results` come from the solver or from the app's Explain step. A missing one fails its checks. */
+export function checkLessonClaims(lessonId: LessonId, results: Readonly<Record<string, number>>): Check[] {
+  return CLAIMS[lessonId](results as never);
+}

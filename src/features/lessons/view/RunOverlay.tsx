@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import type { RunIndex } from '../../../content/lessons/lessonTypes';
+import { Arrow, colors, radii, spacing, Text, useLayout } from '../../../ui';
+import { RUN_COLORS, useControl, useLesson } from '../lessonContext';
+import { formatQuantity } from '../quantityText';
+import { LessonMarker } from './LessonMarker';
+
+/** In a smaller frame, full-size markers and the labels of their arrows would hide the water. In points. */
+const MIN_LARGE_FRAME_SIZE = 198;
+/** The length of the reference arrow as a share of the frame. */
+const REFERENCE_SHARE = 0.1;
+
+interface RunOverlayProps {
+  readonly runIndex: RunIndex;
+  /** The index of the run in the controller. */
+  readonly frameIndex: number;
+  readonly hasArrows: boolean;
+}
+
+/** The probes of one run, the scale of their arrows and, in a comparison, the run's name. */
+export function RunOverlay({ runIndex, frameIndex, hasArrows }: RunOverlayProps): ReactElement | null {
+  const { lesson, text, runIndices } = useLesson();
+  const frame = useControl(({ frames }) => frames[frameIndex]);
+  const nameProps = { variant: useLayout().isWide ? 'body' : 'caption', maxFontScale: 1.2 } as const;
+  if (!frame?.width) return null;
+  const { setting, markerIndices } = lesson.runs[runIndex];
+  const { x, y, width, height } = frame;
+  const frameSize = Math.min(width, height);
+  const isLarge = frameSize >= MIN_LARGE_FRAME_SIZE;
+  const arrows = hasArrows && isLarge ? lesson.view.arrows : undefined;
+  const referenceLength = REFERENCE_SHARE * frameSize;
+  return (
+    <View style={[styles.overlay, frameIndex > 0 && styles.divider, { left: x, top: y, width, height }]}>
+      {markerIndices.map((probeIndex) => (
+        <LessonMarker
+          key={probeIndex}
+          probeIndex={probeIndex}
+          frameIndex={frameIndex}
+          frame={{ x: 0, y: 0, width, height }}
+          arrows={arrows}
+          referenceLength={referenceLength}
+          radius={isLarge ? 11 : 8.5}
+        />
+      ))}
+      {runIndices.length > 1 && (
+        <View style={styles.label}>
+          <Text {...nameProps} isBold color={RUN_COLORS[runIndex]}>
+            {text.runNames[runIndex]}
+          </Text>
+          {setting && (
+            <Text {...nameProps} color={colors.muted}>
+              {formatQuantity(setting, true)}
+            </Text>
+          )}
+        </View>
+      )}
+      {arrows && frameIndex === runIndices.length - 1 && (
+        <View style={[styles.label, styles.reference]}>
+          <Svg width={referenceLength + 2} height={10}>
+            <Arrow from={{ x: 1, y: 5 }} to={{ x: referenceLength + 1, y: 5 }} color={colors.muted} strokeWidth={1.5} />
+          </Svg>
+          <Text variant="caption" color={colors.muted} maxFontScale={1.2}>
+            {formatQuantity([arrows.scale, 'acceleration'], true)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', alignItems: 'center', overflow: 'hidden' },
+  divider: { borderLeftWidth: 1, borderColor: colors.border },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    margin: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  reference: { position: 'absolute', right: 0, bottom: 2 },
+});
