@@ -22,7 +22,7 @@ export function ColorLegend({ field, min, max }: ValueRange & { readonly field: 
     max: formatRound(max),
     unit: t(`common.units.${FIELD_UNITS[field]}`),
   };
-  const textProps = { variant: 'caption', maxFontScale: 1.2, isNumeric: true } as const;
+  const textProps = { variant: 'caption', maxFontScale: 1.2, isNumeric: true, style: styles.text } as const;
   return (
     <View testID="color-legend" accessible role="img" aria-label={t('lab.color.legend', texts)} style={styles.legend}>
       <Text {...textProps} isBold>
@@ -49,5 +49,6 @@ export function ColorLegend({ field, min, max }: ValueRange & { readonly field: 
 }
 
 const styles = StyleSheet.create({
+  text: { flexShrink: 0 },
   legend: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

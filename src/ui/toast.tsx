@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { toast, Toaster } from 'sonner-native';
 import { create } from 'zustand';
 import { Button } from './Button';
@@ -19,6 +20,8 @@ const KINDS = {
 } as const;
 const DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
+/** Reanimated runs only its predefined animations in a browser. */
+const ANIMATION = { enter: FadeIn, exit: FadeOut };
 
 interface ToastOptions {
   readonly kind?: keyof typeof KINDS;
@@ -87,6 +90,7 @@ export function ToastHost(): ReactElement {
       position={`${edge}-center`}
       offset={offset}
       visibleToasts={1}
+      animation={ANIMATION}
       swipeToDismissDirection="left"
       positionerStyle={{ width: width - rightInset }}
     />

@@ -6,6 +6,7 @@ import { applyOpacity, colors, radii, spacing, termColors, Text, Touchable, typo
 import { useLabLayout } from '../useLabLayout';
 import { MAX_SCALE_SHARE, type TermArrow } from './arrowGeometry';
 import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
+import { DirectionIcon } from './DirectionIcon';
 import { formatMeasurement } from './probeText';
 
 /** The panel width that a row needs, as a multiple of its font size. */
