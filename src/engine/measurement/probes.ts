@@ -65,7 +65,8 @@ float computeDivergence(ivec3 cell) {
   mat2x3 apertures = fetchApertures(cell);
   vec3 outflow = apertures[1] * fetchUpperVelocity(nextVelocityField, cell);
   outflow -= apertures[0] * fetchVelocity(nextVelocityField, cell);
-  return (outflow.x + outflow.y + outflow.z) / (CELL_SIZE * max(readOpenVolume(cell), 1e-3)) - computeSourceRate(cell);
+  float sourceRate = computeColumnSourceRate(cell & ivec3(-1, -4, -1))[cell.y & 3];
+  return ((outflow.x + outflow.y + outflow.z) / CELL_SIZE - sourceRate) / max(readOpenVolume(cell), 1e-3);
 }
 
 void main() {

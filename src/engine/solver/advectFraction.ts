@@ -114,7 +114,7 @@ void main() {
   fetchSides(normalField, base, GRID_SIZE, sideNormals);
 
   vec4 capacity = fetchCapacity(base);
-  vec4 gain = getDriftTime() * computeColumnSourceRate(base, capacity);
+  vec4 gain = getDriftTime() * computeColumnSourceRate(base);
   // Inside a solid the level continues horizontally, and an outflow cell copies the cell upstream.
   vec4 continuation = vec4(0.0);
   vec4 upstream = vec4(0.0);

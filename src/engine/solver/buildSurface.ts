@@ -1,12 +1,14 @@
 import type { DrawTiles, SolverContext } from './context';
 import { PLANE_CUT_GLSL } from './grid/planeCut';
 import { SOLIDS_GLSL } from './scene/solids';
+import { WALLS_GLSL } from './scene/walls';
 import { SURFACE_GLSL } from './surface';
 
 const FRAGMENT = /* glsl */ `
 ${SURFACE_GLSL}
 ${PLANE_CUT_GLSL}
 ${SOLIDS_GLSL}
+${WALLS_GLSL}
 const float MIST_FRACTION = 0.02;
 layout(location = 0) out uvec4 levelWords;
 layout(location = 1) out uvec4 normalWords;

@@ -1,11 +1,13 @@
 import { MAX_POUR_VOLUME, POUR_RADIUS, POUR_SPEED } from '../../model/physics';
 import { formatFloat, guardGlsl } from '../gpu/glsl';
+import { SOLIDS_GLSL } from './scene/solids';
 import { WALLS_GLSL } from './scene/walls';
 
 /** Liquid that enters through a wall, by pouring or inflow, is a volume source in the cells on that wall. */
 export const SOURCES_GLSL = guardGlsl(
   'SOURCES_GLSL',
   /* glsl */ `
+${SOLIDS_GLSL}
 ${WALLS_GLSL}
 const float POUR_ENTRY_SPEED = ${formatFloat(POUR_SPEED)}; // m/s
 
@@ -21,22 +23,25 @@ float computeStreamDepth(vec3 position) {
   return (radius - length(cross(position - pourEntry, downDirection))) / CELL_SIZE;
 }
 
-// Cell volumes per second.
-float computeSourceRate(ivec3 cell) {
+// Cell volumes per second, through the cell's wall on each axis.
+vec3 computeSourceRates(ivec3 cell) {
   vec3 wallPoint = getCellPosition(cell) - 0.5 * CELL_SIZE * pourWallNormal;
   float isOnPourWall = step(dot(wallPoint - pourEntry, pourWallNormal), 0.5 * CELL_SIZE);
   float coverage = isOnPourWall * clamp(0.5 + computeStreamDepth(wallPoint), 0.0, 1.0);
   float pourSpeed = coverage * computePourShare() * POUR_ENTRY_SPEED * dot(downDirection, pourWallNormal);
-  return (pourSpeed + sumWallValues(cell, getInflowSpeeds(0), getInflowSpeeds(1))) / CELL_SIZE;
+  vec3 inflowSpeeds = vec3(equal(cell, ivec3(0))) * getInflowSpeeds(0);
+  inflowSpeeds += vec3(equal(cell, ivec3(GRID_SIZE - 1))) * getInflowSpeeds(1);
+  return (pourSpeed * abs(pourWallNormal) + inflowSpeeds) / CELL_SIZE;
 }
 
 // A solid that covers a wall blocks the source.
-vec4 computeColumnSourceRate(ivec3 base, vec4 capacity) {
-  return capacity * vec4(
-    computeSourceRate(base),
-    computeSourceRate(base + STEP_Y),
-    computeSourceRate(base + 2 * STEP_Y),
-    computeSourceRate(base + 3 * STEP_Y)
-  );
+vec4 computeColumnSourceRate(ivec3 base) {
+  mat3x4 rates = transpose(mat4x3(
+    computeSourceRates(base),
+    computeSourceRates(base + STEP_Y),
+    computeSourceRates(base + 2 * STEP_Y),
+    computeSourceRates(base + 3 * STEP_Y)
+  ));
+  return matrixCompMult(rates, fetchSections(base)) * vec3(1.0);
 }`,
 );

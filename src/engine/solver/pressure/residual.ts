@@ -42,7 +42,7 @@ void main() {
   vec4 capacity = fetchCapacity(base);
 
   // m/s: what must leave the cell, minus what does.
-  vec4 imbalance = CELL_SIZE * (capacity * computeVolumeCorrection(fraction, levelWords) + computeColumnSourceRate(base, capacity));
+  vec4 imbalance = CELL_SIZE * (capacity * computeVolumeCorrection(fraction, levelWords) + computeColumnSourceRate(base));
   ${repeatForAxes(
     (_, step, index) => /* glsl */ `
   imbalance += decodeApertures(apertures, ${2 * index}) * (fetchColumnVelocity(stageField, base)[${index}] + readTimeStep() * appliedGravity[${index}])

@@ -34,10 +34,9 @@ vec4 smoothStoredError(ivec3 base) {
  * Interpolates the coarser level's error and sweeps once. A fine value is the mean of its parent and of the parent's
  * three nearest neighbours, which is exact for linear functions.
  */
-export function createProlongationFragment(kind: LevelKind): string {
+function createProlongationGlsl(kind: LevelKind): string {
   return /* glsl */ `
 ${createSweepGlsl(kind)}
-out uvec4 errorWords;
 
 // The two parents of a fine column, with the coarse cell below and the one above them.
 vec4 fetchParents(ivec3 parent) {
@@ -52,8 +51,7 @@ vec4 fetchParents(ivec3 parent) {
   return values;
 }
 
-void main() {
-  ivec3 base = getLevelBase();
+uvec4 prolongError(ivec3 base) {
   ivec3 parent = base >> 1;
   ivec3 nearX = (2 * (base.x & 1) - 1) * STEP_X;
   ivec3 nearZ = (2 * (base.z & 1) - 1) * STEP_Z;
@@ -84,9 +82,43 @@ void main() {
   sideErrors[3] = vec4(error.yzw, ends.y);
   sideErrors[4] = nearZ.z < 0 ? outerZ : siblingZ;
   sideErrors[5] = nearZ.z < 0 ? siblingZ : outerZ;
-  errorWords = floatBitsToUint(relaxError(base, error, sideErrors, FIRST_SWEEP_WEIGHT));
+  return floatBitsToUint(relaxError(base, error, sideErrors, FIRST_SWEEP_WEIGHT));
 }`;
 }
+
+export function createProlongationFragment(kind: LevelKind): string {
+  return /* glsl */ `
+${createProlongationGlsl(kind)}
+out uvec4 errorWords;
+
+void main() {
+  errorWords = prolongError(getLevelBase());
+}`;
+}
+
+/** Prolongation and both sweeps. On a small level, repeating the first sweep for each neighbour costs less than a pass. */
+export const SMALL_LEVEL_FRAGMENT = /* glsl */ `
+${createProlongationGlsl('coarse')}
+out uvec4 errorWords;
+
+void main() {
+  ivec3 base = getLevelBase();
+  vec4 sideErrors[6];
+  vec4 error = vec4(0.0);
+  for (int side = 0; side < 6; side++) sideErrors[side] = error;
+  int sideCount = min(LEVEL_SIZE, 6); // Not a constant, so that the compiler keeps the loop.
+  for (int side = -1; side < sideCount; side++) {
+    ivec3 offset = ivec3(equal(ivec3(side >> 1), ivec3(0, 1, 2))) * (2 * (side & 1) - 1);
+    offset.y = side == 3 ? min(4, LEVEL_SIZE - base.y) : offset.y;
+    ivec3 cell = wrapCell(base + offset, LEVEL_SIZE);
+    vec4 column = uintBitsToFloat(prolongError(cell & ivec3(-1, -4, -1)));
+    float nearest = column[cell.y & 3];
+    vec4 above = mix(vec4(nearest), error.yzww, lessThan(COLUMN_OFFSETS + 1, ivec4(offset.y)));
+    if (side < 0) error = column;
+    else sideErrors[side] = side == 2 ? vec4(nearest, error.xyz) : side == 3 ? above : column;
+  }
+  errorWords = floatBitsToUint(relaxError(base, error, sideErrors, SECOND_SWEEP_WEIGHT));
+}`;
 
 export const COARSE_SMOOTHING_FRAGMENT = /* glsl */ `
 ${createSweepGlsl('coarse')}

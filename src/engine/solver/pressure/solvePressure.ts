@@ -6,7 +6,12 @@ import { createCoarsestFragment } from './coarsest';
 import { createLevelUniforms, listCoarseSizes } from './levels';
 import { RESIDUAL_FRAGMENT } from './residual';
 import { createRestrictionFragment } from './restriction';
-import { COARSE_SMOOTHING_FRAGMENT, CORRECTION_FRAGMENT, createProlongationFragment } from './smoothing';
+import {
+  COARSE_SMOOTHING_FRAGMENT,
+  CORRECTION_FRAGMENT,
+  createProlongationFragment,
+  SMALL_LEVEL_FRAGMENT,
+} from './smoothing';
 
 /**
  * The next step sees this step's error twice: in the guess and in the leftover divergence. After a single cycle, keeping
@@ -14,6 +19,7 @@ import { COARSE_SMOOTHING_FRAGMENT, CORRECTION_FRAGMENT, createProlongationFragm
  * half. After two cycles no mode is over-corrected, and the guess is extrapolated in time: one that lags makes waves grow.
  */
 const SINGLE_CYCLE_GAIN = 0.6;
+const MAX_SMALL_LEVEL_SIZE = 12;
 
 interface Level {
   readonly size: number;
@@ -62,6 +68,7 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
   const restrictFine = context.createPass('restrictFine', createRestrictionFragment('fine'), uniforms);
   const restrictCoarse = context.createPass('restrictCoarse', createRestrictionFragment('coarse'), uniforms);
   const solveCoarsest = context.createPass('solveCoarsest', createCoarsestFragment(Math.min(...coarseSizes)), uniforms);
+  const solveSmallLevel = context.createPass('solveSmallLevel', SMALL_LEVEL_FRAGMENT, uniforms);
   const prolongCoarse = context.createPass('prolongCoarse', createProlongationFragment('coarse'), uniforms);
   const smoothCoarse = context.createPass('smoothCoarse', COARSE_SMOOTHING_FRAGMENT, uniforms);
   const drawFineError = context.createTilePass(
@@ -79,15 +86,23 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
     uniforms.levelApertures.texture = (geometry.coarse[level.coarseIndex] ?? geometry.fine).texture;
   }
 
+  function smoothLevel(level: CoarseLevel): void {
+    if (level.size <= MAX_SMALL_LEVEL_SIZE) {
+      solveSmallLevel.draw(level.error);
+      return;
+    }
+    prolongCoarse.draw(level.firstSweep);
+    uniforms.levelErrors.texture = level.firstSweep.texture;
+    smoothCoarse.draw(level.error);
+  }
+
   /** Leaves `level` bound, with the error of the next coarser level in `levelErrors`. */
   function solveCoarser(level: Level, coarser: CoarseLevel, geometry: Geometry): void {
     bindLevel(level, geometry);
     (level === fine ? restrictFine : restrictCoarse).draw(coarser.system);
     if (coarser.coarser) {
       solveCoarser(coarser, coarser.coarser, geometry);
-      prolongCoarse.draw(coarser.firstSweep);
-      uniforms.levelErrors.texture = coarser.firstSweep.texture;
-      smoothCoarse.draw(coarser.error);
+      smoothLevel(coarser);
     } else {
       bindLevel(coarser, geometry);
       solveCoarsest.draw(coarser.error);

@@ -4,7 +4,6 @@ import { computeCrossProduct, subtractVectors, ZERO_VECTOR } from '../../../mode
 import { guardGlsl } from '../../gpu/glsl';
 import { COLUMNS_GLSL } from '../grid/columns';
 import type { SolverUniforms } from '../uniforms';
-import { WALLS_GLSL } from './walls';
 
 /**
  * An aperture is the open share of a face: 0 on a wall or inside a solid. A word of `apertureField` holds the six
@@ -15,7 +14,6 @@ export const SOLIDS_GLSL = guardGlsl(
   'SOLIDS_GLSL',
   /* glsl */ `
 ${COLUMNS_GLSL}
-${WALLS_GLSL}
 
 vec4 decodeApertures(uvec4 words, int side) {
   return vec4((ivec4(words) >> (5 * side)) & 31) * (1.0 / 31.0);
@@ -25,19 +23,22 @@ uvec4 encodeApertures(vec4 apertures, int side) {
   return uvec4(31.0 * apertures + 0.5) << (5 * side);
 }
 
+// The open share of each cell's cross-section along each axis: the mean aperture of the faces that are not on a wall.
+mat3x4 fetchSections(ivec3 base) {
+  uvec4 words = fetchColumn(apertureField, base, GRID_SIZE);
+  mat3x4 sections = mat3x4(0.0);
+  for (int axisIndex = 0; axisIndex < 3; axisIndex++) {
+    ivec4 indices = base[axisIndex] + int(axisIndex == 1) * COLUMN_OFFSETS;
+    vec4 isOnWall = (1.0 - periodicAxes[axisIndex]) * vec4(equal(min(indices, GRID_SIZE - 1 - indices), ivec4(0)));
+    sections[axisIndex] = (0.5 + 0.5 * isOnWall) * (decodeApertures(words, 2 * axisIndex) + decodeApertures(words, 2 * axisIndex + 1));
+  }
+  return sections;
+}
+
 // The share of each cell that liquid can fill. At least half its widest aperture, so that a step cannot overfill it.
 vec4 fetchCapacity(ivec3 base) {
-  uvec4 words = fetchColumn(apertureField, base, GRID_SIZE);
-  vec3 hasWalls = 1.0 - periodicAxes;
-  vec4 wallCount = vec4(sumWallValues(base + STEP_Y, hasWalls, hasWalls));
-  wallCount.xw = vec2(sumWallValues(base, hasWalls, hasWalls), sumWallValues(base + 3 * STEP_Y, hasWalls, hasWalls));
-  vec4 sum = vec4(0.0);
-  vec4 widest = vec4(0.0);
-  for (int side = 0; side < 6; side++) {
-    sum += decodeApertures(words, side);
-    widest = max(widest, decodeApertures(words, side));
-  }
-  return max(1.0 - (6.0 - wallCount - sum) / (6.0 - wallCount), 0.5 * widest) * step(1e-3, widest);
+  mat3x4 sections = fetchSections(base);
+  return max(sections[0], max(sections[1], sections[2]));
 }
 
 // Row 0 holds the −x, −y and −z faces of one cell, and row 1 the opposite ones.
