@@ -21,6 +21,11 @@ export function EquationCard(): ReactElement {
       <View style={styles.fill}>
         <TermPicker onSelect={(term) => router.navigate(`/terms/${term}`)} />
       </View>
+      {isWide && (
+        <Text variant="label" color={colors.muted} style={styles.summary}>
+          {t('home.equation.summary')}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -28,5 +33,6 @@ export function EquationCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
   heading: { paddingHorizontal: spacing.md },
+  summary: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   fill: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -7,6 +7,7 @@ import { Picture } from './Picture';
 
 /** Window widths in points at the default text size. Below the first, the text does not fit beside the tank. */
 const MIN_OVERLAY_WIDTH = 320;
+const MIN_REGULAR_WIDTH = 360;
 const MIN_LARGE_WIDTH = 600;
 
 export function LabCard(): ReactElement {
@@ -14,12 +15,13 @@ export function LabCard(): ReactElement {
   const { width, fontScale, controlSize } = useLayout();
   const isOverlay = width / fontScale >= MIN_OVERLAY_WIDTH;
   const isLarge = width / fontScale >= MIN_LARGE_WIDTH;
+  const smallVariant = width / fontScale >= MIN_REGULAR_WIDTH ? 'label' : 'caption';
   return (
     <Card aria-label={t('home.lab.label')} onPress={openLab} style={styles.card}>
       <Picture name="lab" />
       <View style={[styles.content, { padding: isLarge ? spacing.xxl : spacing.lg }, isOverlay && styles.overlay]}>
         <Text variant="display">{t('home.lab.title')}</Text>
-        <Text variant={isLarge ? 'body' : 'label'} color={colors.muted}>
+        <Text variant={isLarge ? 'body' : smallVariant} color={colors.muted}>
           {t('home.lab.description')}
         </Text>
         <View style={[styles.action, { minHeight: controlSize, paddingHorizontal: isLarge ? spacing.xxl : 20 }]}>

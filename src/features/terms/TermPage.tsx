@@ -7,6 +7,7 @@ import type { TermPageKey } from '../../model/termPageKey';
 import { openLab } from '../../state/openLab';
 import { Button, Card, Icon, Screen, spacing, termColors, TermSymbol, Text, useLayout } from '../../ui';
 import { TermFigure } from './figures/TermFigure';
+import { Paragraph } from './Paragraph';
 import { TermPicker } from './TermPicker';
 
 interface TermPageProps {
@@ -43,7 +44,7 @@ export function TermPage({ term, onSelectTerm }: TermPageProps): ReactElement {
             {page.title}
           </Text>
           {page.paragraphs.map((paragraph) => (
-            <Text key={paragraph}>{paragraph}</Text>
+            <Paragraph key={paragraph} text={paragraph} />
           ))}
           <Card style={styles.experiment}>
             <View style={styles.experimentHeading}>
@@ -52,7 +53,7 @@ export function TermPage({ term, onSelectTerm }: TermPageProps): ReactElement {
                 {t('terms.experiment')}
               </Text>
             </View>
-            <Text>{page.experiment}</Text>
+            <Paragraph text={page.experiment} />
             {isWide && tryButton}
           </Card>
           {!isWide && picker}

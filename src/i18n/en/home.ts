@@ -9,5 +9,9 @@ export const home = {
   },
   numberedTitle: '{{number}}. {{title}}',
   lessonStates: { notStarted: 'Not started', inProgress: 'In progress', completed: 'Completed' },
-  equation: { title: 'The equation', hint: 'Tap a term to see what it means.' },
+  equation: {
+    title: 'The Navier-Stokes equations',
+    hint: 'Tap a term to see what it means.',
+    summary: 'The first line says what changes the flow at a point. The second says that water keeps its volume.',
+  },
 } as const;

@@ -13,12 +13,12 @@ export const settings = {
   keepAwake: { name: 'Keep screen awake while simulating', description: 'The screen can sleep again when you pause.' },
   reset: {
     title: 'Lessons',
-    description: 'Start every lesson afresh. Your saved setups stay.',
+    description: 'Start every lesson afresh. Saved setups stay.',
     button: 'Reset progress',
     confirmTitle: 'Reset progress?',
     confirmMessage: 'Every lesson goes back to “Not started” and your predictions are cleared. Your saved setups stay.',
     confirm: 'Reset',
     done: 'Lesson progress reset',
   },
-  about: 'Fluid Lab {{version}} works offline. It has no account and collects nothing.',
+  about: 'Fluid Lab {{version}} works offline and collects nothing.',
 } as const;

@@ -64,13 +64,15 @@ export const DRAWINGS: Readonly<Record<TermPageKey, ReactElement>> = {
       {[0, 104].map((y) => (
         <Fragment key={y}>
           <Rect y={y} width={FIGURE_WIDTH} height={46} {...WATER} fillOpacity={0.08} />
-          <Vector x={16} y={y + 23} deltaX={40} />
+          <Label name="slow" x={15} y={y + 19} textAnchor="start" />
+          <Vector x={16} y={y + 31} deltaX={40} />
           <Vector x={180} y={y + 23} deltaX={26} color={termColors.viscosity} />
           <Label name="pulledAlong" x={224} y={y + 27} color={termColors.viscosity} textAnchor="start" />
         </Fragment>
       ))}
       <Rect y={49} width={FIGURE_WIDTH} height={52} {...WATER} fillOpacity={0.18} />
-      <Vector x={16} y={75} deltaX={108} />
+      <Label name="fast" x={15} y={71} textAnchor="start" />
+      <Vector x={16} y={83} deltaX={108} />
       <Vector x={206} y={75} deltaX={-52} color={termColors.viscosity} />
       <Label name="heldBack" x={224} y={79} color={termColors.viscosity} textAnchor="start" />
     </>
