@@ -6,7 +6,7 @@ export const MAX_FRAME_TIME = 40;
 /** Enough for two runs. */
 const MAX_BUDGET = 2 * MAX_STEPS_PER_FRAME;
 /** Frames after which the render time is measured again. */
-const RENDER_TIME_LIFETIME = 40;
+const RENDER_TIME_LIFETIME = 20;
 const PACE_SMOOTHING = 0.2;
 
 interface Pace {
@@ -60,7 +60,10 @@ export class StepBudget {
   }
 
   private recordPace(frameTime: number, stepCount: number): void {
-    const mean = this.fullSpeedPace ?? { budget: stepCount, frameTime };
+    const previous = this.fullSpeedPace;
+    // A change that rounding to whole steps cannot explain starts a new mean.
+    const isSteady = previous && Math.abs(stepCount - previous.budget) <= 1 + previous.budget / 3;
+    const mean = isSteady ? previous : { budget: stepCount, frameTime };
     this.fullSpeedPace = {
       budget: mean.budget + PACE_SMOOTHING * (stepCount - mean.budget),
       frameTime: mean.frameTime + PACE_SMOOTHING * (Math.min(frameTime, 2 * mean.frameTime) - mean.frameTime),
