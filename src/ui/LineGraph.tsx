@@ -15,7 +15,7 @@ export interface GraphSeries {
   readonly color: string;
   /** In the units of the axes. A non-finite point breaks the line. */
   readonly points: readonly Point[];
-  /** A thin dashed line, for a theory curve. List it after the measurements, so that it is drawn over them. */
+  /** A thin dashed line, for a theory curve. */
   readonly isDashed?: boolean;
   /** Marks each point with a dot. */
   readonly hasDots?: boolean;
@@ -24,6 +24,7 @@ export interface GraphSeries {
 interface LineGraphProps {
   readonly xAxis: GraphAxis;
   readonly yAxis: GraphAxis;
+  /** Where they overlap, a dashed series is drawn over a solid one, and an earlier over a later. */
   readonly series: readonly GraphSeries[];
   readonly accessibilityLabel: string;
   /** Of the plot with its tick labels, in points before `Layout.scale`. */
@@ -109,6 +110,10 @@ export function LineGraph({
   );
   const { plot } = layout;
   const margin = 4 * scale;
+  const drawingOrder = [
+    ...series.filter((entry) => entry.isDashed),
+    ...series.filter((entry) => !entry.isDashed),
+  ].reverse();
   const legendEntries = series.filter((entry) => entry === series.find(({ label }) => label === entry.label));
   return (
     <View testID={testID} accessible role="img" aria-label={accessibilityLabel} style={styles.grow}>
@@ -146,7 +151,7 @@ export function LineGraph({
           </Defs>
           <Grid {...layout} fontSize={size.fontSize} />
           <G clipPath={`url(#${clipId})`}>
-            {series.map((entry, index) => (
+            {drawingOrder.map((entry, index) => (
               <Curve key={index} {...layout} series={entry} />
             ))}
           </G>

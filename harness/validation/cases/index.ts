@@ -14,6 +14,7 @@ import { REPEATABILITY_CASES } from './repeatability';
 import { ROBUSTNESS_CASES } from './robustness';
 import { ROTATING_SOLID_CASES } from './rotatingSolid';
 import { SLOSHING_CASES } from './sloshing';
+import { SPHERE_DRAG_CASES } from './sphereDrag';
 import { SPHERE_FLOW_CASES } from './sphereFlow';
 import { STILL_SOLID_CASES } from './stillSolid';
 import { STILL_TANK_CASES } from './stillTank';
@@ -36,6 +37,7 @@ export const VALIDATION_CASES: readonly ValidationCase[] = [
   ...TERM_BALANCE_CASES,
   ...CLOSED_FORM_TERM_CASES,
   ...SPHERE_FLOW_CASES,
+  ...SPHERE_DRAG_CASES,
   ...INFLOW_PULSE_CASES,
   ...CHANNEL_FLOW_CASES,
   ...CAVITY_CASES,

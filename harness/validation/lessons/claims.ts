@@ -1,5 +1,12 @@
 import type { LessonId } from '../../../src/model/lessonId';
 import type { Check } from '../check';
+import {
+  checkBernoulliClaims,
+  checkBuoyancyClaims,
+  checkNoSlipClaims,
+  checkSimilarityClaims,
+  checkSloshingClaims,
+} from './advancedClaims';
 import { checkHydrostaticClaims, checkIncompressibleClaims, checkSphereClaims, checkSwirlClaims } from './basicClaims';
 import type { LessonClaims } from './claimTypes';
 
@@ -8,6 +15,11 @@ const CLAIMS: { readonly [Id in LessonId]: LessonClaims<Id> } = {
   hydrostatic: checkHydrostaticClaims,
   sphere: checkSphereClaims,
   incompressible: checkIncompressibleClaims,
+  sloshing: checkSloshingClaims,
+  buoyancy: checkBuoyancyClaims,
+  noSlip: checkNoSlipClaims,
+  bernoulli: checkBernoulliClaims,
+  similarity: checkSimilarityClaims,
 };
 
 /** `results` come from the solver or from the app's Explain step. A missing one fails its checks. */

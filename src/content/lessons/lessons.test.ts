@@ -61,7 +61,7 @@ describe.each(LESSON_IDS)('%s', (lessonId) => {
 });
 
 test('the correct options keep the indices that stored predictions refer to', () => {
-  expect(LESSON_IDS.map((lessonId) => LESSONS[lessonId].correctOptionIndex)).toEqual([2, 1, 3, 0]);
+  expect(LESSON_IDS.map((lessonId) => LESSONS[lessonId].correctOptionIndex)).toEqual([2, 1, 3, 0, 1, 2, 3, 2, 3]);
 });
 
 test('the swirl lesson gives the same stir to viscosities of 1e-6 and 1e-2 m²/s', () => {

@@ -56,10 +56,10 @@ export const SPHERE_LESSON = {
   sampleTimes: [READING_TIME],
   probes: PROBES,
   view: {
-    camera: { yaw: 0.1, pitch: 0.1, zoom: 1.2 },
+    camera: { yaw: 0, pitch: 0, zoom: 1.4 },
     color: { field: 'dynamicPressure', min: -120, max: 120 },
     tracers: true,
-    arrows: { keys: ['pressure'], scale: 1 },
+    arrows: { keys: ['pressure'], scale: 2 },
     probeField: 'dynamicPressure',
   },
   valueDimension: 'pressure',

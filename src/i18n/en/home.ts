@@ -1,11 +1,16 @@
 export const home = {
   lab: { title: 'Lab', description: 'Pour, stir, tilt and measure.', open: 'Open', label: 'Open the Lab' },
-  lessonGroups: { basics: 'Lessons' },
+  lessonGroups: { basics: 'Lessons', advanced: 'Put theory to the test' },
   lessonTitles: {
     swirl: 'Why a swirl fades',
     hydrostatic: 'What holds water up',
     sphere: 'How flow turns',
     incompressible: "Why water doesn't squash",
+    sloshing: 'How fast water sloshes',
+    buoyancy: 'What lifts a ball',
+    noSlip: 'Where liquid meets a wall',
+    bernoulli: 'Through a narrow gap',
+    similarity: 'When two flows match',
   },
   numberedTitle: '{{number}}. {{title}}',
   lessonStates: { notStarted: 'Not started', inProgress: 'In progress', completed: 'Completed' },

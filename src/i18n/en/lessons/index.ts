@@ -1,5 +1,10 @@
+import { bernoulli } from './bernoulli';
+import { buoyancy } from './buoyancy';
 import { hydrostatic } from './hydrostatic';
 import { incompressible } from './incompressible';
+import { noSlip } from './noSlip';
+import { similarity } from './similarity';
+import { sloshing } from './sloshing';
 import { sphere } from './sphere';
 import { swirl } from './swirl';
 
@@ -31,5 +36,5 @@ export const lessons = {
   limits: 'Limits of the model',
   explore: 'Try this in the Lab',
   units: { centimeters: 'cm', energy: 'J', flowRate: 'L/s', force: 'N', percent: '%' },
-  pages: { swirl, hydrostatic, sphere, incompressible },
+  pages: { swirl, hydrostatic, sphere, incompressible, sloshing, buoyancy, noSlip, bernoulli, similarity },
 } as const;

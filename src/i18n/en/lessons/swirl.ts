@@ -47,7 +47,7 @@ export const swirl: LessonText = {
     title: 'Viscosity is friction inside the liquid',
     paragraphs: [
       'Moving liquid needs no push to keep going. It slows only where one layer slides past another: the faster layer drags the slower one along, and is held back in return.',
-      'Viscosity, ν, sets how hard they drag. The rubbing happens all through the tank, and turns the energy of motion into a little heat.',
+      'Viscosity sets how hard they drag. The rubbing happens all through the tank, and turns the energy of motion into a little heat.',
     ],
   },
   limits:
