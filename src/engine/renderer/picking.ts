@@ -28,7 +28,8 @@ void main() {
   float pathStart = 0.0;
   vec2 longest = vec2(0); // start and length in m
   for (float end = PICK_STEP; end < maxDistance; end += PICK_STEP) {
-    if (interpolatePickFraction(pickOrigin + (end - 0.5 * PICK_STEP) * pickDirection) < 0.5) {
+    vec3 position = pickOrigin + (end - 0.5 * PICK_STEP) * pickDirection;
+    if (interpolatePickFraction(position) < 0.5 || computeUnionDistance(position) < 0.0) {
       if (longest.y >= MIN_BODY_LENGTH) break;
       pathStart = end;
     }

@@ -1,9 +1,10 @@
 import { createChangeDetector } from '../changeDetector';
 import type { LayerFactory } from '../layer';
-import { FOAM_GRID_SIZE, type SceneModule } from '../sceneModule';
+import type { SceneModule } from '../sceneModule';
+import { FOAM_GRID_SIZE } from '../shaders/sampling';
 import { getAtlasSize } from '../shaders/volumeAtlas';
 import { createFloorLightStage, FLOOR_LIGHT_SIZE } from './floorLight';
-import { createFoamStage } from './foam';
+import { createFoamPass } from './foam';
 import { createGroundPass } from './ground';
 import { createSurfaceStage, SURFACE_FORMATS } from './surfaceVolume';
 
@@ -11,7 +12,7 @@ import { createSurfaceStage, SURFACE_FORMATS } from './surfaceVolume';
 export function createBaseLayerFactory(scene: SceneModule): LayerFactory {
   const { uniforms, solver } = scene;
   const buildSurface = createSurfaceStage(scene);
-  const advanceFoam = createFoamStage(scene);
+  const foamPass = createFoamPass(scene);
   const lightFloor = createFloorLightStage(scene);
   const groundPass = createGroundPass(scene);
   return (simulation, pool) => {
@@ -20,7 +21,7 @@ export function createBaseLayerFactory(scene: SceneModule): LayerFactory {
     const floorLight = pool.createTarget(FLOOR_LIGHT_SIZE, FLOOR_LIGHT_SIZE, 'RGBA8');
     const hasChanged = createChangeDetector();
     return {
-      update({ stateVersion, display }) {
+      update({ stateVersion }) {
         uniforms.surfaceVolume.texture = surface.texture;
         uniforms.smoothVolume.texture = surface.textures[1] ?? null;
         uniforms.foamVolume.texture = foam.current.texture;
@@ -28,7 +29,8 @@ export function createBaseLayerFactory(scene: SceneModule): LayerFactory {
         if (!hasChanged(stateVersion)) return;
         simulation.bindFields();
         buildSurface(surface);
-        advanceFoam(foam, display, simulation.parameters);
+        foamPass.draw(foam.swap());
+        uniforms.foamVolume.texture = foam.current.texture;
         lightFloor(floorLight);
       },
       draw: ({ region }) => groundPass.draw(region),

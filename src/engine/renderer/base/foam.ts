@@ -1,17 +1,13 @@
-import { POUR_RADIUS, STIR_RADIUS, type PhysicsParameters } from '../../../model/physics';
-import { getDownDirection } from '../../../model/pour';
-import { computeLength, ZERO_VECTOR } from '../../../model/vector';
+import { POUR_RADIUS, STIR_RADIUS } from '../../../model/physics';
 import { formatFloat } from '../../gpu/glsl';
-import { createUniforms } from '../../gpu/uniforms';
-import type { DisplayOptions } from '../rendererTypes';
+import type { Pass } from '../../gpu/pass';
 import type { SceneModule } from '../sceneModule';
-import type { TargetPair } from '../targetPool';
 
 const FOAM_FRAGMENT = /* glsl */ `
 const float FOAM_LIFETIME = 0.7; // s
 const float FOAM_GROWTH_RATE = 9.0; // 1/s
 // Deformation rates at which entrainment starts and saturates, in 1/s.
-const vec2 ENTRAINMENT_RATES = vec2(6, 18);
+const vec2 ENTRAINMENT_RATES = vec2(5, 16);
 const float FOAM_CELL_SIZE = TANK_EDGE / FOAM_GRID_SIZE;
 out vec4 foam;
 
@@ -57,22 +53,11 @@ void main() {
   foam = vec4(mix(FOAM_GROWTH_RATE * source / rate, advected, exp(-rate * elapsedTime)), speed, 0, 0);
 }`;
 
-export type FoamStage = (foam: TargetPair, display: DisplayOptions, parameters: PhysicsParameters) => void;
-
-/** Returns a function that advances a view's RG16F foam volume by `elapsedTime`, and binds the result. */
-export function createFoamStage({ device, solver, uniforms, glsl }: SceneModule): FoamStage {
-  // Each holds a position with the marker's strength, then the path's end or the stream's direction.
-  const markers = createUniforms({ stirMarker: 'vec4[2]', pourMarker: 'vec4[2]' });
-  const pass = device.createPass({
+/** Advances the RG16F foam volume by `elapsedTime`. */
+export function createFoamPass({ device, solver, uniforms, glsl }: SceneModule): Pass {
+  return device.createPass({
     name: 'advanceFoam',
-    uniforms: { ...solver.fields.uniforms, ...uniforms, ...markers },
+    uniforms: { ...solver.fields.uniforms, ...uniforms },
     fragment: solver.fields.glsl + glsl + FOAM_FRAGMENT,
   });
-  return (foam, { stir, pour }, { gravity, stirStrength }) => {
-    const stirWeight = Math.min(2, 6 * stirStrength * computeLength(stir?.velocity ?? ZERO_VECTOR));
-    markers.stirMarker.setVector(stir ? [...stir.from, stirWeight, ...stir.to] : [0, 0, 0, 0]);
-    markers.pourMarker.setVector(pour ? [...pour.target, 0.6, ...getDownDirection(gravity)] : [0, 0, 0, 0]);
-    pass.draw(foam.swap());
-    uniforms.foamVolume.texture = foam.current.texture;
-  };
 }

@@ -32,12 +32,12 @@ void main() {
   vec2 tangent = normalize(span);
   float focus = computeFocus(tail, 0.1);
   float weight = sqrt(computePointsPerMetre(tail)) * mix(0.7, 1.0, focus);
-  glyphSize = vec3(length(span), min(0.5 * weight, 0.55 * length(span)), 0.06 * weight);
+  glyphSize = vec3(length(span), min(0.5 * weight, 0.7 * length(span)), 0.06 * weight);
   vec2 corner = getQuadCorner();
   float margin = glyphSize.z + 1.5;
   glyphPoint = vec2(mix(-margin, glyphSize.x + margin, corner.x), (2.0 * corner.y - 1.0) * (0.4 * glyphSize.y + margin));
   position = tail + corner.x * shaft;
-  tint = vec4(fieldStyles[field].rgb, mix(0.12 + 0.55 * computeNearness(tail), 1.0, focus));
+  tint = vec4(fieldStyles[field].rgb, mix(0.25 + 0.5 * computeNearness(tail), 1.0, focus));
   vec2 point = projectToPoints(tail) + glyphPoint.x * tangent + glyphPoint.y * vec2(-tangent.y, tangent.x);
   gl_Position = arrow.w > 0.0 ? convertPointsToClip(point) : CULLED_POSITION;
 }`;

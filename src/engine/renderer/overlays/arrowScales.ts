@@ -13,22 +13,20 @@ const MIN_LAPLACIAN_SCALE = 2;
 const SCALE_FRAGMENT = /* glsl */ `
 out uvec4 scales;
 
-// The largest magnitude in a row, limited to four times the root mean square so that one impact does not set it.
+// The mean magnitude in a row, weighted by magnitude: neither liquid at rest nor one impact decides it.
 float measureField(int row) {
-  float maxSquare = 0.0;
-  vec2 sum = vec2(0);
+  vec2 sum = vec2(0, 1e-20);
   for (int index = 0; index < ${ARROW_COUNT}; index++) {
-    vec4 arrow = uintBitsToFloat(texelFetch(arrowSamples, ivec2(index, row), 0));
-    maxSquare = max(maxSquare, dot(arrow.xyz, arrow.xyz));
-    sum += vec2(dot(arrow.xyz, arrow.xyz), arrow.w);
+    float magnitude = length(uintBitsToFloat(texelFetch(arrowSamples, ivec2(index, row), 0).xyz));
+    sum += magnitude * vec2(magnitude, 1);
   }
-  return sqrt(min(maxSquare, 16.0 * sum.x / max(sum.y, 1.0)));
+  return sum.x / sum.y;
 }
 
-// Keeps previous while the longest arrow stays between 0.45 and 2 units; otherwise the next 1, 2 or 5 that fits.
+// Keeps previous while the mean arrow is 0.45 to 1.7 units long; otherwise the next 1, 2 or 5 that fits.
 float chooseScale(float magnitude, float minScale, float previous) {
-  if (previous >= minScale && magnitude > 0.45 * previous && magnitude < 2.0 * previous) return previous;
-  float required = max(magnitude / 1.5, 0.99 * minScale);
+  if (previous >= minScale && magnitude > 0.45 * previous && magnitude < 1.7 * previous) return previous;
+  float required = max(magnitude / 1.4, 0.99 * minScale);
   float decade = pow(10.0, floor(log(required) / log(10.0)));
   float mantissa = required / decade;
   return decade * (mantissa <= 2.0 ? 2.0 : mantissa <= 5.0 ? 5.0 : 10.0);

@@ -17,6 +17,7 @@ vec4 unpackParticle(uvec4 words) {
 const UPDATE_FRAGMENT = /* glsl */ `
 const float SPRAY_LIFETIME = 1.5; // s
 const float SPAWN_RATE = 70.0; // 1/s, per unused particle in full foam
+const float STIR_SPAWN_RATE = 1.2; // 1/s
 const float BUBBLE_RISE_TIME = 0.025; // s; times g it is the terminal speed
 out uvec4 nextWords;
 
@@ -27,16 +28,23 @@ void main() {
   vec3 velocity = vec3(unpackHalf2x16(words.z), uintBitsToFloat(words.w));
   bool isUnused = particle.w == 0.0;
   vec4 candidate = generateRandom(ivec4(seed, 0));
-  vec3 position = isUnused ? TANK_EDGE * candidate.xyz : particle.xyz;
+  vec4 variation = generateRandom(ivec4(seed, 1));
+  // While the user stirs, a quarter of the particles start on the stir path.
+  float stirWeight = (seed.y & 3) == 0 ? stirMarker[0].w : 0.0;
+  vec3 stirPosition = mix(stirMarker[0].xyz, stirMarker[1].xyz, variation.w) + 0.05 * (candidate - variation).xyz;
+  vec3 position = !isUnused ? particle.xyz : stirWeight > 0.0 ? stirPosition : TANK_EDGE * candidate.xyz;
   vec3 liquidVelocity = sampleVelocity(position);
   float fraction = sampleSurface(position);
   if (isUnused) {
-    vec4 variation = generateRandom(ivec4(seed, 1));
-    float density = sampleFoam(position).x;
-    float rate = SPAWN_RATE * smoothstep(0.1, 0.6, density) + ambientSpawnRate * length(liquidVelocity);
-    bool isSpawned = fraction > 0.08 && candidate.w < rate * elapsedTime;
+    float speed = length(liquidVelocity);
+    // The blur removes most of a sheet or a drop that is thinner than a cell.
+    ivec3 cell = ivec3(position / CELL_SIZE);
+    float mist = smoothstep(0.0, 0.05, 0.6 * readFraction(cell) - sampleSurface((vec3(cell) + 0.5) * CELL_SIZE));
+    float source = smoothstep(0.1, 0.7, sampleFoam(position).x) + mist * smoothstep(0.8, 2.0, speed);
+    float rate = stirWeight > 0.0 ? STIR_SPAWN_RATE * stirWeight : SPAWN_RATE * source + ambientSpawnRate * speed;
+    bool isSpawned = fraction > 0.01 && candidate.w < rate * elapsedTime;
     particle = vec4(position, isSpawned ? mix(0.4, 1.0, variation.w) : 0.0);
-    velocity = 1.1 * liquidVelocity + 0.6 * length(liquidVelocity) * (variation.xyz - 0.5);
+    velocity = 1.1 * liquidVelocity + 0.5 * speed * (variation.xyz - 0.5);
   } else {
     // A particle is a bubble in the liquid and a droplet in the air.
     bool isBubble = fraction > 0.6;
@@ -57,7 +65,7 @@ void main() {
   vec4 particle = unpackParticle(texelFetch(sprayState, texel, 0));
   vec3 toEye = normalize(eyePosition - particle.xyz);
   float submersion = 0.5 * (sampleSurface(particle.xyz + 0.04 * toEye) + sampleSurface(particle.xyz + 0.2 * toEye));
-  float opacity = smoothstep(0.0, 0.3, particle.w) * computeVisibility(particle.xyz) * mix(0.85, 0.4, submersion);
+  float opacity = smoothstep(0.0, 0.3, particle.w) * computeVisibility(particle.xyz) * mix(0.85, 0.5, submersion);
   float size = mix(0.004, 0.011, pow(fract(0.618034 * float(gl_VertexID)), 4.0)); // m
   float diameter = size * computePointsPerMetre(particle.xyz) * pixelRatio; // pixels
   gl_PointSize = max(diameter, 2.0);
@@ -75,7 +83,7 @@ void main() {
 /** Bubbles per unused particle and metre travelled, which show that a flooded scene is flowing. */
 const FLOODED_SPAWN_RATE = 0.35;
 
-/** Droplets and bubbles that dense foam releases. They follow the liquid and never act on it. */
+/** Droplets and bubbles that dense foam and fast mist release. They follow the liquid and never act on it. */
 export function createSprayLayerFactory({ device, solver, glsl, ...scene }: SceneModule): LayerFactory {
   const uniforms = {
     ...scene.uniforms,

@@ -19,7 +19,7 @@ export function createTracerLayerFactory(scene: SceneModule): LayerFactory {
         if (!display.tracers || !(hasAdvanced(stateVersion) || isRestart)) return;
         if (isRestart) scene.device.clearTarget(state.current);
         simulation.bindFields();
-        advanceTracers(state, simulation.definition, isRestart ? time : stateTime, time);
+        advanceTracers(state, simulation.definition, stateTime, time);
         stateTime = time;
       },
       draw({ display, region }) {

@@ -30,7 +30,7 @@ void main() {
   float freshness = pointIndex == 0 ? 1.0 : max(1.0 - (float(pointIndex - 1) + trailPhase) / float(POINT_COUNT - 2), 0.0);
   float nearness = computeNearness(point.xyz);
   float opacity = clamp(min(point.w, ${formatFloat(TRACER_LIFETIME)} - point.w) / FADE_TIME, 0.0, 1.0);
-  opacity *= (isHead ? 1.0 : 0.8 * freshness) * min(0.1 + 0.75 * nearness + 0.45 * computeFocus(point.xyz, 0.16), 1.0);
+  opacity *= (isHead ? 1.0 : 0.8 * freshness) * mix(0.1 + 0.55 * nearness, 1.0, computeFocus(point.xyz, 0.15));
   opacity *= smoothstep(0.25, 0.5, sampleSurface(point.xyz)) * computeVisibility(point.xyz);
   opacity *= step(0.0, computeWallClearance(point.xyz));
   float radius = (isHead ? 0.075 : 0.02 + 0.022 * freshness) * sqrt(computePointsPerMetre(point.xyz));

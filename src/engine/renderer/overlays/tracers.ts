@@ -108,7 +108,6 @@ export function createTracerStage({ device, solver, glsl, ...scene }: SceneModul
     isLazy: true,
   });
   return (state, definition, startTime, endTime) => {
-    scene.uniforms.elapsedTime.setScalar(endTime - startTime);
     uniforms.tracerState.texture = state.current.texture;
     uniforms.trailShift.setScalar(Math.floor(endTime / TRAIL_INTERVAL) - Math.floor(startTime / TRAIL_INTERVAL));
     uniforms.trailPhase.setScalar(computeTrailPhase(endTime));

@@ -1,3 +1,6 @@
+/** Seconds after which the ripples repeat: every angular frequency is a multiple of 0.1 rad/s. */
+export const RIPPLE_PERIOD = 20 * Math.PI;
+
 /**
  * Eight plane waves, 6 to 17 cm long, that stand for the ripples too small for the grid. They bend normals and light
  * only, in proportion to the local speed: water at rest has none.
@@ -8,11 +11,11 @@ const mat3x4 LONG_RIPPLES = mat3x4(36, -17, 9, -41, 11, 23, -19, -29, 8, 37, 47,
 const mat3x4 SHORT_RIPPLES = mat3x4(52, -71, -23, 83, -31, 17, 53, 41, 43, 13, 69, -47);
 
 vec4 computeLongPhases(vec3 position) {
-  return LONG_RIPPLES * position + displayTime * vec4(4.1, -4.7, 5.3, -5.9);
+  return LONG_RIPPLES * position + rippleTime * vec4(4.1, -4.7, 5.3, -5.9);
 }
 
 vec4 computeShortPhases(vec3 position, vec4 longWaves) {
-  return SHORT_RIPPLES * position + displayTime * vec4(-6.7, 7.1, -7.9, 8.3) + longWaves;
+  return SHORT_RIPPLES * position + rippleTime * vec4(-6.7, 7.1, -7.9, 8.3) + longWaves;
 }
 
 // From 0 at rest to 1 in fast flow; speed is in m/s.

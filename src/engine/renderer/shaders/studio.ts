@@ -29,20 +29,20 @@ float computeLobe(vec3 ray, vec3 light, float sharpness) {
 // A thin ring around the light, at the given cosine. It draws the surface's contours as bright lines.
 float computeRing(vec3 ray, vec3 light, float cosine) {
   float offset = (dot(ray, light) - cosine) / (1.0 - cosine);
-  return exp2(-45.0 * offset * offset);
+  return exp2(-16.0 * offset * offset);
 }
 
 vec3 sampleStudio(vec3 direction) {
   vec3 ray = rotateToStudio(direction);
   // Lit water below, a dark horizon and a bright ceiling.
-  vec3 radiance = vec3(0.002, 0.01, 0.04) + vec3(0.1, 0.7, 1.2) * smoothstep(0.0, 0.5, -ray.y);
-  radiance += vec3(0.3, 0.9, 1.7) * smoothstep(0.3, 0.9, ray.y);
+  vec3 radiance = vec3(0.002, 0.01, 0.04) + vec3(0.03, 0.5, 1) * smoothstep(0.0, 0.5, -ray.y);
+  radiance += vec3(0.15, 0.8, 1.7) * smoothstep(0.3, 0.9, ray.y);
   // A wide panel behind the tank, which level water mirrors.
   float panel = smoothstep(0.12, 0.2, ray.y) * (1.0 - smoothstep(0.25, 0.62, ray.y));
-  radiance += vec3(1.5, 3.6, 5) * panel * smoothstep(0.72, 1.05, -0.8 * ray.z - 0.6 * ray.x);
-  radiance += vec3(0.6, 5, 7) * (computeLobe(ray, KEY_LIGHT, 14.0) + computeLobe(ray, BACK_LIGHT, 22.0));
-  radiance += vec3(16, 34, 40) * computeRing(ray, KEY_LIGHT, 0.86) * (1.0 - smoothstep(0.45, 0.95, ray.y));
-  radiance += vec3(4, 11, 14) * computeRing(vec3(abs(ray.x), ray.yz), SIDE_LIGHT, 0.86) * smoothstep(-0.4, 0.3, ray.y);
+  radiance += vec3(1.4, 4.8, 7) * panel * smoothstep(0.62, 1.0, -0.8 * ray.z - 0.6 * ray.x);
+  radiance += vec3(0.3, 3, 5) * (computeLobe(ray, KEY_LIGHT, 14.0) + computeLobe(ray, BACK_LIGHT, 22.0));
+  radiance += vec3(5, 19, 27) * computeRing(ray, KEY_LIGHT, 0.88) * smoothstep(0.2, 0.8, -ray.x);
+  radiance += vec3(1.5, 7, 11) * computeRing(vec3(abs(ray.x), ray.yz), SIDE_LIGHT, 0.86) * smoothstep(-0.4, 0.3, ray.y);
   return radiance + 260.0 * (computeLobe(ray, KEY_LIGHT, 320.0) + computeLobe(ray, BACK_LIGHT, 1400.0));
 }
 

@@ -1,8 +1,9 @@
 import { COLOR_MAPS, COLOR_STOP_COUNT } from '../../../model/colorMaps';
 import type { ScalarField } from '../../../model/measurements';
-import type { SceneDefinition } from '../../../model/sceneDefinition';
+import { normalizeVector, ZERO_VECTOR, type Vec3 } from '../../../model/vector';
 import type { RenderTarget, Texture } from '../../gpu/target';
 import { createUniforms } from '../../gpu/uniforms';
+import type { Simulation } from '../../simulationTypes';
 import { getInflowNormal } from '../openWalls';
 import type { ColorField } from '../rendererTypes';
 import type { SceneModule } from '../sceneModule';
@@ -32,8 +33,8 @@ vec2 averageField(vec3 origin, vec3 direction, float maxDistance) {
   for (float travelled = 0.5 * stepLength; travelled < maxDistance && transmittance > 0.01; travelled += stepLength) {
     vec3 position = origin + travelled * direction;
     float value = sampleCellVolume(fieldVolume, position);
-    float emphasis = extinctions.y * (value - ambient) * (value - ambient) + extinctions.z;
-    float extinction = extinctions.x + emphasis * (computeFocus(position, FOCUS_WIDTH) + extinctions.w);
+    float emphasis = extinctions.x * (value - ambient) * (value - ambient) + extinctions.y;
+    float extinction = emphasis * (computeFocus(position, FOCUS_WIDTH) + extinctions.z);
     float liquidShare = clamp(5.0 * (sampleSurface(position) - SURFACE_LEVEL), 0.0, 1.0);
     float opacity = liquidShare * min(extinction * stepLength, 1.0);
     sum += transmittance * opacity * vec2(value, 1);
@@ -60,7 +61,11 @@ void main() {
   float wallFraction = sampleSurface(entry);
   float hitDistance = marchToLiquid(direction, maxDistance, wallFraction);
   vec3 hit = entry + hitDistance * direction;
-  vec2 field = averageField(hit, direction, maxDistance - hitDistance);
+  vec3 level = direction - levelNormal * dot(direction, levelNormal);
+  float levelLength = min(computeMinComponent(computeWallDistances(hit, level)), min(solid.x - hitDistance, TANK_EDGE));
+  float pathLength = levelNormal == vec3(0) || hitDistance == maxDistance ? maxDistance - hitDistance : levelLength;
+  vec2 field = averageField(hit, level, pathLength);
+  float transparency = levelNormal == vec3(0) ? field.y : 0.0;
   float contours = computeContours(field.x, computeSampleSize());
 
   vec3 wallAxis = step(wallDistances, vec3(chord));
@@ -71,8 +76,8 @@ void main() {
   if (hitDistance < maxDistance) {
     // The far walls' grid and shaded corners show through uniform liquid, which would otherwise look flat.
     float cornerShade = exp(-14.0 * computeWallClearance(mix(farPosition, TANK_MIDPOINT, wallAxis)));
-    result = applyColorMap(field.x) * (1.0 - field.y * (0.2 * cornerShade + dot(wallAxis, vec3(0.05, -0.04, 0))));
-    result = mix(result, vec3(1), 0.13 * field.y * grid + 0.3 * contours);
+    result = applyColorMap(field.x) * (1.0 - transparency * (0.2 * cornerShade + dot(wallAxis, vec3(0.05, -0.04, 0))));
+    result = mix(result, vec3(1), 0.13 * transparency * grid + 0.3 * contours);
     vec3 normal = wallFraction > SURFACE_LEVEL ? wallNormal : computeSurfaceNormal(hit, direction);
     vec3 reflection = 1.0 - exp(-0.4 * computeFresnel(direction, normal) * sampleStudio(reflect(direction, normal)));
     if (wallFraction <= SURFACE_LEVEL) result *= 1.0 + 0.3 * (dot(rotateToStudio(normal), KEY_LIGHT) - KEY_LIGHT.y);
@@ -84,20 +89,20 @@ void main() {
 }`;
 
 /**
- * Extinction in 1/m: of all liquid; per squared difference from the ambient value; on the central plane; and the share
- * of the last two that applies away from that plane.
+ * Extinction on the central plane in 1/m: per squared difference from the ambient value, and of ambient liquid. Then
+ * the share of both that applies away from that plane.
  */
-const EXTINCTIONS: Readonly<Record<ScalarField, readonly number[]>> = {
-  speed: [0, 6, 0.5, 0.01],
-  pressure: [12, 0, 0, 0],
-  dynamicPressure: [0, 30, 0.3, 0.02],
-  vorticity: [0, 20, 0.15, 0.05],
+const EXTINCTIONS: Readonly<Record<ScalarField, Vec3>> = {
+  speed: [12, 0.4, 0.006],
+  pressure: [4, 0.01, 1],
+  dynamicPressure: [30, 0.3, 0.02],
+  vorticity: [20, 0.15, 0.05],
 };
 
 export type ColoredWaterStage = (
   colorField: ColorField,
   fieldVolume: Texture,
-  definition: SceneDefinition,
+  simulation: Simulation,
   image: RenderTarget,
 ) => void;
 
@@ -106,9 +111,10 @@ export function createColoredWaterStage({ device, glsl, ...scene }: SceneModule)
   const uniforms = createUniforms({
     fieldVolume: 'sampler2D',
     colorStops: `vec3[${COLOR_STOP_COUNT}]`,
-    extinctions: 'vec4',
+    extinctions: 'vec3',
     zeroValue: 'float',
     ambientInflow: 'vec3',
+    levelNormal: 'vec3',
   });
   const pass = device.createPass({
     name: 'drawColoredWater',
@@ -118,13 +124,15 @@ export function createColoredWaterStage({ device, glsl, ...scene }: SceneModule)
     vertexCount: FRONT_WALL_VERTEX_COUNT,
     isLazy: true,
   });
-  return ({ field, min, max }, fieldVolume, definition, image) => {
+  return ({ field, min, max }, fieldVolume, { definition, parameters }, image) => {
     uniforms.fieldVolume.texture = fieldVolume;
     uniforms.colorStops.setVector(COLOR_MAPS[field].flatMap(parseColor));
     uniforms.extinctions.setVector(EXTINCTIONS[field]);
     uniforms.zeroValue.setScalar(-min / (max - min));
     // In a stream the ambient speed is that of the inflow, so the slow wake stands out.
-    uniforms.ambientInflow.setVector(field === 'speed' ? getInflowNormal(definition) : [0, 0, 0]);
+    uniforms.ambientInflow.setVector(field === 'speed' ? getInflowNormal(definition) : ZERO_VECTOR);
+    // Pressure is averaged at constant depth. Along a descending ray the hydrostatic part would color the surface.
+    uniforms.levelNormal.setVector(field === 'pressure' ? normalizeVector(parameters.gravity) : ZERO_VECTOR);
     pass.draw(image);
   };
 }

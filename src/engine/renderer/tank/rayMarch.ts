@@ -75,7 +75,9 @@ vec3 computeSurfaceNormal(vec3 position, vec3 direction) {
 // The distance in m from entry to the solid on this fragment's ray (beyond the tank without one), and its brightness.
 vec2 readSolid(vec3 direction) {
   vec2 solid = texelFetch(solidImage, min(ivec2(gl_FragCoord.xy), textureSize(solidImage, 0) - 1), 0).xy;
-  return vec2(max(computeNearness(entry) - solid.x, 0.0) * NEARNESS_SPAN / dot(direction, cameraAxes[2]), solid.y);
+  // Less one quantization step, so that a solid on the glass is at distance 0.
+  float depth = NEARNESS_SPAN * max(computeNearness(entry) - solid.x - NEARNESS_STEP, 0.0);
+  return vec2(depth / dot(direction, cameraAxes[2]), solid.y);
 }
 
 // sRGB.

@@ -19,7 +19,8 @@ void main() {
   // The quad is built in screen space, so the position is divided by its depth to interpolate in perspective.
   stroke = vec3(offset, isInFront, 1.0 / projectPosition(position, viewTransform).w);
   weightedPosition = position * stroke.z;
-  gl_Position = convertPointsToClip(projectToPoints(position) + offset * vec2(-tangent.y, tangent.x));
+  vec2 cap = 0.8 * (corner.x - 0.5) * tangent;
+  gl_Position = convertPointsToClip(projectToPoints(position) + cap + offset * vec2(-tangent.y, tangent.x));
 }`;
 
 const EDGE_FRAGMENT = /* glsl */ `

@@ -51,7 +51,7 @@ export function createTankLayerFactory(scene: SceneModule): LayerFactory {
         updateSolids();
         if (colorField) updateField(colorField, frame);
         device.clearTarget(image);
-        if (colorField) drawColoredWater(colorField, fieldVolume.texture, simulation.definition, image);
+        if (colorField) drawColoredWater(colorField, fieldVolume.texture, simulation, image);
         else drawPlainWater(frame.display, image);
       },
       draw({ region }) {

@@ -1,0 +1,60 @@
+/** How plain water looks, in linear radiance. Needs RAY_MARCH_GLSL, STUDIO_GLSL and the uniform `decorationStrength`. */
+export const WATER_OPTICS_GLSL = /* glsl */ `
+const vec3 ABSORPTION = vec3(7.5, 1.5, 0.55); // 1/m
+const float REFRACTIVE_INDEX = 1.33;
+// Near 1, so that the floor seen through a wall stays aligned with the probes and arrows, which use straight rays.
+const float WALL_REFRACTIVE_INDEX = 1.03;
+
+// The floor or the far wall at which a ray from inside the tank ends.
+vec3 shadeBackdrop(vec3 origin, vec3 direction, float wetness) {
+  vec3 wallDistances = computeWallDistances(origin, direction);
+  float wallDistance = computeMinComponent(wallDistances);
+  vec3 wallAxis = step(wallDistances, vec3(wallDistance));
+  vec3 position = origin + wallDistance * direction;
+  vec3 light = textureLod(floorLight, position.xz / TANK_EDGE, 0.0).xyz;
+  float grid = computeGridLines(position, wallAxis);
+  float depth = max(light.y * TANK_EDGE - position.y, 0.0);
+  float caustic = mix(0.25, light.x, decorationStrength * max(wallAxis.y, min(2.5 * depth, 0.7)));
+  vec3 irradiance = exp(-0.25 * ABSORPTION * depth) * (0.42 + 1.7 * caustic + 1.5 * caustic * caustic);
+  vec3 floorColor = mix(vec3(0.02, 0.045, 0.09), vec3(0.06, 0.36, 0.66), smoothstep(0.0, 0.03, light.y));
+  floorColor *= irradiance * (1.0 + 2.2 * grid) * mix(0.3, 1.0, light.z);
+  floorColor *= 1.15 - 1.1 * dot(position.xz / TANK_EDGE - 0.5, position.xz / TANK_EDGE - 0.5);
+  vec3 wallColor = BACKGROUND_RADIANCE + vec3(0.002, 0.006, 0.014) * (1.6 - position.y + 3.0 * grid);
+  wallColor += wetness * irradiance * vec3(0.003, 0.05, 0.17) * (1.0 + 2.5 * grid);
+  return mix(wallColor, floorColor, wallAxis.y * step(direction.y, 0.0));
+}
+
+// The light that the liquid scatters toward the eye: turquoise in thin crests, deep blue far below the surface.
+vec3 computeScattering(vec3 position, float thickness, float diffuse) {
+  float depth = max(textureLod(floorLight, position.xz / TANK_EDGE, 0.0).y * TANK_EDGE - position.y, 0.0);
+  vec3 body = mix(vec3(0.001, 0.012, 0.09), vec3(0.003, 0.13, 0.46), exp(-3.5 * depth));
+  vec3 crest = vec3(0.01, 0.5, 0.7) * pow(diffuse, 4.0) * (exp(-6.0 * thickness) - 0.85 * exp(-16.0 * thickness));
+  return crest + body * (1.0 - exp(-4.5 * thickness)) * (0.2 + 1.3 * diffuse * diffuse);
+}
+
+vec3 applyReflection(vec3 radiance, vec3 direction, vec3 normal, float gloss) {
+  float fresnel = computeFresnel(direction, normal);
+  // A rim light outlines droplets and crests against the dark background.
+  vec3 rim = vec3(0.9, 3, 4) * fresnel * (1.0 - normal.y * normal.y * normal.y * normal.y);
+  return mix(radiance, sampleStudio(reflect(direction, normal)) + rim, gloss * fresnel);
+}
+
+// lace is a pattern from 0 to 1: thin foam covers only its lowest parts.
+vec3 applyFoam(vec3 radiance, float density, float lace, float diffuse, bool isOnGlass) {
+  float cover = (isOnGlass ? 0.3 : 1.0) * smoothstep(0.0, 0.8, density - 0.05 - lace);
+  return mix(radiance + vec3(0.08, 0.4, 0.5) * density * density, vec3(1.5, 2.1, 2.5) * (0.3 + diffuse), cover);
+}
+
+float getExposure() {
+  return mix(0.4, 1.0, decorationStrength);
+}
+
+// The direction after the far surface: refracted into the air, or totally reflected. The blend avoids a jagged border.
+vec3 bendAtExit(vec3 direction, vec3 outwardNormal, out float reflectance) {
+  float cosine = max(dot(direction, outwardNormal), 0.0);
+  float exitCosineSquared = 1.0 - REFRACTIVE_INDEX * REFRACTIVE_INDEX * (1.0 - cosine * cosine);
+  vec3 tangential = direction - cosine * outwardNormal;
+  vec3 refracted = REFRACTIVE_INDEX * tangential + sqrt(max(exitCosineSquared, 0.0)) * outwardNormal;
+  reflectance = 1.0 - smoothstep(-0.15, 0.2, exitCosineSquared);
+  return normalize(mix(refracted, tangential - cosine * outwardNormal, reflectance));
+}`;
