@@ -1,10 +1,10 @@
 import type { GraphicsContext } from '../../src/engine/gpu/device';
 import { createArgumentRules } from './argumentRules';
 import { createFrameRules } from './frameRules';
-import { wrapContext } from './wrapContext';
 import { METHOD_RULES } from './methodRules';
 import { SHADER_RULE } from './shaderRules';
 import { createTextureRules } from './textureRules';
+import { wrapContext } from './wrapContext';
 
 /** Wraps a browser's context, so that a call that would fail or misbehave in expo-gl on a phone throws. */
 export function createStrictContext(gl: WebGL2RenderingContext): GraphicsContext {

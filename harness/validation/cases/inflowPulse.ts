@@ -1,4 +1,4 @@
-import { TANK_CENTER } from '../../../src/model/camera';
+import { TANK_CENTER } from '../../../src/model/physics';
 import type { InflowPulse } from '../../../src/model/sceneDefinition';
 import { checkRelativeError, checkWorstError, type Check } from '../check';
 import { getProbe } from '../samples';

@@ -1,5 +1,4 @@
-import { TANK_CENTER } from '../../../src/model/camera';
-import { DENSITY } from '../../../src/model/physics';
+import { DENSITY, TANK_CENTER } from '../../../src/model/physics';
 import { getElement, interpolatePoints, type Point } from '../../../src/model/series';
 import { checkRelativeError, checkWorstError, type Check } from '../check';
 import { getProbe } from '../samples';

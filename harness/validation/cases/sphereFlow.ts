@@ -1,4 +1,4 @@
-import { TANK_CENTER } from '../../../src/model/camera';
+import { TANK_CENTER } from '../../../src/model/physics';
 import type { SceneDefinition } from '../../../src/model/sceneDefinition';
 import { createRange, findZeroCrossings, type Point } from '../../../src/model/series';
 import { addVectors, scaleVector, type Vec3 } from '../../../src/model/vector';

@@ -1,5 +1,4 @@
-import { TANK_CENTER } from '../../../src/model/camera';
-import { DEFAULT_PHYSICS, EARTH_GRAVITY } from '../../../src/model/physics';
+import { DEFAULT_PHYSICS, EARTH_GRAVITY, TANK_CENTER } from '../../../src/model/physics';
 import { normalizeVector, scaleVector, type Vec3 } from '../../../src/model/vector';
 import type { Check } from '../check';
 import { checkRest } from '../restChecks';
