@@ -69,13 +69,16 @@ test.each([
   [80, 20],
   [10, 400],
 ])('half speed halves the steps of slow frames: %d ms per step, %d ms per frame', (stepCost, renderCost) => {
-  const fixture = startPlaying(stepCost, renderCost);
-  const fullSpeed = measureFrames(fixture);
-  fixture.controller.setSpeed(0.5);
-  const halfSpeed = measureFrames(fixture);
+  const fullSpeed = measureFrames(startPlaying(stepCost, renderCost));
   expect(fullSpeed.realTimeFactor).toBeLessThan(0.7);
-  expect(halfSpeed.stepsPerFrame / fullSpeed.stepsPerFrame).toBeCloseTo(0.5, 1);
-  expect(halfSpeed.realTimeFactor / fullSpeed.realTimeFactor).toBeCloseTo(0.5, 1);
+  for (let switchTime = 4000; switchTime < 5000; switchTime += 35) {
+    const fixture = startPlaying(stepCost, renderCost);
+    fixture.clock.advanceTime(switchTime);
+    fixture.controller.setSpeed(0.5);
+    const halfSpeed = measureFrames(fixture);
+    expect(halfSpeed.stepsPerFrame / fullSpeed.stepsPerFrame).toBeCloseTo(0.5, 1);
+    expect(halfSpeed.realTimeFactor / fullSpeed.realTimeFactor).toBeCloseTo(0.5, 1);
+  }
 });
 
 test.each([

@@ -63,3 +63,22 @@ test('two runs are clipped to their frames and share one color range', () => {
     })),
   );
 });
+
+test('a fixed color range replaces the measured one until it is removed', () => {
+  const { controller, clock, gpu } = createLoopFixture();
+  controller.setDisplay({ colorField: 'speed', colorRange: { min: 0, max: 7 } });
+  clock.runRefresh();
+  expect(gpu.draws.at(-1).display.colorField.max).toBe(7);
+  controller.setDisplay({ colorRange: null });
+  clock.runRefresh();
+  expect(controller.readouts.getState().legend.max).toBeLessThan(1);
+});
+
+test('a run that finished while hidden is drawn when it is shown, without a restart', () => {
+  const { controller, clock, gpu } = createLoopFixture({ experiment: { stopTime: 1, isHidden: true } });
+  controller.setPlaying(true);
+  clock.advanceTime(1000);
+  controller.setHidden(false);
+  clock.runRefresh();
+  expect([gpu.draws.length, controller.readouts.getState().isFinished]).toEqual([1, true]);
+});

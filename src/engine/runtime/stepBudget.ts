@@ -6,7 +6,9 @@ export const MAX_FRAME_TIME = 40;
 /** Enough for two runs. */
 const MAX_BUDGET = 2 * MAX_STEPS_PER_FRAME;
 /** Frames after which the render time is measured again. */
-const RENDER_TIME_LIFETIME = 20;
+const RENDER_TIME_LIFETIME = 30;
+/** Consecutive frames within the budget that show a device to keep up. One alone may just have been short. */
+const RECOVERY_FRAME_COUNT = 4;
 const PACE_SMOOTHING = 0.2;
 
 interface Pace {
@@ -21,8 +23,6 @@ interface Pace {
  */
 export class StepBudget {
   value = MAX_BUDGET;
-  /** True when the last frame with steps used the whole budget, so that simulated time has slowed. */
-  isExhausted = false;
   /**
    * The mean of the latest full-speed frames, while the budget is exhausted. Half speed keeps both values: a larger
    * budget or more frames in the freed time would cancel the slowdown.
@@ -31,24 +31,28 @@ export class StepBudget {
   private renderTime = 0;
   private renderTimeAge = Infinity;
   private isOverloaded = false;
+  private unlimitedFrameCount = Infinity;
+
+  /** True while the budget slows simulated time. */
+  get isExhausted(): boolean {
+    return this.unlimitedFrameCount < RECOVERY_FRAME_COUNT;
+  }
 
   /** True when the next frame should draw without stepping. */
   get needsRenderTime(): boolean {
     return this.isOverloaded && this.renderTimeAge >= RENDER_TIME_LIFETIME;
   }
 
-  recordFrame(frameTime: number, stepCount: number, speed: number, isExhausted: boolean): void {
+  recordFrame(frameTime: number, stepCount: number, speed: number, isLimited: boolean): void {
     this.renderTime = stepCount === 0 ? frameTime : Math.min(this.renderTime, frameTime);
     this.renderTimeAge = stepCount === 0 ? 0 : this.renderTimeAge + 1;
     if (stepCount === 0) return;
-    this.isExhausted = isExhausted;
-    // The display makes some frames of a held pace shorter than its mean. Only a longer one shows that it can end.
-    const isShortFrame = speed < 1 && frameTime < (this.fullSpeedPace?.frameTime ?? 0) - 1;
-    if (!isExhausted && !isShortFrame) this.fullSpeedPace = null;
+    this.unlimitedFrameCount = isLimited ? 0 : this.unlimitedFrameCount + 1;
+    if (!this.isExhausted) this.fullSpeedPace = null;
     if (speed < 1 && this.fullSpeedPace) return this.holdBudget(this.fullSpeedPace);
-    this.isOverloaded = this.isExhausted && frameTime > MAX_FRAME_TIME;
+    this.isOverloaded = isLimited && frameTime > MAX_FRAME_TIME;
     this.value = clampNumber(Math.sqrt(this.value * this.estimateBudget(frameTime, stepCount)), 1, MAX_BUDGET);
-    if (speed === 1 && this.isExhausted) this.recordPace(frameTime, stepCount);
+    if (speed === 1 && isLimited) this.recordPace(frameTime, stepCount);
   }
 
   private estimateBudget(frameTime: number, stepCount: number): number {

@@ -26,6 +26,7 @@ export interface SimulationControls extends RuntimeControls {
   /** A tool joins when its gesture first acts. */
   readonly usedTools: readonly Tool[];
   readonly isTiltEnabled: boolean;
+  readonly isHapticsEnabled: boolean;
   /** The probe that was placed or touched last. Null without probes. */
   readonly selectedProbeId: number | null;
 }

@@ -18,6 +18,7 @@ const INITIAL_CONTROLS: SimulationControls = {
   tool: 'orbit',
   usedTools: [],
   isTiltEnabled: false,
+  isHapticsEnabled: true,
   probes: [],
   selectedProbeId: null,
   viewSize: { width: 0, height: 0, pixelRatio: 1 },
@@ -40,10 +41,16 @@ const INITIAL_READOUTS: SimulationReadouts = {
   gridSize: null,
 };
 
-export function createSimulationController(clock: Clock, feedback: Feedback): SimulationController {
+export function createSimulationController(clock: Clock, { playTick, showNotice }: Feedback): SimulationController {
   const controls = createStore(() => INITIAL_CONTROLS);
   const readouts = createStore(() => INITIAL_READOUTS);
   const input = new InputState(clock, controls.getState);
+  const feedback: Feedback = {
+    playTick: () => {
+      if (controls.getState().isHapticsEnabled) playTick();
+    },
+    showNotice,
+  };
   const state = { controls, readouts, input };
   const controller: Omit<SimulationController, 'pointer'> = {
     ...state,

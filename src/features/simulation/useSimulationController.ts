@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../services/services';
 import { useSettings } from '../../state/settingsStore';
 import type { SimulationController } from './controllerTypes';
@@ -9,13 +9,9 @@ import { showNotice } from './notices';
 export function useSimulationController(): SimulationController {
   const { clock, haptics } = useServices();
   const isHapticsEnabled = useSettings().haptics;
-  const isHapticsEnabledRef = useRef(isHapticsEnabled);
-  useEffect(() => {
-    isHapticsEnabledRef.current = isHapticsEnabled;
-  }, [isHapticsEnabled]);
-  const playTick = (): void => {
-    if (isHapticsEnabledRef.current) haptics.playTick();
-  };
-  const [controller] = useState(() => createSimulationController(clock, { playTick, showNotice }));
+  const [controller] = useState(() =>
+    createSimulationController(clock, { playTick: () => haptics.playTick(), showNotice }),
+  );
+  useEffect(() => controller.controls.setState({ isHapticsEnabled }), [controller, isHapticsEnabled]);
   return controller;
 }

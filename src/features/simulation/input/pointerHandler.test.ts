@@ -55,7 +55,7 @@ describe('Stir', () => {
       for (const { stir } of steps)
         expect(computeDotProduct(normalizeVector(stir.velocity), direction)).toBeCloseTo(1, 6);
     });
-    fc.assert(property, { seed: 1, numRuns: 30 });
+    return fc.assert(property, { seed: 1, numRuns: 30 });
   });
 
   test.each([

@@ -53,8 +53,10 @@ function createConfigs(pointer: PointerHandler, interaction: Interaction): Gestu
     longPress: { ...pressConfig, minDuration: LONG_PRESS_DURATION, onActivate: () => pointer.handleLongPress() },
     orbit: {
       ...cameraConfig,
-      minPointers: interaction === 'tools' ? 2 : 1,
-      minDistance: DRAG_THRESHOLD,
+      // A `camera` view sits in a page that scrolls, so only a drag that starts sideways turns it.
+      ...(interaction === 'tools'
+        ? { minPointers: 2, minDistance: DRAG_THRESHOLD }
+        : { activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD] }),
       averageTouches: true,
       onUpdate: (event) => pointer.handleOrbit(event.changeX, event.changeY),
     },
