@@ -1,29 +1,9 @@
+import { LESSONS } from '../../src/content/lessons';
+import type { RunIndex } from '../../src/content/lessons/lessonTypes';
 import { SCENES } from '../../src/content/scenes';
-import type { DisplayOptions } from '../../src/engine/renderer/rendererTypes';
-import type { Camera, ViewRectangle } from '../../src/model/camera';
-import type { SceneSetup } from '../renderer/sceneRun';
-
-export interface Picture {
-  /** From the project root; `.jpg` or `.png`. */
-  readonly path: string;
-  /** Pixels. */
-  readonly width: number;
-  readonly height: number;
-  /** A higher ratio thickens edges, arrows and trails. */
-  readonly pixelRatio: number;
-  /** The tank's rectangle, in shares of the width and height. */
-  readonly frame: ViewRectangle;
-  readonly camera?: Camera;
-  readonly display?: Partial<DisplayOptions>;
-  /** Added to every pixel. */
-  readonly colorOffset?: string;
-}
-
-/** One simulation, and the pictures of its state at `time` in simulated seconds. */
-export interface PictureGroup extends SceneSetup {
-  readonly time: number;
-  readonly pictures: readonly Picture[];
-}
+import type { ViewRectangle } from '../../src/model/camera';
+import type { LessonId } from '../../src/model/lessonId';
+import type { Picture, PictureGroup } from './pictureTypes';
 
 function createCenteredFrame(share: number): ViewRectangle {
   return { x: (1 - share) / 2, y: (1 - share) / 2, width: share, height: share };
@@ -40,8 +20,26 @@ function createIcon(name: string, size: number, tankShare: number): Picture {
   return { path: `assets/${name}.png`, width: size, height: size, pixelRatio, frame: createCenteredFrame(tankShare) };
 }
 
-/** Crops the empty top of a half-full tank. */
-const LOWER_TANK_FRAME = { x: 0, y: -0.3, width: 1, height: 1.3 };
+function createDocumentPicture(name: string, display: Picture['display']): Picture {
+  const frame = { x: 0.05, y: 0.03, width: 0.9, height: 0.9 };
+  return { path: `docs/images/${name}.jpg`, width: 640, height: 640, pixelRatio: 1.5, frame, display };
+}
+
+/** One of a lesson's own runs at `time`, with the lesson's colors and tracers. */
+function createLessonGroup(id: LessonId, runIndex: RunIndex, time: number, options: Partial<Picture>): PictureGroup {
+  const { runs, view } = LESSONS[id];
+  const { definition: scene, parameters } = runs[runIndex];
+  const display = { tracers: view.tracers ?? false, colorField: view.color ?? null };
+  return { scene, parameters, time, pictures: [createCardPicture(id, { display, ...options })] };
+}
+
+/** Moves the given share of the picture's height, at the tank's empty top, out of the picture. */
+function createCroppedFrame(share: number): ViewRectangle {
+  return { x: 0, y: -share, width: 1, height: 0.98 + share };
+}
+
+const FRONT_CAMERA = { yaw: 0, pitch: 0, zoom: 2.2 };
+const LOW_CAMERA = { yaw: 0.3, pitch: 0.25, zoom: 1 };
 
 export const PICTURE_GROUPS: readonly PictureGroup[] = [
   {
@@ -49,36 +47,46 @@ export const PICTURE_GROUPS: readonly PictureGroup[] = [
     gridSize: 48,
     time: 1.3,
     pictures: [
-      createCardPicture('lab', { width: 1000, height: 560, frame: { x: 0.38, y: -0.06, width: 0.6, height: 1.08 } }),
+      createCardPicture('lab', { width: 1000, height: 560, frame: { x: 0.38, y: 0.01, width: 0.6, height: 1 } }),
       createIcon('icon', 1024, 0.8),
       // Android's mask keeps a circle of 61% of the size.
       createIcon('adaptive-icon', 512, 0.52),
       createIcon('splash-icon', 512, 0.5),
       createIcon('favicon', 48, 1),
+      createDocumentPicture('water', {}),
     ],
   },
   {
     scene: SCENES.stir,
     time: 1.2,
-    pictures: [createCardPicture('swirl', { display: { tracers: true }, frame: LOWER_TANK_FRAME })],
+    pictures: [
+      createCardPicture('swirl', { display: { tracers: true }, frame: createCroppedFrame(0.3) }),
+      createDocumentPicture('tracers', { tracers: true }),
+    ],
   },
   {
     scene: SCENES.still,
     time: 0,
     display: { colorField: { field: 'pressure', min: 0, max: 6000 } },
-    pictures: [createCardPicture('hydrostatic', { frame: LOWER_TANK_FRAME })],
+    pictures: [createCardPicture('hydrostatic', { frame: createCroppedFrame(0.25) })],
   },
   {
     scene: SCENES.sphere,
-    time: 1.5,
+    time: 1.8,
     parameters: { viscosity: 1.25e-3 },
     pictures: [
-      createCardPicture('sphere', { display: { tracers: true }, camera: { yaw: 0.3, pitch: 0.2, zoom: 1.5 } }),
+      createCardPicture('sphere', { display: { tracers: true }, camera: { ...FRONT_CAMERA, zoom: 2.4 } }),
+      createDocumentPicture('wake', { colorField: { field: 'vorticity', min: 0, max: 10 } }),
     ],
   },
   {
     scene: SCENES.dam,
     time: 0.22,
-    pictures: [createCardPicture('incompressible', { frame: { ...LOWER_TANK_FRAME, y: -0.2, height: 1.2 } })],
+    pictures: [createCardPicture('incompressible', { frame: createCroppedFrame(0.2) })],
   },
+  createLessonGroup('sloshing', 0, 0.55, { camera: LOW_CAMERA, frame: createCroppedFrame(0.55) }),
+  createLessonGroup('buoyancy', 0, 0, { camera: LOW_CAMERA, frame: createCroppedFrame(0.15) }),
+  createLessonGroup('noSlip', 1, 1.2, { camera: FRONT_CAMERA }),
+  createLessonGroup('bernoulli', 0, 1, { camera: FRONT_CAMERA }),
+  createLessonGroup('similarity', 0, 1.6, { camera: FRONT_CAMERA }),
 ];

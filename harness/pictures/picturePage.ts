@@ -1,9 +1,9 @@
 // Runs in the browser page.
 import { DEFAULT_CAMERA } from '../../src/model/camera';
 import { SceneRun } from '../renderer/sceneRun';
-import type { Picture, PictureGroup } from './pictureList';
+import type { Picture, PictureGroup } from './pictureTypes';
 
-const JPEG_QUALITY = 0.82;
+const JPEG_QUALITY = 0.78;
 
 function encodePicture(run: SceneRun, picture: Picture): string {
   const { width, height, pixelRatio, frame, camera = DEFAULT_CAMERA, colorOffset = 'black' } = picture;

@@ -38,7 +38,7 @@ test('arrow scales follow a parameter change while paused, and do not magnify no
     [1.62, 2],
     [0, 0.05],
   ]) {
-    await run.evaluate(({ simulation }, gravity) => simulation.setParameters({ gravity: [0, -gravity, 0] }), gravity);
+    await run.evaluate(({ simulation }, gravity) => simulation.setParameters({ gravity }), [0, -gravity, 0]);
     await listPasses(run);
     expect(await run.evaluate(({ view }) => view.getArrowScales())).toEqual({ velocity: 0.02, acceleration });
   }

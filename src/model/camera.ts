@@ -1,4 +1,4 @@
-import { TANK_SIZE } from './physics';
+import { TANK_CENTER, TANK_SIZE } from './physics';
 import {
   addVectors,
   clampNumber,
@@ -58,7 +58,7 @@ export const MIN_PITCH = -0.1;
 export const MAX_PITCH = 1.5;
 export const MIN_ZOOM = 0.6;
 export const MAX_ZOOM = 3;
-export const TANK_CENTER: Vec3 = [TANK_SIZE / 2, TANK_SIZE / 2, TANK_SIZE / 2];
+export { TANK_CENTER };
 
 /** Zoom changes the focal length only, so the eye never enters the tank. */
 const EYE_DISTANCE = 3.4 * TANK_SIZE;

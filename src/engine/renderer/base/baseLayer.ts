@@ -1,3 +1,4 @@
+import { isFlooded } from '../../../model/sceneDefinition';
 import { createChangeDetector } from '../changeDetector';
 import type { LayerFactory } from '../layer';
 import type { SceneModule } from '../sceneModule';
@@ -20,6 +21,9 @@ export function createBaseLayerFactory(scene: SceneModule): LayerFactory {
     const foam = pool.createPair(FOAM_GRID_SIZE ** 2, FOAM_GRID_SIZE, 'RG16F');
     const floorLight = pool.createTarget(FLOOR_LIGHT_SIZE, FLOOR_LIGHT_SIZE, 'RGBA8');
     const hasChanged = createChangeDetector();
+    const hasRestarted = createChangeDetector();
+    // A flooded scene has no surface to rebuild, until its liquid collapses without pressure.
+    let isTankFull = false;
     return {
       update({ stateVersion }) {
         uniforms.surfaceVolume.texture = surface.texture;
@@ -28,7 +32,11 @@ export function createBaseLayerFactory(scene: SceneModule): LayerFactory {
         uniforms.floorLight.texture = floorLight.texture;
         if (!hasChanged(stateVersion)) return;
         simulation.bindFields();
-        buildSurface(surface);
+        const { definition, parameters, resetCount } = simulation;
+        const isRestart = hasRestarted(resetCount);
+        if (isRestart) isTankFull = isFlooded(definition) && !definition.events?.length;
+        isTankFull &&= parameters.pressureOn;
+        if (isRestart || !isTankFull) buildSurface(surface);
         foamPass.draw(foam.swap());
         uniforms.foamVolume.texture = foam.current.texture;
         lightFloor(floorLight);

@@ -4,7 +4,7 @@ import type { SceneModule } from '../sceneModule';
 import { RIPPLE_GLSL } from '../shaders/ripples';
 
 /** Texels per side of the floor light map. */
-export const FLOOR_LIGHT_SIZE = 128;
+export const FLOOR_LIGHT_SIZE = 192;
 const COLUMN_MAP_SIZE = 32;
 
 const COLUMN_FRAGMENT = /* glsl */ `
@@ -43,7 +43,9 @@ void main() {
   vec2 coordinate = gl_FragCoord.xy / ${FLOOR_LIGHT_SIZE}.0;
   vec4 column = texture(columnMap, coordinate);
   vec3 curvature = 0.45 * texture(curvatureMap, coordinate).xyz;
-  curvature += 42.0 * column.y * computeRippleCurvature(TANK_EDGE * vec3(coordinate, 0).xzy);
+  // The warp hides the lattice that a few plane waves would form.
+  vec2 position = TANK_EDGE * coordinate + 0.035 * sin(vec2(9, 11) * coordinate.yx + vec2(4, -3) * coordinate);
+  curvature += 52.0 * column.y * computeRippleCurvature(vec3(position, 0).xzy);
   // Refraction moves vertical light by (1 - 1/n) * depth * slope. Brightness is the inverse of that map's Jacobian.
   vec3 jacobian = vec3(1, 1, 0) + 0.25 * min(column.x, 0.16) * curvature;
   float areaRatio = jacobian.x * jacobian.y - jacobian.z * jacobian.z;

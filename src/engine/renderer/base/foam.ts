@@ -7,7 +7,7 @@ const FOAM_FRAGMENT = /* glsl */ `
 const float FOAM_LIFETIME = 0.7; // s
 const float FOAM_GROWTH_RATE = 9.0; // 1/s
 // Deformation rates at which entrainment starts and saturates, in 1/s.
-const vec2 ENTRAINMENT_RATES = vec2(5, 16);
+const vec2 ENTRAINMENT_RATES = vec2(3, 13);
 const float FOAM_CELL_SIZE = TANK_EDGE / FOAM_GRID_SIZE;
 out vec4 foam;
 
@@ -25,7 +25,7 @@ float computeEntrainment(ivec3 cell, float fraction, vec3 velocity) {
   }
   float rate = deformation / (3.0 * float(REACH) * CELL_SIZE);
   float violence = smoothstep(ENTRAINMENT_RATES.x, ENTRAINMENT_RATES.y, rate) * smoothstep(0.4, 1.4, length(velocity));
-  return violence * step(0.2, fraction) * (1.0 - minFraction);
+  return violence * step(0.1, fraction) * (1.0 - minFraction);
 }
 
 // From 0 to 1: high along the live stir path and the pour stream.

@@ -16,10 +16,20 @@ vec4 unpackParticle(uvec4 words) {
 
 const UPDATE_FRAGMENT = /* glsl */ `
 const float SPRAY_LIFETIME = 1.5; // s
-const float SPAWN_RATE = 70.0; // 1/s, per unused particle in full foam
+const float SPAWN_RATE = 30.0; // 1/s, per unused particle in fast mist
 const float STIR_SPAWN_RATE = 1.2; // 1/s
 const float BUBBLE_RISE_TIME = 0.025; // s; times g it is the terminal speed
 out uvec4 nextWords;
+
+// Four random values, of which xyz is most often a position near the surface, in tank edges.
+vec4 generateCandidate(ivec3 seed) {
+  vec4 candidate = vec4(0);
+  for (int attempt = 0; attempt < 6; attempt++) {
+    candidate = generateRandom(ivec4(seed, -attempt));
+    if (abs(sampleSurface(TANK_EDGE * candidate.xyz) - 0.5) < 0.47) break;
+  }
+  return candidate;
+}
 
 void main() {
   ivec3 seed = ivec3(gl_FragCoord.xy, randomSeed);
@@ -27,7 +37,7 @@ void main() {
   vec4 particle = unpackParticle(words);
   vec3 velocity = vec3(unpackHalf2x16(words.z), uintBitsToFloat(words.w));
   bool isUnused = particle.w == 0.0;
-  vec4 candidate = generateRandom(ivec4(seed, 0));
+  vec4 candidate = generateCandidate(seed);
   vec4 variation = generateRandom(ivec4(seed, 1));
   // While the user stirs, a quarter of the particles start on the stir path.
   float stirWeight = (seed.y & 3) == 0 ? stirMarker[0].w : 0.0;
@@ -39,8 +49,8 @@ void main() {
     float speed = length(liquidVelocity);
     // The blur removes most of a sheet or a drop that is thinner than a cell.
     ivec3 cell = ivec3(position / CELL_SIZE);
-    float mist = smoothstep(0.0, 0.05, 0.6 * readFraction(cell) - sampleSurface((vec3(cell) + 0.5) * CELL_SIZE));
-    float source = smoothstep(0.1, 0.7, sampleFoam(position).x) + mist * smoothstep(0.8, 2.0, speed);
+    float mist = smoothstep(0.0, 0.05, 0.78 * readFraction(cell) - sampleSurface((vec3(cell) + 0.5) * CELL_SIZE));
+    float source = 0.5 * smoothstep(0.1, 0.7, sampleFoam(position).x) + mist * smoothstep(0.5, 1.5, speed);
     float rate = stirWeight > 0.0 ? STIR_SPAWN_RATE * stirWeight : SPAWN_RATE * source + ambientSpawnRate * speed;
     bool isSpawned = fraction > 0.01 && candidate.w < rate * elapsedTime;
     particle = vec4(position, isSpawned ? mix(0.4, 1.0, variation.w) : 0.0);

@@ -7,7 +7,7 @@ export const RIPPLE_PERIOD = 20 * Math.PI;
  */
 export const RIPPLE_GLSL = /* glsl */ `
 // Columns are the x, y and z components of four wavenumbers, in rad/m.
-const mat3x4 LONG_RIPPLES = mat3x4(36, -17, 9, -41, 11, 23, -19, -29, 8, 37, 47, 27);
+const mat3x4 LONG_RIPPLES = mat3x4(39, -13, 23, -37, 11, 23, -19, -29, 9, 41, 38, 27);
 const mat3x4 SHORT_RIPPLES = mat3x4(52, -71, -23, 83, -31, 17, 53, 41, 43, 13, 69, -47);
 
 vec4 computeLongPhases(vec3 position) {
@@ -34,8 +34,8 @@ vec4 computeRipples(vec3 position) {
 // The xx, zz and xz second derivatives of the ripple height, of order 1.
 vec3 computeRippleCurvature(vec3 position) {
   vec4 longWaves = sin(computeLongPhases(position));
-  vec4 shortWaves = sin(computeShortPhases(position, longWaves)) / 26000.0;
-  longWaves /= 3000.0;
+  vec4 shortWaves = sin(computeShortPhases(position, longWaves)) / 15000.0;
+  longWaves /= 3600.0;
   vec3 alongX = (longWaves * LONG_RIPPLES[0]) * LONG_RIPPLES + (shortWaves * SHORT_RIPPLES[0]) * SHORT_RIPPLES;
   vec3 alongZ = (longWaves * LONG_RIPPLES[2]) * LONG_RIPPLES + (shortWaves * SHORT_RIPPLES[2]) * SHORT_RIPPLES;
   return vec3(alongX.x, alongZ.z, alongX.z);

@@ -29,7 +29,7 @@ float computeLobe(vec3 ray, vec3 light, float sharpness) {
 // A thin ring around the light, at the given cosine. It draws the surface's contours as bright lines.
 float computeRing(vec3 ray, vec3 light, float cosine) {
   float offset = (dot(ray, light) - cosine) / (1.0 - cosine);
-  return exp2(-16.0 * offset * offset);
+  return exp2(-22.0 * offset * offset);
 }
 
 vec3 sampleStudio(vec3 direction) {
@@ -41,9 +41,9 @@ vec3 sampleStudio(vec3 direction) {
   float panel = smoothstep(0.12, 0.2, ray.y) * (1.0 - smoothstep(0.25, 0.62, ray.y));
   radiance += vec3(1.4, 4.8, 7) * panel * smoothstep(0.62, 1.0, -0.8 * ray.z - 0.6 * ray.x);
   radiance += vec3(0.3, 3, 5) * (computeLobe(ray, KEY_LIGHT, 14.0) + computeLobe(ray, BACK_LIGHT, 22.0));
-  radiance += vec3(5, 19, 27) * computeRing(ray, KEY_LIGHT, 0.88) * smoothstep(0.2, 0.8, -ray.x);
-  radiance += vec3(1.5, 7, 11) * computeRing(vec3(abs(ray.x), ray.yz), SIDE_LIGHT, 0.86) * smoothstep(-0.4, 0.3, ray.y);
-  return radiance + 260.0 * (computeLobe(ray, KEY_LIGHT, 320.0) + computeLobe(ray, BACK_LIGHT, 1400.0));
+  radiance += vec3(5, 22, 38) * computeRing(ray, KEY_LIGHT, 0.88) * smoothstep(0.2, 0.8, -ray.x);
+  radiance += vec3(2.5, 12, 22) * computeRing(vec3(abs(ray.x), ray.yz), SIDE_LIGHT, 0.86) * smoothstep(-0.4, 0.3, ray.y);
+  return radiance + 260.0 * (computeLobe(ray, KEY_LIGHT, 320.0) + computeLobe(ray, BACK_LIGHT, 900.0));
 }
 
 // Schlick's approximation for water, with a lower exponent that widens the bright rim.

@@ -23,7 +23,7 @@ void main() {
   vec2 foam = sampleFoam(hit + 0.015 * direction);
   vec4 ripples = computeRipples(hit);
   vec4 fineRipples = computeRipples(2.9 * hit.zxy);
-  vec3 roughness = 0.085 * ripples.xyz + (0.022 + 0.12 * foam.x) * fineRipples.yzx;
+  vec3 roughness = 0.075 * ripples.xyz + (0.012 + 0.1 * foam.x) * fineRipples.yzx;
   roughness *= decorationStrength * computeRippleStrength(foam.y);
   vec3 normal = isWallWet ? wallNormal : normalize(computeSurfaceNormal(hit, direction) + roughness);
   vec3 refracted = refract(direction, normal, 1.0 / (isWallWet ? WALL_REFRACTIVE_INDEX : REFRACTIVE_INDEX));
@@ -39,7 +39,7 @@ void main() {
     origin += thickness * refracted;
     vec3 exitNormal = normalize(computeSurfaceNormal(origin, -refracted) + roughness);
     onward = bendAtExit(refracted, exitNormal, wetness);
-    radiance = min(0.12 * sampleStudio(onward), 1.2);
+    radiance = min(0.14 * sampleStudio(onward), vec3(0.8, 1.3, 1.8));
     // Liquid on the glass shows its shape by its far surface.
     if (isWallWet && solid.x >= chord) {
       normal = -exitNormal;
@@ -56,6 +56,9 @@ void main() {
   if (isLiquid) {
     float diffuse = 0.5 + 0.499 * dot(rotateToStudio(normal), KEY_LIGHT);
     radiance *= exp(-ABSORPTION * (thickness + 0.04));
+    // Slopes that face away from the light are darkened, so that the relief reads against the busy floor.
+    vec3 relief = mix(vec3(0.2, 0.36, 0.6), vec3(1.3), smoothstep(0.62, 1.0, diffuse) * diffuse);
+    if (!isWallWet && solid.x >= chord) radiance *= relief;
     radiance += computeScattering(hit + min(0.5 * thickness, 0.1) * refracted, thickness, diffuse);
     // The waterline on the far walls.
     radiance += isWallWet ? vec3(0) : vec3(0.1, 0.35, 0.5) * exp(-110.0 * (chord - hitDistance));

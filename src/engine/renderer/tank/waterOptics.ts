@@ -5,31 +5,35 @@ const float REFRACTIVE_INDEX = 1.33;
 // Near 1, so that the floor seen through a wall stays aligned with the probes and arrows, which use straight rays.
 const float WALL_REFRACTIVE_INDEX = 1.03;
 
-// The floor or the far wall at which a ray from inside the tank ends.
+// The floor or the far wall at which a ray from inside the tank ends. Under water the walls mirror the floor.
 vec3 shadeBackdrop(vec3 origin, vec3 direction, float wetness) {
   vec3 wallDistances = computeWallDistances(origin, direction);
   float wallDistance = computeMinComponent(wallDistances);
   vec3 wallAxis = step(wallDistances, vec3(wallDistance));
   vec3 position = origin + wallDistance * direction;
-  vec3 light = textureLod(floorLight, position.xz / TANK_EDGE, 0.0).xyz;
   float grid = computeGridLines(position, wallAxis);
-  float depth = max(light.y * TANK_EDGE - position.y, 0.0);
-  float caustic = mix(0.25, light.x, decorationStrength * max(wallAxis.y, min(2.5 * depth, 0.7)));
-  vec3 irradiance = exp(-0.25 * ABSORPTION * depth) * (0.42 + 1.7 * caustic + 1.5 * caustic * caustic);
-  vec3 floorColor = mix(vec3(0.02, 0.045, 0.09), vec3(0.06, 0.36, 0.66), smoothstep(0.0, 0.03, light.y));
-  floorColor *= irradiance * (1.0 + 2.2 * grid) * mix(0.3, 1.0, light.z);
-  floorColor *= 1.15 - 1.1 * dot(position.xz / TANK_EDGE - 0.5, position.xz / TANK_EDGE - 0.5);
+  float floorShare = wallAxis.y * step(direction.y, 0.0);
+
+  float mirrorDistance = min(position.y / max(-direction.y, 1e-3), 2.0 * TANK_EDGE);
+  vec2 coordinate = abs(mod((position + mirrorDistance * direction).xz / TANK_EDGE + 1.0, 2.0) - 1.0);
+  vec3 light = textureLod(floorLight, coordinate, 0.0).xyz;
+  float caustic = mix(0.25, light.x, decorationStrength);
+  vec3 floorColor = mix(vec3(0.02, 0.045, 0.09), vec3(0.09, 0.42, 0.72), smoothstep(0.0, 0.03, light.y));
+  floorColor *= exp(-ABSORPTION * (0.25 * light.y * TANK_EDGE + mirrorDistance));
+  floorColor *= (0.42 + 1.7 * caustic + 1.5 * caustic * caustic) * mix(0.3, 1.0, light.z);
+  floorColor *= 1.15 - 0.8 * dot(coordinate - 0.5, coordinate - 0.5);
+
   vec3 wallColor = BACKGROUND_RADIANCE + vec3(0.002, 0.006, 0.014) * (1.6 - position.y + 3.0 * grid);
-  wallColor += wetness * irradiance * vec3(0.003, 0.05, 0.17) * (1.0 + 2.5 * grid);
-  return mix(wallColor, floorColor, wallAxis.y * step(direction.y, 0.0));
+  wallColor += wetness * (0.5 * exp(-1.3 * mirrorDistance) * floorColor + grid * vec3(0.01, 0.1, 0.25));
+  return mix(wallColor, floorColor * (1.0 + 3.0 * grid), floorShare);
 }
 
 // The light that the liquid scatters toward the eye: turquoise in thin crests, deep blue far below the surface.
 vec3 computeScattering(vec3 position, float thickness, float diffuse) {
   float depth = max(textureLod(floorLight, position.xz / TANK_EDGE, 0.0).y * TANK_EDGE - position.y, 0.0);
-  vec3 body = mix(vec3(0.001, 0.012, 0.09), vec3(0.003, 0.13, 0.46), exp(-3.5 * depth));
-  vec3 crest = vec3(0.01, 0.5, 0.7) * pow(diffuse, 4.0) * (exp(-6.0 * thickness) - 0.85 * exp(-16.0 * thickness));
-  return crest + body * (1.0 - exp(-4.5 * thickness)) * (0.2 + 1.3 * diffuse * diffuse);
+  vec3 body = mix(vec3(0.001, 0.012, 0.09), vec3(0.002, 0.11, 0.42), exp(-3.5 * depth));
+  vec3 crest = vec3(0.02, 0.52, 0.85) * pow(diffuse, 3.0) * (exp(-6.0 * thickness) - 0.85 * exp(-16.0 * thickness));
+  return crest + body * (1.0 - exp(-4.5 * thickness)) * (0.3 + 1.4 * diffuse * diffuse * diffuse);
 }
 
 vec3 applyReflection(vec3 radiance, vec3 direction, vec3 normal, float gloss) {
