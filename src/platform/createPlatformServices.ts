@@ -9,6 +9,7 @@ import { graphics } from './graphics';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { motion } from './motion';
+import { sharing } from './sharing';
 
 export function createPlatformServices(): Services {
   return {
@@ -17,6 +18,7 @@ export function createPlatformServices(): Services {
     haptics,
     keepAwake,
     motion,
+    sharing,
     storage: createSqliteStorage(openDatabase),
     // Browsers provide `randomUUID` in secure contexts only.
     createUuid: () => createUuidV4({ random: getRandomValues(new Uint8Array(16)) }),

@@ -4,6 +4,7 @@ import type { Graphics } from './graphics';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { Motion } from './motion';
+import type { Sharing } from './sharing';
 import type { StorageService } from './storage';
 
 /** Everything that the app takes from its host. An entry point passes one implementation to `createApp`. */
@@ -13,6 +14,7 @@ export interface Services {
   readonly haptics: Haptics;
   readonly keepAwake: KeepAwake;
   readonly motion: Motion;
+  readonly sharing: Sharing;
   readonly storage: StorageService;
   readonly createUuid: () => string;
   /** BCP 47 tag. */
