@@ -58,7 +58,6 @@ export const MIN_PITCH = -0.1;
 export const MAX_PITCH = 1.5;
 export const MIN_ZOOM = 0.6;
 export const MAX_ZOOM = 3;
-export { TANK_CENTER };
 
 /** Zoom changes the focal length only, so the eye never enters the tank. */
 const EYE_DISTANCE = 3.4 * TANK_SIZE;

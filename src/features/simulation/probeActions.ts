@@ -1,4 +1,5 @@
-import { computeViewRay, projectPosition, TANK_CENTER, type Projection, type Ray } from '../../model/camera';
+import { computeViewRay, projectPosition, type Projection, type Ray } from '../../model/camera';
+import { TANK_CENTER } from '../../model/physics';
 import type { Vec3 } from '../../model/vector';
 import { MAX_PROBE_COUNT, type Feedback, type SimulationController, type SimulationControls } from './controllerTypes';
 import { clampToTank, computeViewDistance, getProjection } from './input/viewGeometry';

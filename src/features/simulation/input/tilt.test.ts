@@ -1,5 +1,6 @@
 import { createLoopFixture } from '../../../../dev/simulation/loopFixture';
-import { projectPosition, TANK_CENTER } from '../../../model/camera';
+import { projectPosition } from '../../../model/camera';
+import { TANK_CENTER } from '../../../model/physics';
 import { addVectors, computeLength, scaleVector } from '../../../model/vector';
 import { TiltFilter } from './tiltFilter';
 import { getProjection } from './viewGeometry';

@@ -5,11 +5,10 @@ import {
   createProjection,
   intersectTank,
   projectPosition,
-  TANK_CENTER,
   type Projection,
   type ViewPoint,
 } from '../../../model/camera';
-import { TANK_SIZE } from '../../../model/physics';
+import { TANK_SIZE, TANK_CENTER } from '../../../model/physics';
 import { clampNumber, computeDotProduct, type Vec3 } from '../../../model/vector';
 
 /** The projection of the first run, on which all tools act. */
