@@ -69,7 +69,7 @@ export interface PourInput {
   readonly target: Vec3;
 }
 
-/** Relaxes the liquid within `radius` of the vertical line through `center` toward rigid rotation. */
+/** Relaxes the liquid toward a vortex about the vertical line through `center`: rigid within `radius`, 1/r outside. */
 export interface SwirlInput {
   readonly center: Vec3;
   readonly radius: number;

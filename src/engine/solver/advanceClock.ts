@@ -4,9 +4,9 @@ import type { RenderTarget } from '../gpu/target';
 import { MAX_STEPS_PER_FRAME } from '../simulationTypes';
 import type { SolverContext } from './context';
 import { CLOCK_GLSL } from './grid/clock';
-import { COLUMNS_GLSL } from './grid/columns';
 import { FACES_GLSL } from './grid/faces';
 import { BLOCKS_GLSL, TILE_ACTIVITY_GLSL } from './grid/tiles';
+import { SOLIDS_GLSL } from './scene/solids';
 
 /**
  * Texel 0 of the clock is [time, dt, fill ratio, mean pressure]. The state after step n is recorded in texel
@@ -17,7 +17,7 @@ export const CLOCK_TEXEL_COUNT = 1 + MAX_STEPS_PER_FRAME;
 /** A block texel is [occupancy, largest squared speed, sum of fractions, sum of pressures]. */
 const BLOCKS_FRAGMENT = /* glsl */ `
 ${TILE_ACTIVITY_GLSL}
-${COLUMNS_GLSL}
+${SOLIDS_GLSL}
 ${FACES_GLSL}
 out uvec4 block;
 
@@ -32,12 +32,12 @@ void main() {
     ivec2 offset = ivec2(index & 7, index >> 3);
     ivec3 base = origin + ivec3(offset.x, 0, offset.y);
     vec4 fraction = fetchColumnValues(nextFractionField, base, GRID_SIZE);
-    uvec4 apertures = fetchColumn(apertureField, base, GRID_SIZE);
+    vec4 capacity = fetchCapacity(base);
     uint layerBits = 0u;
     for (int layer = 0; layer < 4; layer++) {
       ivec3 cell = base + layer * STEP_Y;
       vec3 velocity = fetchCenterVelocity(nextVelocityField, cell);
-      bool isLiquid = apertures[layer] != 0u && (fraction[layer] >= 0.5 || floodedFlag > 0.0);
+      bool isLiquid = capacity[layer] > 0.0 && (fraction[layer] >= 0.5 || floodedFlag > 0.0);
       speedBits = max(speedBits, isLiquid ? floatBitsToUint(dot(velocity, velocity)) : 0u);
       ivec3 codes = fetchFaceCodes(nextVelocityField, cell);
       layerBits |= uint(codes != ivec3(FACE_EMPTY)) << layer;
@@ -51,7 +51,7 @@ void main() {
     occupancy |= layerBits * (1u | layerGroups.x | layerGroups.y | layerGroups.z | layerGroups.w);
     occupancy |= fraction != vec4(0.0) ? wetBits << WET_SHIFT : 0u;
     fractionSum += fraction;
-    pressureSum += fetchColumnValues(nextPressureField, base, GRID_SIZE);
+    if (sealedFlag > 0.0) pressureSum += fetchColumnValues(nextPressureField, base, GRID_SIZE);
   }
   block = uvec4(occupancy, speedBits, floatBitsToUint(vec4(1.0) * mat2x4(fractionSum, pressureSum)));
 }`;
@@ -91,7 +91,7 @@ export interface ClockStage {
 }
 
 export function createClockStage(context: SolverContext): ClockStage {
-  const blocksPass = context.createPass('summarizeBlocks', BLOCKS_FRAGMENT);
+  const summarizeBlocks = context.createGridPass('summarizeBlocks', BLOCKS_FRAGMENT);
   const clockPass = context.createPass('advanceClock', CLOCK_FRAGMENT);
-  return { summarizeBlocks: (blocks) => blocksPass.draw(blocks), advanceClock: (clock) => clockPass.draw(clock) };
+  return { summarizeBlocks, advanceClock: (clock) => clockPass.draw(clock) };
 }

@@ -105,7 +105,6 @@ void main() {
   vec4 fraction = fetchColumnValues(fractionField, base, GRID_SIZE);
   mat2x4 ownCells = mat2x4(fraction, fetchColumnValues(levelSetField, base, GRID_SIZE));
   uvec4 normal = fetchColumn(normalField, base, GRID_SIZE);
-  uvec4 apertures = fetchColumn(apertureField, base, GRID_SIZE);
   uvec4 sideFractions[6];
   uvec4 sideNormals[6];
   uvec4 sideLevels[6];
@@ -127,9 +126,9 @@ void main() {
     mat2x4 upperCells = mat2x4(upper, uintBitsToFloat(sideLevels[${2 * index + 1}]));
     vec4 inflow = computeFlux(base, ${index}, lowerCells, ownCells, sideNormals[${2 * index}], normal);
     vec4 outflow = computeFlux(base + ${step}, ${index}, ownCells, upperCells, normal, sideNormals[${2 * index + 1}]);
-    gain += decodeApertures(apertures, ${2 * index}) * inflow - decodeApertures(apertures, ${2 * index + 1}) * outflow;
+    gain += fetchSideApertures(base, ${2 * index}) * inflow - fetchSideApertures(base, ${2 * index + 1}) * outflow;
     continuation += 0.2 * (1.0 - downDirection.${axis} * downDirection.${axis}) * (lower + upper - 2.0 * fraction);
-    ivec4 indices = base.${axis} + ${step}.y * COLUMN_OFFSETS;
+    ivec4 indices = getColumnIndices(base, ${index});
     vec4 isLowerOutflow = outflowWalls[0].${axis} * vec4(equal(indices, ivec4(0)));
     vec4 isUpperOutflow = outflowWalls[1].${axis} * vec4(equal(indices, ivec4(GRID_SIZE - 1)));
     upstream += isLowerOutflow * upper + isUpperOutflow * lower;

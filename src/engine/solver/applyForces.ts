@@ -11,6 +11,7 @@ export const FORCES_GLSL = guardGlsl(
 ${SOURCES_GLSL}
 const float STIR_RATE = 30.0; // 1/s
 const float SWIRL_RATE = 5.0; // 1/s
+const float SWIRL_REACH = 0.55; // m
 
 // The share of the difference from the target velocity that this step removes. At strength 0 nothing is pushed.
 float computeRelaxation(float rate, vec2 interval) {
@@ -31,7 +32,8 @@ vec3 applySwirl(vec3 position, vec3 velocity) {
   vec2 offset = (position.xz - swirlGeometry.xy) / max(swirlGeometry.z, 1e-6);
   float radius = max(length(offset), 1e-6);
   vec3 tangent = vec3(offset.y, 0.0, -offset.x) / radius;
-  float relaxation = computeRelaxation(SWIRL_RATE * (1.0 - smoothstep(0.9, 1.5, radius)), swirlInterval);
+  float weight = 1.0 - smoothstep(0.6, 1.0, radius * swirlGeometry.z / SWIRL_REACH);
+  float relaxation = computeRelaxation(SWIRL_RATE * weight, swirlInterval);
   float targetSpeed = stirStrength * swirlGeometry.w * min(radius, 1.0 / radius);
   return velocity + relaxation * (targetSpeed - dot(velocity, tangent)) * tangent;
 }

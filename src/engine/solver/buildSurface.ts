@@ -37,7 +37,7 @@ vec4 getSmallest(mat3x4 values) {
 // 1 where the face toward gravity is fully open.
 vec4 maskOpenBelow(ivec3 base) {
   int side = int(dot(getHeightAxis(), vec3(0.0, 2.0, 4.0) + step(0.0, downDirection)));
-  return step(0.99, decodeApertures(fetchColumn(apertureField, base, GRID_SIZE), side));
+  return step(0.99, fetchSideApertures(base, side));
 }
 
 void main() {

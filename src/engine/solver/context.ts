@@ -1,10 +1,11 @@
 import type { GridSize } from '../../model/physics';
 import type { Device } from '../gpu/device';
-import type { Pass } from '../gpu/pass';
+import type { Pass, PassDefinition } from '../gpu/pass';
 import type { RenderTarget } from '../gpu/target';
 import type { Uniforms } from '../gpu/uniforms';
 import { createGridGlsl } from './grid/cells';
 import { countTiles, createTileVertex, TILE_FRAGMENT_GLSL, type TileLayout } from './grid/tiles';
+import { PLAIN_TANK_GLSL } from './scene/plainTank';
 import { createSolverUniforms, type SolverUniforms } from './uniforms';
 
 /** Clears `target` and shades the tiles near liquid. */
@@ -15,33 +16,54 @@ export interface SolverContext {
   readonly device: Device;
   readonly gridSize: GridSize;
   readonly uniforms: SolverUniforms;
+  /** Selects the programs that `createTilePass` and `createGridPass` specialize for a plain tank. */
+  isPlainTank: boolean;
   /** A pass over its whole target. */
   createPass(name: string, fragment: string, ownUniforms?: Uniforms): Pass;
+  /** As `createPass`, for a pass that is costly enough to be specialized. */
+  createGridPass(name: string, fragment: string): DrawTiles;
   createTilePass(name: string, layout: TileLayout, fragment: string, ownUniforms?: Uniforms): DrawTiles;
 }
 
 export function createSolverContext(device: Device, gridSize: GridSize): SolverContext {
   const uniforms = createSolverUniforms();
   const gridGlsl = createGridGlsl(gridSize);
-  return {
+
+  function specializePass(definition: PassDefinition): DrawTiles {
+    const createVariant = (prelude: string): Pass =>
+      device.createPass({
+        ...definition,
+        uniforms: { ...uniforms, ...definition.uniforms },
+        vertex: definition.vertex && prelude + definition.vertex,
+        fragment: prelude + definition.fragment,
+      });
+    const generalPass = createVariant(gridGlsl);
+    const plainPass = createVariant(PLAIN_TANK_GLSL + gridGlsl);
+    return (target) => (context.isPlainTank ? plainPass : generalPass).draw(target);
+  }
+
+  const context: SolverContext = {
     device,
     gridSize,
     uniforms,
+    isPlainTank: false,
     createPass: (name, fragment, ownUniforms) =>
       device.createPass({ name, uniforms: { ...uniforms, ...ownUniforms }, fragment: gridGlsl + fragment }),
-    createTilePass: (name, layout, fragment, ownUniforms) => {
-      const pass = device.createPass({
+    createGridPass: (name, fragment) => specializePass({ name, uniforms: {}, fragment }),
+    createTilePass: (name, layout, fragment, ownUniforms = {}) => {
+      const drawTiles = specializePass({
         name,
-        uniforms: { ...uniforms, ...ownUniforms },
-        vertex: gridGlsl + createTileVertex(layout),
-        fragment: gridGlsl + TILE_FRAGMENT_GLSL + fragment,
+        uniforms: ownUniforms,
+        vertex: createTileVertex(layout),
+        fragment: TILE_FRAGMENT_GLSL + fragment,
         vertexCount: countTiles(gridSize, layout),
         primitive: 'POINTS',
       });
       return (target) => {
         device.clearTarget(target);
-        pass.draw(target);
+        drawTiles(target);
       };
     },
   };
+  return context;
 }

@@ -11,6 +11,8 @@ import {
 } from '../../model/sceneDefinition';
 import { computeLength, scaleVector, ZERO_VECTOR, type Vec3 } from '../../model/vector';
 import type { ValueUniform } from '../gpu/uniforms';
+import type { SolverContext } from './context';
+import { isPlainTank } from './scene/plainTank';
 import { loadSolidMotions } from './scene/solids';
 import { loadWalls } from './scene/walls';
 import type { SolverUniforms } from './uniforms';
@@ -85,8 +87,10 @@ function loadCommands(uniforms: SolverUniforms, { definition, parameters, stir, 
   uniforms.pourWallNormal.setVector(entry.wallNormal);
 }
 
-export function loadInputs(uniforms: SolverUniforms, inputs: Inputs): void {
+export function loadInputs(context: SolverContext, inputs: Inputs): void {
+  const { uniforms } = context;
   const { definition, parameters } = inputs;
+  context.isPlainTank = isPlainTank(definition);
   loadWalls(uniforms, applyStreamSpeed(inputs));
   loadSolidMotions(uniforms, definition.solids ?? []);
   loadCommands(uniforms, inputs);

@@ -214,7 +214,7 @@ export class GpuSimulation implements Simulation {
   private bindUniforms(): void {
     const { workspace, inputs, geometry } = this;
     const { uniforms } = workspace.context;
-    if (workspace.loadedInputs !== inputs) loadInputs(uniforms, inputs);
+    if (workspace.loadedInputs !== inputs) loadInputs(workspace.context, inputs);
     workspace.loadedInputs = inputs;
     bindState(uniforms, this.state);
     uniforms.completedStepCount.setScalar(this.issuedStepCount);

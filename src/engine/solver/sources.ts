@@ -29,9 +29,9 @@ vec3 computeSourceRates(ivec3 cell) {
   float isOnPourWall = step(dot(wallPoint - pourEntry, pourWallNormal), 0.5 * CELL_SIZE);
   float coverage = isOnPourWall * clamp(0.5 + computeStreamDepth(wallPoint), 0.0, 1.0);
   float pourSpeed = coverage * computePourShare() * POUR_ENTRY_SPEED * dot(downDirection, pourWallNormal);
-  vec3 inflowSpeeds = vec3(equal(cell, ivec3(0))) * getInflowSpeeds(0);
-  inflowSpeeds += vec3(equal(cell, ivec3(GRID_SIZE - 1))) * getInflowSpeeds(1);
-  return (pourSpeed * abs(pourWallNormal) + inflowSpeeds) / CELL_SIZE;
+  vec3 wallSpeeds = vec3(equal(cell, ivec3(0))) * getInflowSpeeds(0);
+  wallSpeeds += vec3(equal(cell, ivec3(GRID_SIZE - 1))) * getInflowSpeeds(1);
+  return (pourSpeed * abs(pourWallNormal) + wallSpeeds) / CELL_SIZE;
 }
 
 // A solid that covers a wall blocks the source.

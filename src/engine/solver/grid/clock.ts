@@ -33,7 +33,7 @@ float readFillRatio() {
   return CLOCK_STATE.z;
 }
 
-// Mean of p/ρ over the tank, in m²/s².
+// Mean of p/ρ over a sealed tank, in m²/s².
 float readMeanPressure() {
   return CLOCK_STATE.w;
 }

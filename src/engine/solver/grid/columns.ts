@@ -32,6 +32,11 @@ ivec3 getColumnBase(vec2 fragmentCoordinate, int size) {
   return ivec3(int(fragmentCoordinate.x) - size * layer, 4 * layer, int(fragmentCoordinate.y));
 }
 
+// The coordinate of each cell of a column along one axis.
+ivec4 getColumnIndices(ivec3 base, int axisIndex) {
+  return base[axisIndex] + int(axisIndex == 1) * COLUMN_OFFSETS;
+}
+
 // The column that contains a cell.
 uvec4 fetchColumn(usampler2D field, ivec3 cell, int size) {
   ivec3 wrapped = wrapCell(cell, size);

@@ -49,7 +49,8 @@ vec4 computeCutDistance(vec4 fraction, vec3 normal) {
   vec4 tetrahedron = pow(6.0 * n.x * n.y * n.z * target, vec4(1.0 / 3.0));
   vec4 wedge = 0.5 * n.x + sqrt(max(2.0 * n.y * n.z * target - n.x * n.x / 12.0, 0.0));
   vec4 depth = mix(wedge, tetrahedron, lessThan(tetrahedron, n.xxxx));
-  for (int iteration = 0; iteration < 3; iteration++) {
+  int iterationCount = n.x > 1e-6 ? 3 : 1; // With a component of 0, all that is left is linear.
+  for (int iteration = 0; iteration < iterationCount; iteration++) {
     vec4 volume, derivative;
     cutCube(depth, n, volume, derivative);
     depth += (target - volume) / max(derivative, 1e-3);

@@ -61,6 +61,7 @@ vec4 maskLiquid(uvec4 coefficients) {
 
 // Closed faces keep a small weight, which extends the error smoothly into solids for prolongation.
 vec4 fetchLinkWeights(ivec3 base, int side) {
+  if (IS_FINE_LEVEL) return max(fetchSideApertures(base, side), 1e-3);
   return max(decodeApertures(fetchColumn(levelApertures, base, LEVEL_SIZE), side), 1e-3);
 }
 

@@ -18,8 +18,9 @@ vec4 transformGuess(uvec4 words) {
 
 // Liquid separates from a wall or solid rather than pulling on it, so p ≥ 0 in the cells that touch one.
 bvec4 canSeparate(ivec3 base) {
-  const uint ALL_FACES_OPEN = 0x3fffffffu;
-  return floodedFlag > 0.0 ? bvec4(false) : notEqual(fetchColumn(apertureField, base, GRID_SIZE), uvec4(ALL_FACES_OPEN));
+  vec4 narrowest = vec4(1.0);
+  for (int side = 0; side < 6; side++) narrowest = min(narrowest, fetchSideApertures(base, side));
+  return lessThan(narrowest + floodedFlag, vec4(0.99));
 }`,
 );
 
@@ -35,7 +36,6 @@ layout(location = 1) out uvec4 coefficientWords;
 
 void main() {
   ivec3 base = getTileCell();
-  uvec4 apertures = fetchColumn(apertureField, base, GRID_SIZE);
   uvec4 levelWords = fetchColumn(nextLevelSetField, base, GRID_SIZE);
   vec4 level = uintBitsToFloat(levelWords);
   vec4 fraction = fetchColumnValues(nextFractionField, base, GRID_SIZE);
@@ -45,8 +45,8 @@ void main() {
   vec4 imbalance = CELL_SIZE * (capacity * computeVolumeCorrection(fraction, levelWords) + computeColumnSourceRate(base));
   ${repeatForAxes(
     (_, step, index) => /* glsl */ `
-  imbalance += decodeApertures(apertures, ${2 * index}) * (fetchColumnVelocity(stageField, base)[${index}] + readTimeStep() * appliedGravity[${index}])
-    - decodeApertures(apertures, ${2 * index + 1}) * (fetchColumnVelocity(stageField, base + ${step})[${index}] + readTimeStep() * appliedGravity[${index}]);`,
+  imbalance += fetchSideApertures(base, ${2 * index}) * (fetchColumnVelocity(stageField, base)[${index}] + readTimeStep() * appliedGravity[${index}])
+    - fetchSideApertures(base, ${2 * index + 1}) * (fetchColumnVelocity(stageField, base + ${step})[${index}] + readTimeStep() * appliedGravity[${index}]);`,
   )}
 
   vec4 guess = transformGuess(fetchColumn(pressureGuess, base, GRID_SIZE));
@@ -57,7 +57,7 @@ void main() {
   vec4 residual = imbalance * CELL_SIZE / readTimeStep();
   vec4 dirichlet = vec4(0.0);
   for (int side = 0; side < 6; side++) {
-    vec4 aperture = decodeApertures(apertures, side);
+    vec4 aperture = fetchSideApertures(base, side);
     vec4 liquidAperture = aperture * vec4(ivec4(sideLevels[side] >> 31));
     residual += liquidAperture * (transformGuess(sideGuesses[side]) - guess);
     dirichlet += (aperture - liquidAperture) * computeGhostFactor(level, uintBitsToFloat(sideLevels[side]), vec4(getHeightAxis()[side >> 1]));

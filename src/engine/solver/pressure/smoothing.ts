@@ -136,7 +136,7 @@ layout(location = 0) out uvec4 pressureWords;
 layout(location = 1) out uvec4 guessWords;
 
 uvec4 constrainPressure(ivec3 base, vec4 pressure) {
-  vec4 isOpen = vec4(notEqual(fetchColumn(apertureField, base, GRID_SIZE), uvec4(0)));
+  vec4 isOpen = step(1e-3, fetchCapacity(base));
   vec4 isUnknown = isOpen * maskLiquid(fetchColumn(levelCoefficients, base, GRID_SIZE));
   return floatBitsToUint(isUnknown * mix(pressure, max(pressure, 0.0), canSeparate(base)));
 }

@@ -28,7 +28,7 @@ float computeFilledShare(vec3 center, float edge) {
 }
 
 void main() {
-  ivec3 base = getTileCell();
+  ivec3 base = getColumnBase(gl_FragCoord.xy, GRID_SIZE);
   vec3 columnCenter = getCellPosition(base) + vec3(0.0, 1.5 * CELL_SIZE, 0.0);
   float surfaceDistance = computeUnionDistance(columnCenter);
   int sampleCount = abs(surfaceDistance) < 3.0 * CELL_SIZE ? 32 : 0;
@@ -47,7 +47,7 @@ out uvec4 faces;
 
 void main() {
   const float PI = 3.14159265;
-  vec2 center = PI * getCellPosition(getTileCell()).xz;
+  vec2 center = PI * CELL_SIZE * mod(gl_FragCoord.xy, float(GRID_SIZE));
   vec2 vortex = vortexSpeed * sin(center - 0.5 * PI * CELL_SIZE) * cos(center.yx);
   faces = encodeFaces(uniformVelocity + vec3(vortex.x, 0.0, -vortex.y), ivec3(FACE_SPRAY));
 }`;
@@ -58,13 +58,13 @@ export type FillTank = (definition: SceneDefinition, fraction: RenderTarget, vel
 export function createTankFiller(context: SolverContext): FillTank {
   const shapes = createShapeModule();
   const uniforms = createUniforms({ uniformVelocity: 'vec3', vortexSpeed: 'float' });
-  const drawFraction = context.createTilePass('fillTank', 'columns', shapes.glsl + FRACTION_FRAGMENT, shapes.uniforms);
-  const drawVelocity = context.createTilePass('setVelocity', 'cells', VELOCITY_FRAGMENT, uniforms);
+  const fractionPass = context.createPass('fillTank', shapes.glsl + FRACTION_FRAGMENT, shapes.uniforms);
+  const velocityPass = context.createPass('setVelocity', VELOCITY_FRAGMENT, uniforms);
   return ({ liquid, initialVelocity }, fraction, velocity) => {
     shapes.setShapes(liquid);
-    drawFraction(fraction);
+    fractionPass.draw(fraction);
     uniforms.uniformVelocity.setVector(initialVelocity?.type === 'uniform' ? initialVelocity.velocity : ZERO_VECTOR);
     uniforms.vortexSpeed.setScalar(initialVelocity?.type === 'taylorGreen' ? initialVelocity.speed : 0);
-    drawVelocity(velocity);
+    velocityPass.draw(velocity);
   };
 }

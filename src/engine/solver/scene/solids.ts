@@ -14,6 +14,11 @@ export const SOLIDS_GLSL = guardGlsl(
   'SOLIDS_GLSL',
   /* glsl */ `
 ${COLUMNS_GLSL}
+#ifdef PLAIN_TANK
+const bool MAY_HAVE_SOLIDS = false;
+#else
+const bool MAY_HAVE_SOLIDS = true;
+#endif
 
 vec4 decodeApertures(uvec4 words, int side) {
   return vec4((ivec4(words) >> (5 * side)) & 31) * (1.0 / 31.0);
@@ -23,14 +28,19 @@ uvec4 encodeApertures(vec4 apertures, int side) {
   return uvec4(31.0 * apertures + 0.5) << (5 * side);
 }
 
+vec4 fetchSideApertures(ivec3 base, int side) {
+  if (MAY_HAVE_SOLIDS) return decodeApertures(fetchColumn(apertureField, base, GRID_SIZE), side);
+  return vec4(notEqual(getColumnIndices(base, side >> 1), ivec4((side & 1) * (GRID_SIZE - 1))));
+}
+
 // The open share of each cell's cross-section along each axis: the mean aperture of the faces that are not on a wall.
 mat3x4 fetchSections(ivec3 base) {
-  uvec4 words = fetchColumn(apertureField, base, GRID_SIZE);
+  if (!MAY_HAVE_SOLIDS) return mat3x4(vec4(1.0), vec4(1.0), vec4(1.0));
   mat3x4 sections = mat3x4(0.0);
   for (int axisIndex = 0; axisIndex < 3; axisIndex++) {
-    ivec4 indices = base[axisIndex] + int(axisIndex == 1) * COLUMN_OFFSETS;
+    ivec4 indices = getColumnIndices(base, axisIndex);
     vec4 isOnWall = (1.0 - periodicAxes[axisIndex]) * vec4(equal(min(indices, GRID_SIZE - 1 - indices), ivec4(0)));
-    sections[axisIndex] = (0.5 + 0.5 * isOnWall) * (decodeApertures(words, 2 * axisIndex) + decodeApertures(words, 2 * axisIndex + 1));
+    sections[axisIndex] = (0.5 + 0.5 * isOnWall) * (fetchSideApertures(base, 2 * axisIndex) + fetchSideApertures(base, 2 * axisIndex + 1));
   }
   return sections;
 }
@@ -43,6 +53,7 @@ vec4 fetchCapacity(ivec3 base) {
 
 // Row 0 holds the −x, −y and −z faces of one cell, and row 1 the opposite ones.
 mat2x3 fetchApertures(ivec3 cell) {
+  if (!MAY_HAVE_SOLIDS) return mat2x3(greaterThan(cell, ivec3(0)), lessThan(cell, ivec3(GRID_SIZE - 1)));
   ivec3 pairs = ivec3(fetchWord(apertureField, cell, GRID_SIZE)) >> ivec3(0, 10, 20);
   return mat2x3(vec3(pairs & 31), vec3((pairs >> 5) & 31)) / 31.0;
 }
@@ -53,6 +64,7 @@ vec3 fetchOpenFaces(ivec3 cell) {
 }
 
 vec3 fetchSolidDistances(ivec3 cell) {
+  if (!MAY_HAVE_SOLIDS) return vec3(1.0);
   int word = int(fetchWord(solidField, cell, GRID_SIZE));
   return vec3((ivec3(word) >> ivec3(0, 8, 16)) & 255) / 255.0;
 }
@@ -60,6 +72,7 @@ vec3 fetchSolidDistances(ivec3 cell) {
 // The nearest solid's velocity in m/s, and 1 when it has friction. A rigid motion's component does not vary along its
 // own axis, so the value at the cell centre holds on the faces.
 vec4 fetchSolidMotion(ivec3 cell) {
+  if (!MAY_HAVE_SOLIDS) return vec4(0.0);
   int index = int(fetchWord(solidField, cell, GRID_SIZE) >> 24);
   return solidVelocities[index] + vec4(cross(solidRotations[index], getCellPosition(cell)), 0.0);
 }`,
