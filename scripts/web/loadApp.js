@@ -1,4 +1,4 @@
-/* exported loadApp */
+/* global LOADER_OPTIONS -- defined by writePages.ts */
 
 /**
  * Inlined into every page. Finds the base path, which is some prefix of the page's path, by loading the bundle from it.
@@ -7,7 +7,8 @@
 function loadApp({ bundle, integrity, links, routeNames }) {
   const segments = location.pathname.split('/').filter(Boolean);
   const routeIndex = segments.findLastIndex((segment) => routeNames.includes(segment));
-  const prefixLengths = new Set([routeIndex, segments.length, ...[...segments.keys()].reverse()]);
+  const directoryLength = segments.length - (location.pathname.endsWith('/') ? 0 : 1);
+  const prefixLengths = new Set([routeIndex, directoryLength, segments.length, ...[...segments.keys()].reverse()]);
   prefixLengths.delete(-1);
 
   function appendElement(tagName, properties) {
@@ -34,3 +35,5 @@ function loadApp({ bundle, integrity, links, routeNames }) {
 
   loadBundle([...prefixLengths]);
 }
+
+loadApp(LOADER_OPTIONS);

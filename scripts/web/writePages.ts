@@ -28,7 +28,7 @@ function createPage(outputDirectory: string): string {
   const loader = readFileSync(path.join(__dirname, 'loadApp.js'), 'utf8');
   const page = exportedPage
     .replace(LINK_TAG, '')
-    .replace(SCRIPT_TAG, () => `<script>${loader}loadApp(${JSON.stringify(options)});</script>`);
+    .replace(SCRIPT_TAG, () => `<script>const LOADER_OPTIONS = ${JSON.stringify(options)};\n${loader}</script>`);
   assert(!page.includes(BASE_PATH_PLACEHOLDER), `index.html has an unexpected use of ${BASE_PATH_PLACEHOLDER}`);
   return page;
 }

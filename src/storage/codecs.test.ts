@@ -79,7 +79,7 @@ test.each([
   ['setting', SETTING_CODEC, settingRecords.chain((settings) => fc.constantFrom(...Object.entries(settings)))],
 ])(
   'a %s row with any value in one column is rejected, or parses to a value that round-trips',
-  (_name, codec, entries) => {
+  async (_name, codec, entries) => {
     const columnValues = fc.oneof(
       fc.string(),
       fc.json(),
@@ -88,7 +88,7 @@ test.each([
       fc.uint8Array(),
       fc.constant(null),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(entries, fc.nat(), columnValues, ([key, value], columnIndex, columnValue) => {
         const row = codec.formatRow(key, value);
         const columns = Object.keys(row);
@@ -102,8 +102,8 @@ test.each([
   },
 );
 
-test('truncated params_json is always rejected', () => {
-  fc.assert(
+test('truncated params_json is always rejected', async () => {
+  await fc.assert(
     fc.property(setups, fc.nat(), (setup, length) => {
       const row = SETUP_CODEC.formatRow(setup.id, setup);
       row.params_json = row.params_json.slice(0, length % row.params_json.length);

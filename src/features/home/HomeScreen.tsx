@@ -15,6 +15,11 @@ import { SetupsCard } from './SetupsCard';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
+  const [firstLessonSection, ...otherLessonSections] = LESSON_GROUPS.map(({ key, lessonIds }) => (
+    <Section key={key} title={t(`home.lessonGroups.${key}`)}>
+      <LessonGrid lessonIds={lessonIds} />
+    </Section>
+  ));
   const secondaryCards = (
     <View style={[styles.stack, isWide && styles.sideColumn]}>
       <EquationCard />
@@ -37,12 +42,9 @@ export function HomeScreen(): ReactElement {
         </View>
         {isWide && secondaryCards}
       </View>
-      {LESSON_GROUPS.map(({ key, lessonIds }) => (
-        <Section key={key} title={t(`home.lessonGroups.${key}`)}>
-          <LessonGrid lessonIds={lessonIds} />
-        </Section>
-      ))}
+      {firstLessonSection}
       {!isWide && secondaryCards}
+      {otherLessonSections}
     </Screen>
   );
 }

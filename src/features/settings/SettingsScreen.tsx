@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactElement {
         <ResetProgress />
       </Section>
       <Text variant="caption" color={colors.muted} style={styles.about}>
-        {t('settings.about', { version: Constants.expoConfig?.version })}
+        {t('settings.about', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
     </Screen>
   );

@@ -15,7 +15,7 @@ interface TermFigureProps {
 export function TermFigure({ term, description }: TermFigureProps): ReactElement {
   return (
     <View accessible role="img" aria-label={description} style={styles.figure}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${FIGURE_WIDTH} ${FIGURE_HEIGHT}`}>
+      <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${FIGURE_WIDTH} ${FIGURE_HEIGHT}`}>
         {DRAWINGS[term]}
       </Svg>
     </View>
