@@ -32,7 +32,7 @@ const DEFAULT_MIN_SPAN = 0.01;
 /** Multiples of the font size. */
 const DIGIT_WIDTH = 0.62;
 const X_TICK_SPACING = 5.5;
-const Y_TICK_SPACING = 3;
+const Y_TICK_SPACING = 2.5;
 
 function computeDomain(
   { range, minSpan = DEFAULT_MIN_SPAN }: GraphAxis,

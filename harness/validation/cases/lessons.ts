@@ -1,7 +1,7 @@
 import { LESSONS } from '../../../src/content/lessons';
 import { LESSON_GROUPS, type LessonId } from '../../../src/model/lessonId';
 import { getElement } from '../../../src/model/series';
-import type { Check } from '../check';
+import type { Check } from '../../../src/validation/check';
 import { checkLessonClaims } from '../lessons/claims';
 import { defineCases, type ValidationContext } from '../validationCase';
 

@@ -1,6 +1,6 @@
 import { computeDragCoefficient, estimateDragCoefficient, measureDrag } from '../../../src/content/lessons/sphereDrag';
 import { createTunnel } from '../../../src/content/lessons/tunnel';
-import { checkRelativeError, type Check } from '../check';
+import { checkRelativeError, type Check } from '../../../src/validation/check';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 /** In m. The sphere blocks 1.8% of the tunnel's section. */

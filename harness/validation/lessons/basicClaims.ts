@@ -1,4 +1,10 @@
-import { checkAtLeast, checkAtMost, checkBetween, checkRelativeError, checkWorstError } from '../check';
+import {
+  checkAtLeast,
+  checkAtMost,
+  checkBetween,
+  checkRelativeError,
+  checkWorstError,
+} from '../../../src/validation/check';
 import type { LessonClaims } from './claimTypes';
 
 export const checkSwirlClaims: LessonClaims<'swirl'> = (results) => [

@@ -1,5 +1,5 @@
 import type { LessonId } from '../../../src/model/lessonId';
-import type { Check } from '../check';
+import type { Check } from '../../../src/validation/check';
 import {
   checkBernoulliClaims,
   checkBuoyancyClaims,

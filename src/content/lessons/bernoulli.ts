@@ -9,7 +9,7 @@ import { createTunnel } from './tunnel';
 const INLET_SPEED = 0.5;
 const WIDE_GAP = 0.5;
 const NARROW_GAP = 0.25;
-const STOP_TIME = 2;
+const STOP_TIME = 1.5;
 const PULSE: InflowPulse = { rampTime: 0.4, holdTime: STOP_TIME };
 const [INLET_X, OUTLET_X] = [0.06, 0.94];
 const [INLET, OUTLET] = [0, 2];
@@ -57,14 +57,14 @@ function createRun(outletGap: number): LessonRun {
 export const BERNOULLI_LESSON = {
   correctOptionIndex: 2,
   runs: [createRun(NARROW_GAP), createRun(WIDE_GAP)],
-  watch: { runIndex: 0, captionTimes: [0, PULSE.rampTime, 1.4] },
+  watch: { runIndex: 0, captionTimes: [0, PULSE.rampTime, 1] },
   sampleTimes: [STOP_TIME],
   probes: PROBES,
   view: {
-    camera: { yaw: 0, pitch: 0, zoom: 1.25 },
+    camera: { yaw: 0, pitch: 0, zoom: 1.3 },
     color: { field: 'dynamicPressure', min: -400, max: 400 },
     tracers: true,
-    arrows: { keys: ['pressure'], scale: 0.5 },
+    arrows: { keys: ['pressure'], scale: 1 },
     probeField: 'speed',
     slowSpeed: 0.5,
   },

@@ -32,15 +32,17 @@ function measurePressure(history: History, probeIndex: number): number {
 
 function createRun(topProbeIndex: number): LessonRun {
   const centerHeight = getElement(PROBES, topProbeIndex)[1] - DIAMETER / 2;
+  const center: Vec3 = [0.5, centerHeight, 0.5];
   return {
     definition: {
       liquid: [{ shape: 'box', min: [0, 0, 0], max: [1, WATER_DEPTH, 1] }],
-      solids: [{ shape: 'sphere', center: [0.5, centerHeight, 0.5], radius: DIAMETER / 2 }],
+      solids: [{ shape: 'sphere', center, radius: DIAMETER / 2 }],
       events: createGravityRamp(EARTH_GRAVITY),
     },
     parameters: WEIGHTLESS_PHYSICS,
     setting: [WATER_DEPTH - centerHeight, 'length'],
     markerIndices: [topProbeIndex, topProbeIndex + 1],
+    forceMarker: { origin: center, lengthPerNewton: 0.005 },
     measureValue: measureLift,
     computeTheoryValue: (history) => computeBuoyancy(computeRampGravity(EARTH_GRAVITY, history)),
     measureCurve: (history) =>
@@ -54,7 +56,12 @@ export const BUOYANCY_LESSON = {
   watch: { runIndex: 0, captionTimes: [0, RAMP_START_TIME, RAMP_END_TIME] },
   sampleTimes: [RAMP_END_TIME + 0.1],
   probes: PROBES,
-  view: { camera: { yaw: 0.2, pitch: 0.2, zoom: 0.98 }, probeField: 'pressure', slowSpeed: 0.5 },
+  view: {
+    camera: { yaw: 0.2, pitch: 0.2, zoom: 0.98 },
+    color: { field: 'pressure', min: 0, max: 8000 },
+    probeField: 'pressure',
+    slowSpeed: 0.5,
+  },
   valueDimension: 'force',
   graph: {
     x: { dimension: 'length', min: 0, max: DIAMETER },

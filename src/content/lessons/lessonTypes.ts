@@ -39,6 +39,12 @@ export type LessonSample = Pick<
 /** The samples of one run in time order. The last is the current state. */
 export type History = readonly LessonSample[];
 
+/** Draws the force on the solids as an arrow from `origin`. Lengths are in m. */
+export interface ForceMarker {
+  readonly origin: Vec3;
+  readonly lengthPerNewton: number;
+}
+
 export interface LessonRun {
   readonly definition: SceneDefinition;
   readonly parameters: PhysicsParameters;
@@ -46,6 +52,7 @@ export interface LessonRun {
   readonly setting?: Quantity;
   /** The indices of the lesson's probes that are drawn, lettered and read out. */
   readonly markerIndices: readonly number[];
+  readonly forceMarker?: ForceMarker;
   /** The main readout. */
   readonly measureValue: (history: History) => number;
   readonly computeTheoryValue?: (history: History) => number;
@@ -60,12 +67,14 @@ export interface LessonAxis extends ValueRange {
 
 export interface LessonView {
   readonly camera: Camera;
-  /** One fixed scale for both runs. The default is plain water. */
+  /** One fixed scale for both runs. With `dynamicPressure`, the pressure arrow also omits its hydrostatic part. */
   readonly color?: ValueRange & { readonly field: ScalarField };
   readonly tracers?: boolean;
+  /** One per entry of the text's `sceneLabels`. */
+  readonly labelPositions?: readonly Vec3[];
   /** The terms drawn at each marker, and the magnitude of the reference arrow in m/s². */
   readonly arrows?: { readonly keys: readonly ArrowKey[]; readonly scale: number };
-  /** What each marker reads. With `dynamicPressure`, the pressure arrow also omits its hydrostatic part. */
+  /** What each marker reads. */
   readonly probeField: 'speed' | 'pressure' | 'dynamicPressure';
   /** The initial playback speed, for an effect that is too brief to follow in real time. */
   readonly slowSpeed?: number;

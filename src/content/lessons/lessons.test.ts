@@ -54,6 +54,10 @@ describe.each(LESSON_IDS)('%s', (lessonId) => {
     expect(Math.max(...lesson.runs.flatMap((run) => run.markerIndices))).toBeLessThan(lesson.probes.length);
   });
 
+  test('each scene label has a position', () => {
+    expect(text.sceneLabels?.length).toBe(lesson.view.labelPositions?.length);
+  });
+
   test('the Lab accepts the preset without clamping it', () => {
     const params = { ...DEFAULT_SIM_PARAMS, ...lesson.labPreset.params };
     expect(simParamsSchema.assert(params)).toEqual(params);

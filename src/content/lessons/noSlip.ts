@@ -90,6 +90,7 @@ export const NO_SLIP_LESSON = {
     camera: { yaw: 0, pitch: 0, zoom: 2 },
     color: { field: 'speed', min: 0, max: PLATE_SPEED },
     tracers: true,
+    labelPositions: [FLOOR_HEIGHT + GAP + 0.04, FLOOR_HEIGHT - 0.04].map((y): Vec3 => [0.5, y, 1]),
     arrows: { keys: ['viscosity'], scale: 0.1 },
     probeField: 'speed',
     slowSpeed: 0.5,

@@ -38,6 +38,7 @@ function createRun(speed: number): LessonRun {
     parameters: { ...DEFAULT_PHYSICS, viscosity: computeViscosity(speed) },
     setting: [speed, 'speed'],
     markerIndices: [0],
+    forceMarker: { origin: CENTER, lengthPerNewton: 0.007 },
     measureValue: (history) => measureCoefficient(getLastSample(history)),
     computeTheoryValue: () => estimateDragCoefficient(REYNOLDS_NUMBER),
     measureCurve: (history) => history.map((sample) => [(speed * sample.time) / DIAMETER, measureCoefficient(sample)]),

@@ -63,7 +63,7 @@ export const SLOSHING_LESSON = {
   watch: { runIndex: 0, captionTimes: [0, 1.4, SWITCH_TIME] },
   sampleTimes: createRange(0, STOP_TIME, 0.08),
   probes: [[0.15, 0.1, 0.85]],
-  view: { camera: { yaw: 0, pitch: 0.12, zoom: 1 }, tracers: true, probeField: 'pressure' },
+  view: { camera: { yaw: 0, pitch: 0.12, zoom: 1.1 }, tracers: true, probeField: 'pressure' },
   valueDimension: 'time',
   graph: { x: { dimension: 'time', min: 0, max: STOP_TIME }, y: { dimension: 'length', min: -0.04, max: 0.04 } },
   constants: {

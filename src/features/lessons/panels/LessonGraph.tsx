@@ -36,7 +36,7 @@ export function LessonGraph(): ReactElement {
     hasDots: graph.isProfile,
   }));
   const theorySeries = RUN_INDICES.filter((runIndex) => runs[runIndex].computeTheoryCurve).map((runIndex) => ({
-    label: t('lessons.theory'),
+    label: text.theoryLabel ?? t('lessons.theory'),
     color: colors.text,
     points: getPoints(runIndex, 'computeTheoryCurve'),
     isDashed: true,

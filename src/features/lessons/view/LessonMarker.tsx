@@ -27,7 +27,7 @@ export function LessonMarker({ probeIndex, frameIndex, frame, arrows, ...sizes }
   const { probes, view } = useLesson().lesson;
   const camera = useControl((controls) => controls.camera);
   const measured = useReadout(({ measurements }) => arrows && measurements[frameIndex]?.probes[probeIndex]);
-  const reading = measured && view.probeField === 'dynamicPressure' ? removeHydrostaticTerm(measured) : measured;
+  const reading = measured && view.color?.field === 'dynamicPressure' ? removeHydrostaticTerm(measured) : measured;
   const projection = createProjection(camera, frame);
   const position = getElement(probes, probeIndex);
   const termArrows = reading ? projectTerms(reading, position, projection) : [];

@@ -5,7 +5,9 @@ import type { RunIndex } from '../../../content/lessons/lessonTypes';
 import { Arrow, colors, radii, spacing, Text, useLayout } from '../../../ui';
 import { RUN_COLORS, useControl, useLesson } from '../lessonContext';
 import { formatQuantity } from '../quantityText';
+import { ForceArrow } from './ForceArrow';
 import { LessonMarker } from './LessonMarker';
+import { SceneLabels } from './SceneLabels';
 
 /** In a smaller frame, full-size markers and the labels of their arrows would hide the water. In points. */
 const MIN_LARGE_FRAME_SIZE = 198;
@@ -25,20 +27,23 @@ export function RunOverlay({ runIndex, frameIndex, hasArrows }: RunOverlayProps)
   const frame = useControl(({ frames }) => frames[frameIndex]);
   const nameProps = { variant: useLayout().isWide ? 'body' : 'caption', maxFontScale: 1.2 } as const;
   if (!frame?.width) return null;
-  const { setting, markerIndices } = lesson.runs[runIndex];
+  const { setting, markerIndices, forceMarker } = lesson.runs[runIndex];
   const { x, y, width, height } = frame;
+  const localFrame = { x: 0, y: 0, width, height };
   const frameSize = Math.min(width, height);
   const isLarge = frameSize >= MIN_LARGE_FRAME_SIZE;
   const arrows = hasArrows && isLarge ? lesson.view.arrows : undefined;
   const referenceLength = REFERENCE_SHARE * frameSize;
   return (
     <View style={[styles.overlay, frameIndex > 0 && styles.divider, { left: x, top: y, width, height }]}>
+      {(isLarge || runIndices.length === 1) && <SceneLabels frame={localFrame} />}
+      {forceMarker && <ForceArrow {...forceMarker} frameIndex={frameIndex} frame={localFrame} />}
       {markerIndices.map((probeIndex) => (
         <LessonMarker
           key={probeIndex}
           probeIndex={probeIndex}
           frameIndex={frameIndex}
-          frame={{ x: 0, y: 0, width, height }}
+          frame={localFrame}
           arrows={arrows}
           referenceLength={referenceLength}
           radius={isLarge ? 11 : 8.5}

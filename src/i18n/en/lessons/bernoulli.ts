@@ -29,18 +29,18 @@ export const bernoulli: LessonText = {
     title: 'Through the narrows',
     captions: [
       'High pressure at the inlet gets the water moving.',
-      'The stream is steady. As much leaves as enters, so it must run faster where it is narrow.',
+      'As much water leaves as enters, so it must run faster where the gap is narrow.',
       'The arrows show what speeds it up: higher pressure behind than ahead.',
     ],
   },
   compare: {
     title: 'Narrowing and straight',
-    description: 'Once the stream is steady, Bernoulli says that p + ½ρu² stays the same along it.',
+    description: 'Once the stream is steady, Bernoulli says that p\u00A0+\u00A0½ρu² stays the same along it.',
   },
   runNames: ['Narrowing', 'Straight'],
   valueLabel: 'C minus A',
   theoryLabel: 'Bernoulli',
-  graph: { x: 'Distance along the channel', y: 'Change from A' },
+  graph: { x: 'Distance along the channel', y: 'Pressure change' },
   explain: {
     title: 'Falling pressure speeds water up',
     paragraphs: [

@@ -12,7 +12,7 @@ export const buoyancy: LessonText = {
         'It is higher on every side. The bottom read {{shallowDifference}} more than the top on the shallow ball, and {{deepDifference}} more on the deep one.',
     },
     {
-      text: 'No, less: more water presses down on top of it.',
+      text: 'No, less: more water presses down on it.',
       evidence: 'Going deeper added {{topIncrease}} on top of the ball, but also {{bottomIncrease}} underneath.',
     },
     {
@@ -31,7 +31,7 @@ export const buoyancy: LessonText = {
     captions: [
       'Without gravity there is no pressure, and nothing lifts the ball.',
       'Gravity fades in. Pressure grows faster under the ball than above it.',
-      'Added up over the whole surface, the difference is an upward force.',
+      'Added up over the whole surface, the difference is an upward force: the white arrow.',
     ],
   },
   compare: {

@@ -14,8 +14,9 @@ export interface LessonText {
   readonly watch: { readonly title: string; readonly captions: readonly [string, string, string] };
   readonly compare: { readonly title: string; readonly description: string };
   readonly runNames: readonly [string, string];
+  readonly sceneLabels?: readonly string[];
   readonly valueLabel: string;
-  /** Of the theory value. The default is "Theory". */
+  /** Of the theory value and curve. The default is "Theory". */
   readonly theoryLabel?: string;
   readonly graph: { readonly x: string; readonly y: string };
   readonly explain: { readonly title: string; readonly paragraphs: readonly string[] };

@@ -41,7 +41,8 @@ export const noSlip: LessonText = {
       'One is {{viscosityRatio}} times as viscous. Both stick to the plates, but how far down does the motion reach?',
   },
   runNames: ['Thinner', 'Thick'],
-  valueLabel: 'B ÷ plate speed',
+  sceneLabels: ['Sliding plate →', 'Fixed plate'],
+  valueLabel: 'B ÷ top plate',
   graph: { x: 'Speed', y: 'Height' },
   explain: {
     title: 'Liquid never slips along a wall',

@@ -29,7 +29,7 @@ export const similarity: LessonText = {
   watch: {
     title: 'A wake in the slow stream',
     captions: [
-      'Viscosity slows the liquid that brushes the sphere.',
+      'Viscosity slows the liquid that brushes the sphere. The white arrow is the drag.',
       'The stream carries that slow liquid away, and a wake grows.',
       'The wake settles: viscosity now fills it in almost as fast as the stream extends it.',
     ],
@@ -41,7 +41,7 @@ export const similarity: LessonText = {
   },
   runNames: ['Slow', 'Fast'],
   valueLabel: 'Drag coefficient',
-  theoryLabel: 'Published fit',
+  theoryLabel: 'Published',
   graph: { x: 'Distance the stream has moved, in diameters', y: 'Drag coefficient' },
   explain: {
     title: 'One number sets the pattern',
