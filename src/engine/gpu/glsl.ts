@@ -25,6 +25,11 @@ export function guardGlsl(guardName: string, glsl: string): string {
   return `\n#ifndef ${guardName}\n#define ${guardName}\n${glsl}\n#endif\n`;
 }
 
+/** Repeats `body` with `indexName` as a constant. Compilers keep a loop with a large body, and then index arrays in memory. */
+export function unrollLoop(indexName: string, count: number, body: string): string {
+  return Array.from({ length: count }, (_, index) => `{ const int ${indexName} = ${index}; ${body}\n}`).join('\n');
+}
+
 export function formatFloat(value: number): string {
   return value.toExponential(9);
 }

@@ -1,5 +1,5 @@
 import { COURANT_NUMBER, MAX_TIME_STEP } from '../../model/physics';
-import { formatFloat } from '../gpu/glsl';
+import { formatFloat, unrollLoop } from '../gpu/glsl';
 import type { RenderTarget } from '../gpu/target';
 import { MAX_STEPS_PER_FRAME } from '../simulationTypes';
 import type { SolverContext } from './context';
@@ -34,15 +34,18 @@ void main() {
     vec4 fraction = fetchColumnValues(nextFractionField, base, GRID_SIZE);
     vec4 capacity = fetchCapacity(base);
     uint layerBits = 0u;
-    for (int layer = 0; layer < 4; layer++) {
+    ${unrollLoop(
+      'layer',
+      4,
+      /* glsl */ `
       ivec3 cell = base + layer * STEP_Y;
       vec3 velocity = fetchCenterVelocity(nextVelocityField, cell);
       bool isLiquid = capacity[layer] > 0.0 && (fraction[layer] >= 0.5 || floodedFlag > 0.0);
       speedBits = max(speedBits, isLiquid ? floatBitsToUint(dot(velocity, velocity)) : 0u);
       ivec3 codes = fetchFaceCodes(nextVelocityField, cell);
       layerBits |= uint(codes != ivec3(FACE_EMPTY)) << layer;
-      occupancy |= uint(any(greaterThanEqual(codes, ivec3(FACE_EXTRAPOLATED)))) << NEAR_LIQUID_SHIFT;
-    }
+      occupancy |= uint(any(greaterThanEqual(codes, ivec3(FACE_EXTRAPOLATED)))) << NEAR_LIQUID_SHIFT;`,
+    )}
     uvec4 edges = uvec4(equal(offset.xxyy, ivec4(0, 7, 0, 7)));
     uvec4 layerGroups = edges << uvec4(4, 8, 12, 16);
     uvec4 wetEdges = edges << uvec4(1, 2, 3, 4);

@@ -23,6 +23,9 @@ void main() {
   ivec3 cell = getTileCell();
   uvec4 projected = fetchCell(stageField, cell);
   ivec3 projectedCodes = decodeFaceCodes(projected);
+  faces = projected;
+  bvec3 isLiquid = greaterThanEqual(projectedCodes, ivec3(FACE_LIQUID));
+  if (all(isLiquid)) return;
   mat4x3 tally = mat4x3(0.0);
   ${repeatForAxes((_, step) => `tally += tallyFaces(cell - ${step}) + tallyFaces(cell + ${step});`)}
 
@@ -42,7 +45,6 @@ void main() {
   velocity = mix(velocity, mix(solidMotion.xyz, getInflowSpeeds(0), isWall), isSolid);
   codes = selectCodes(codes, ivec3(FACE_SOLID), isSolid);
 
-  bvec3 isLiquid = greaterThanEqual(projectedCodes, ivec3(FACE_LIQUID));
   faces = encodeFaces(mix(velocity, uintBitsToFloat(projected.xyz), isLiquid), selectCodes(codes, projectedCodes, isLiquid));
   faces.w |= projected.w & (31u << INCREMENT_EXPONENT_SHIFT);
 }`;

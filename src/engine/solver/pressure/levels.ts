@@ -1,5 +1,5 @@
 import type { GridSize } from '../../../model/physics';
-import { guardGlsl } from '../../gpu/glsl';
+import { guardGlsl, unrollLoop } from '../../gpu/glsl';
 import { createUniforms, type UniformsOf } from '../../gpu/uniforms';
 import { SOLIDS_GLSL } from '../scene/solids';
 
@@ -73,10 +73,13 @@ vec4 computeDirichlet(ivec3 base) {
   uvec4 sides[6];
   fetchSides(levelCoefficients, base, LEVEL_SIZE, sides);
   vec4 sum = vec4(0.0);
-  for (int side = 0; side < 6; side++) {
+  ${unrollLoop(
+    'side',
+    6,
+    /* glsl */ `
     vec4 liquidShare = max(decodeFraction(own) - 0.5 + decodeFraction(sides[side]), 0.02);
-    sum += (1.0 - maskLiquid(sides[side])) * fetchLinkWeights(base, side) / liquidShare;
-  }
+    sum += (1.0 - maskLiquid(sides[side])) * fetchLinkWeights(base, side) / liquidShare;`,
+  )}
   return max(sum, 2.0 * max(surface, sqrt(surface)));
 }
 
@@ -85,10 +88,13 @@ vec4 buildStencil(ivec3 base, out vec4 weights[6]) {
   uvec4 sides[6];
   fetchSides(levelCoefficients, base, LEVEL_SIZE, sides);
   vec4 diagonal = computeDirichlet(base);
-  for (int side = 0; side < 6; side++) {
+  ${unrollLoop(
+    'side',
+    6,
+    /* glsl */ `
     weights[side] = maskLiquid(sides[side]) * fetchLinkWeights(base, side);
-    diagonal += weights[side];
-  }
+    diagonal += weights[side];`,
+  )}
   return maskLiquid(fetchColumn(levelCoefficients, base, LEVEL_SIZE)) / max(diagonal, 1e-3);
 }`,
   );

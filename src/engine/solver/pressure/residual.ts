@@ -1,4 +1,4 @@
-import { guardGlsl } from '../../gpu/glsl';
+import { guardGlsl, unrollLoop } from '../../gpu/glsl';
 import { repeatForAxes } from '../grid/cells';
 import { FACES_GLSL } from '../grid/faces';
 import { SOLIDS_GLSL } from '../scene/solids';
@@ -56,12 +56,15 @@ void main() {
   fetchSides(nextLevelSetField, base, GRID_SIZE, sideLevels);
   vec4 residual = imbalance * CELL_SIZE / readTimeStep();
   vec4 dirichlet = vec4(0.0);
-  for (int side = 0; side < 6; side++) {
+  ${unrollLoop(
+    'side',
+    6,
+    /* glsl */ `
     vec4 aperture = fetchSideApertures(base, side);
     vec4 liquidAperture = aperture * vec4(ivec4(sideLevels[side] >> 31));
     residual += liquidAperture * (transformGuess(sideGuesses[side]) - guess);
-    dirichlet += (aperture - liquidAperture) * computeGhostFactor(level, uintBitsToFloat(sideLevels[side]), vec4(getHeightAxis()[side >> 1]));
-  }
+    dirichlet += (aperture - liquidAperture) * computeGhostFactor(level, uintBitsToFloat(sideLevels[side]), vec4(getHeightAxis()[side >> 1]));`,
+  )}
   residual -= dirichlet * guess;
 
   vec4 isLiquid = vec4(ivec4(levelWords >> 31));

@@ -1,7 +1,7 @@
 import { TANK_CENTER } from '../../../model/physics';
 import type { Solid } from '../../../model/sceneDefinition';
 import { computeCrossProduct, subtractVectors, ZERO_VECTOR } from '../../../model/vector';
-import { guardGlsl } from '../../gpu/glsl';
+import { guardGlsl, unrollLoop } from '../../gpu/glsl';
 import { COLUMNS_GLSL } from '../grid/columns';
 import type { SolverUniforms } from '../uniforms';
 
@@ -37,11 +37,14 @@ vec4 fetchSideApertures(ivec3 base, int side) {
 mat3x4 fetchSections(ivec3 base) {
   if (!MAY_HAVE_SOLIDS) return mat3x4(vec4(1.0), vec4(1.0), vec4(1.0));
   mat3x4 sections = mat3x4(0.0);
-  for (int axisIndex = 0; axisIndex < 3; axisIndex++) {
+  ${unrollLoop(
+    'axisIndex',
+    3,
+    /* glsl */ `
     ivec4 indices = getColumnIndices(base, axisIndex);
     vec4 isOnWall = (1.0 - periodicAxes[axisIndex]) * vec4(equal(min(indices, GRID_SIZE - 1 - indices), ivec4(0)));
-    sections[axisIndex] = (0.5 + 0.5 * isOnWall) * (fetchSideApertures(base, 2 * axisIndex) + fetchSideApertures(base, 2 * axisIndex + 1));
-  }
+    sections[axisIndex] = (0.5 + 0.5 * isOnWall) * (fetchSideApertures(base, 2 * axisIndex) + fetchSideApertures(base, 2 * axisIndex + 1));`,
+  )}
   return sections;
 }
 
