@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getButton, openLab, parseReadout, pauseSimulation, readNumber, waitForSimulatedTime } from './support/lab';
+import { projectToPage } from './support/simulation';
 
 /** The shaft of an arrow in the water, in points. */
 async function readArrow(page, term) {
@@ -14,8 +15,8 @@ test('acceptance check 1: Still Tank balance', async ({ page }) => {
   await page.getByRole('radio', { name: 'Still Tank' }).click();
   await expect(page.getByTestId('fluid-volume')).toHaveText('600 L');
   await waitForSimulatedTime(page, 5);
-  const frame = await page.getByTestId('tank-frame').boundingBox();
-  await page.mouse.click(frame.x + frame.width / 2, frame.y + 0.6 * frame.height);
+  const { x, y } = await projectToPage(page, [0.5, 0.3, 0.5]);
+  await page.mouse.click(x, y);
   await expect(page.getByTestId('term-gravity-magnitude')).toHaveText('9.81 m/s²');
   await pauseSimulation(page);
 

@@ -36,8 +36,8 @@ test('numbers and dates follow the locale while text falls back to English', () 
   expect(translate('common.back')).toBe('Back');
 });
 
-test('a displayed value can be typed back in any locale', () => {
-  fc.assert(
+test('a displayed value can be typed back in any locale', async () => {
+  await fc.assert(
     fc.property(
       fc.constantFrom('en-US', 'de-DE', 'sv-SE', 'ar-EG', 'fa-IR', 'he-IL', 'bn-BD'),
       fc.double({ min: -180, max: 180, noNaN: true }),

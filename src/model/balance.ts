@@ -92,10 +92,11 @@ export function classifyBalance(reading: ProbeReading): Balance {
     if (Math.abs(cosine) < ALIGNED_COSINE) return { kind: 'turning', terms };
     return { kind: cosine > 0 ? 'accelerating' : 'decelerating', terms };
   }
-  const opposing = findMaximum(forces, (vector) => -computeDotProduct(vector, largest.vector));
-  if (computeDotProduct(opposing.vector, largest.vector) > -NEGLIGIBLE_SHARE * magnitude ** 2)
-    return { kind: 'largest', terms: [largest.key] };
-  const terms = [largest.key, opposing.key];
+  const opposing = forces.filter(
+    ({ vector }) => computeDotProduct(vector, largest.vector) < -NEGLIGIBLE_SHARE * magnitude ** 2,
+  );
+  const terms = [largest, ...opposing].map(({ key }) => key);
+  if (opposing.length === 0) return { kind: 'largest', terms };
   const excessKey = getExcessKey(excess);
   if (!terms.includes(excessKey)) return { kind: 'steady', terms };
   const partnerKey = excessKey === 'pressure' ? 'gravity' : 'pressure';

@@ -27,7 +27,7 @@ test('ignores unknown keys and takes the last value of a repeated key', () => {
   expect(parseLabLink({ gravity: ['1', '2'] })?.params).toEqual({ gravity: 2 });
 });
 
-test('round-trips every SimParams value', () => {
+test('round-trips every SimParams value', async () => {
   const paramsArbitrary = fc.record({
     ...Object.fromEntries(Object.keys(DEFAULT_SIM_PARAMS).map((key) => [key, fc.boolean()])),
     ...Object.fromEntries(
@@ -41,7 +41,7 @@ test('round-trips every SimParams value', () => {
     termField: fc.constantFrom(...TERM_FIELDS),
     speed: fc.constantFrom(1, 0.5),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(paramsArbitrary, (params) => {
       const query = Object.fromEntries(Object.entries(params).map(([key, value]) => [key, String(value)]));
       expect(parseLabLink(query)?.params).toEqual(params);
@@ -50,9 +50,9 @@ test('round-trips every SimParams value', () => {
   );
 });
 
-test('any query gives valid parameters and a valid camera', () => {
+test('any query gives valid parameters and a valid camera', async () => {
   const keyArbitrary = fc.constantFrom(...Object.keys(DEFAULT_SIM_PARAMS), 'cameraYaw', 'cameraPitch', 'cameraZoom');
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.dictionary(keyArbitrary, fc.oneof(fc.string(), fc.double().map(String)), { minKeys: 1 }),
       (query) => {

@@ -38,8 +38,8 @@ test.each([
   expect(parseNumber(text)).toBeNull();
 });
 
-test('round-trips every finite number, with either decimal separator', () => {
-  fc.assert(
+test('round-trips every finite number, with either decimal separator', async () => {
+  await fc.assert(
     fc.property(fc.double({ noNaN: true, noDefaultInfinity: true }), fc.constantFrom('.', ','), (value, separator) => {
       expect(parseNumber(` ${String(value).replace('.', separator).replaceAll('-', '−')} `)).toBe(value + 0);
     }),
@@ -47,8 +47,8 @@ test('round-trips every finite number, with either decimal separator', () => {
   );
 });
 
-test('returns a finite number or null for any text', () => {
-  fc.assert(
+test('returns a finite number or null for any text', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(...'019.,e-−^×⁻³ ') }), (text) =>
       Number.isFinite(parseNumber(text) ?? 0),
     ),

@@ -19,7 +19,7 @@ export type ButtonProps = Omit<TouchableProps, 'children'> & {
   readonly variant?: keyof typeof VARIANTS;
   readonly icon?: IconComponent;
   readonly trailingIcon?: IconComponent;
-  /** One line with narrow padding and a limited text size, for a bar that cannot wrap. */
+  /** Narrow padding and a limited text size, for a bar that cannot wrap. */
   readonly isCompact?: boolean;
 };
 
@@ -45,13 +45,7 @@ export function Button({
       {...props}
     >
       {icon && <Icon icon={icon} color={color} size={18} />}
-      <Text
-        variant={variant === 'primary' ? 'body' : 'label'}
-        isBold
-        color={color}
-        style={styles.label}
-        {...(isCompact && { numberOfLines: 1, maxFontScale: 1.2 })}
-      >
+      <Text variant="label" isBold color={color} style={styles.label} maxFontScale={isCompact ? 1.2 : undefined}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}

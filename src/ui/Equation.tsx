@@ -39,17 +39,22 @@ export function Equation({ onPressTerm, highlightedTerms = [], maxSize = 22 }: E
       {TERM_KEYS.map((term) => (
         <Fragment key={term}>
           {OPERATORS[term] !== undefined && <MathText size={size}>{OPERATORS[term]}</MathText>}
-          <Touchable
-            aria-label={t('common.termButton', { name: t(`common.terms.${term}`) })}
-            onPress={() => onPressTerm(term)}
-            style={[
-              styles.term,
-              { minHeight: Math.max(MIN_TOUCH_SIZE, 2.6 * size), paddingHorizontal: 0.18 * size },
-              highlightedTerms.includes(term) && { backgroundColor: applyOpacity(termColors[term], 0.15) },
-            ]}
+          <View
+            style={[styles.term, { minHeight: Math.max(MIN_TOUCH_SIZE, 2.6 * size), paddingHorizontal: 0.18 * size }]}
           >
             <TermSymbol term={term} size={size} />
-          </Touchable>
+            {/* The symbol is not the button's content: its glyphs would count as a label that differs from the name. */}
+            <Touchable
+              aria-label={t('common.termButton', { name: t(`common.terms.${term}`) })}
+              onPress={() => onPressTerm(term)}
+              style={[
+                StyleSheet.absoluteFill,
+                styles.button,
+                highlightedTerms.includes(term) && { backgroundColor: applyOpacity(termColors[term], 0.15) },
+              ]}
+              activeStyle={{ backgroundColor: applyOpacity(termColors[term], 0.28) }}
+            />
+          </View>
         </Fragment>
       ))}
     </View>
@@ -58,5 +63,6 @@ export function Equation({ onPressTerm, highlightedTerms = [], maxSize = 22 }: E
 
 const styles = StyleSheet.create({
   equation: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  term: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
+  term: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  button: { borderRadius: radii.sm },
 });

@@ -30,7 +30,14 @@ interface ToastOptions {
 
 type ToastEdge = 'top' | 'bottom';
 
-const useToastStore = create(() => ({ edge: 'bottom' as ToastEdge, offset: 0, rightInset: 0, height: 0 }));
+interface ToastState {
+  readonly edge: ToastEdge;
+  readonly offset: number;
+  readonly rightInset: number;
+  readonly height: number;
+}
+
+const useToastStore = create<ToastState>(() => ({ edge: 'bottom', offset: 0, rightInset: 0, height: 0 }));
 
 /** Positions toasts `offset` points from `edge` while the calling screen has focus, in an area without controls. */
 export function useToastAnchor(edge: ToastEdge, offset: number, rightInset = 0): void {

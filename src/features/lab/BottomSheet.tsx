@@ -10,16 +10,24 @@ import { useControl, useController } from './labContext';
 import { ProbePanel } from './probes/ProbePanel';
 import { useLabLayout } from './useLabLayout';
 
-/** Shares of the window's height. */
+/** Shares of the screen's height. */
 const MAX_PANEL_SHARE = 0.425;
 const MAX_DRAWER_SHARE = 0.47;
 const MAX_CONTENT_WIDTH = 620;
 
+interface BottomSheetProps {
+  /** The screen's laid-out height. A browser's window height would shrink while the on-screen keyboard is open. */
+  readonly screenHeight: number;
+}
+
 /** The narrow layout: the tools, the drawer or the live values, and the playback bar. */
-export function BottomSheet(): ReactElement {
-  const { height, fontScale } = useLayout();
+export function BottomSheet({ screenHeight }: BottomSheetProps): ReactElement {
+  const { fontScale } = useLayout();
   // The height is fixed, so that a changing reading never moves the tank.
-  const panelHeight = Math.min(useLabLayout().panel.sheetHeight * Math.max(1, fontScale), MAX_PANEL_SHARE * height);
+  const panelHeight = Math.min(
+    useLabLayout().panel.sheetHeight * Math.max(1, fontScale),
+    MAX_PANEL_SHARE * screenHeight,
+  );
   const { bottom } = useSafeAreaInsets();
   const { controls } = useController();
   const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
@@ -38,7 +46,7 @@ export function BottomSheet(): ReactElement {
         {isDrawerOpen && (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            style={[styles.scrollArea, { maxHeight: MAX_DRAWER_SHARE * height }]}
+            style={[styles.scrollArea, { maxHeight: MAX_DRAWER_SHARE * screenHeight }]}
             contentContainerStyle={styles.content}
           >
             <Controls />

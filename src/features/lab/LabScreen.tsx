@@ -1,9 +1,9 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { registerOpenLab } from '../../state/labStore';
-import { colors, spacing } from '../../ui';
+import { colors, spacing, useLayout } from '../../ui';
 import { SimulationView } from '../simulation/SimulationView';
 import { useSimulationController } from '../simulation/useSimulationController';
 import { Legends } from './bars/Legends';
@@ -29,13 +29,19 @@ export function LabScreen(): ReactElement {
   const controller = useSimulationController();
   const sideColumnRef = useRef<SideColumnHandle>(null);
   const hasSideColumn = useLabLayout().sideColumnWidth > 0;
+  const [screenHeight, setScreenHeight] = useState(useLayout().height);
   useLabLink();
   useEffect(() => connectController(controller), [controller]);
   useEffect(() => registerOpenLab(), []);
   return (
     <ControllerContext value={controller}>
       <ArrowScaleProvider>
-        <View role="main" aria-label={t('lab.title')} style={styles.screen}>
+        <View
+          role="main"
+          aria-label={t('lab.title')}
+          style={styles.screen}
+          onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height || screenHeight)}
+        >
           <View style={styles.fill}>
             <SimulationView
               controller={controller}
@@ -59,7 +65,7 @@ export function LabScreen(): ReactElement {
                   />
                 </View>
               ) : (
-                <BottomSheet />
+                <BottomSheet screenHeight={screenHeight} />
               )}
             </KeyboardAvoidingView>
           </View>

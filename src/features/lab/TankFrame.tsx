@@ -28,7 +28,7 @@ export function TankFrame(): ReactElement {
   const [targetFrame, setTargetFrame] = useState<ViewRectangle | null>(null);
   const currentFrame = useRef<ViewRectangle | null>(null);
   const railWidth = useHasToolRail() ? MIN_TOUCH_SIZE + spacing.xs : 0;
-  useToastAnchor('top', (targetFrame?.y ?? 0) + spacing.md, useLabLayout().sideColumnWidth + railWidth);
+  useToastAnchor('top', (targetFrame?.y ?? 0) + spacing.xl, useLabLayout().sideColumnWidth + railWidth);
 
   useEffect(() => {
     if (!targetFrame) return;

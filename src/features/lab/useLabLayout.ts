@@ -7,7 +7,7 @@ const COLUMN_WIDTH = 430;
 const MIN_COLUMN_WIDTH = 320;
 const MIN_LANDSCAPE_WIDTH = 640;
 const MIN_REGULAR_HEIGHT = 720;
-/** Beside a side column, a lower window has no room for a row of tools. */
+/** A lower window, such as a phone's browser in landscape, has no room for a row of tools or a bottom sheet. */
 const MIN_TOOL_ROW_HEIGHT = 500;
 
 /** The sizes of the live values panel. Each table fits six rows, so the stir row does not change its height. */
@@ -48,7 +48,7 @@ interface LabLayout {
 
 export function useLabLayout(): LabLayout {
   const { isWide, width, height, scale, fontScale } = useLayout();
-  const hasSideColumn = isWide || (width >= MIN_LANDSCAPE_WIDTH && width > height);
+  const hasSideColumn = isWide || (width >= MIN_LANDSCAPE_WIDTH && height < MIN_TOOL_ROW_HEIGHT);
   const preferredWidth = COLUMN_WIDTH * scale * Math.max(1, fontScale);
   const sideColumnWidth = hasSideColumn ? Math.round(clampNumber(0.42 * width, MIN_COLUMN_WIDTH, preferredWidth)) : 0;
   const panelWidth = sideColumnWidth || width;

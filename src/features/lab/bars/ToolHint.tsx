@@ -8,8 +8,9 @@ import { useControl, useReadout } from '../labContext';
 import { useHasToolRail } from '../useLabLayout';
 
 function selectHint({ tool, usedTools, probes, isPlaying }: SimulationControls): Tool | 'paused' | null {
-  if (tool !== 'orbit' && !isPlaying && probes.length === 0) return 'paused';
-  return usedTools.includes(tool) || (tool === 'orbit' && probes.length > 0) ? null : tool;
+  if (usedTools.includes(tool)) return null;
+  if (tool === 'orbit') return probes.length > 0 ? null : tool;
+  return isPlaying ? tool : 'paused';
 }
 
 /** One line about the selected tool, until it has been used. */

@@ -27,7 +27,7 @@ export function ArrowScaleProvider({ children }: { readonly children: ReactNode 
     const magnitudes = (measurements[0]?.probes ?? []).flatMap((reading) =>
       reading ? keys.map((key) => computeLength(getAcceleration(reading, key))) : [],
     );
-    return updateArrowScale(previousScale, Math.max(0, ...magnitudes));
+    return magnitudes.length > 0 ? updateArrowScale(previousScale, Math.max(...magnitudes)) : previousScale;
   });
   if (scale !== previousScale) setPreviousScale(scale);
   return <ArrowScaleContext value={scale}>{children}</ArrowScaleContext>;

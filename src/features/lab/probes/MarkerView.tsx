@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { useTranslation } from '../../../i18n';
 import type { ArrowKey } from '../../../model/balance';
@@ -46,29 +46,31 @@ export function MarkerView({
   };
   const arrows = layOutMarker(termArrows, metrics);
   const extent = metrics.markerRadius + metrics.maxLength + 10;
-  const getOpacity = (key: ArrowKey): number => (highlightedKey && key !== highlightedKey ? 0.6 : 1);
+  const getSquare = (halfSize: number): ViewStyle => ({
+    left: x - halfSize,
+    top: y - halfSize,
+    width: 2 * halfSize,
+    height: 2 * halfSize,
+  });
   return (
-    <View
-      style={[
-        styles.centered,
-        { left: x - extent, top: y - extent, width: 2 * extent, height: 2 * extent, zIndex: Number(isSelected) },
-      ]}
-    >
-      <Svg width={2 * extent} height={2 * extent} viewBox={`${-extent} ${-extent} ${2 * extent} ${2 * extent}`}>
-        {arrows.map(({ key, from, to, isTruncated }) => (
-          <Arrow
-            key={key}
-            testID={`probe-${letter}-arrow-${key}`}
-            from={from}
-            to={to}
-            color={termColors[key]}
-            strokeWidth={scale * (key === highlightedKey ? 5 : 3) * (isSecondary ? 0.55 : 1)}
-            opacity={getOpacity(key)}
-            isTruncated={isTruncated}
-            isOutlined
-          />
-        ))}
-      </Svg>
+    <>
+      <View style={[styles.centered, getSquare(extent), { zIndex: Number(isSelected) }]}>
+        <Svg width={2 * extent} height={2 * extent} viewBox={`${-extent} ${-extent} ${2 * extent} ${2 * extent}`}>
+          {arrows.map(({ key, from, to, isTruncated }) => (
+            <Arrow
+              key={key}
+              testID={`probe-${letter}-arrow-${key}`}
+              from={from}
+              to={to}
+              color={termColors[key]}
+              strokeWidth={scale * (key === highlightedKey ? 5 : 3) * (isSecondary ? 0.55 : 1)}
+              opacity={highlightedKey && key !== highlightedKey ? 0.75 : 1}
+              isTruncated={isTruncated}
+              isOutlined
+            />
+          ))}
+        </Svg>
+      </View>
       {!isSecondary &&
         arrows.map(({ key, label }) => (
           <View
@@ -76,13 +78,7 @@ export function MarkerView({
             style={[
               styles.centered,
               styles.label,
-              {
-                left: extent + label.x,
-                top: extent + label.y,
-                width: label.width,
-                height: label.height,
-                opacity: getOpacity(key),
-              },
+              { left: x + label.x, top: y + label.y, width: label.width, height: label.height },
             ]}
           >
             {key === 'stir' ? (
@@ -98,24 +94,25 @@ export function MarkerView({
         ))}
       <View
         testID={`probe-${letter}`}
-        style={[
-          styles.centered,
-          styles.marker,
-          isSelected && styles.selected,
-          { width: 2 * metrics.markerRadius, height: 2 * metrics.markerRadius },
-        ]}
+        style={[styles.centered, styles.marker, isSelected && styles.selected, getSquare(metrics.markerRadius)]}
       >
         <Text variant="caption" isBold color={isSelected ? colors.background : colors.text} maxFontScale={1}>
           {letter}
         </Text>
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   centered: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  label: { borderRadius: radii.pill, backgroundColor: colors.overlay },
-  marker: { borderRadius: radii.pill, borderWidth: 2, borderColor: colors.text, backgroundColor: colors.background },
+  label: { zIndex: 2, borderRadius: radii.pill, backgroundColor: colors.overlay },
+  marker: {
+    zIndex: 3,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.text,
+    backgroundColor: colors.background,
+  },
   selected: { borderColor: colors.background, backgroundColor: colors.text },
 });

@@ -19,7 +19,7 @@ interface ProbeFooterProps {
   readonly hasReading: boolean;
 }
 
-/** The balance sentence, ∇·u and the probe's position. */
+/** The balance sentence, ∇·u and the probe's position. Without a reading its lines are blank and keep their height. */
 export function ProbeFooter({
   probe: {
     id,
@@ -34,6 +34,9 @@ export function ProbeFooter({
   const isCorrecting = useReadout(
     (readouts) => Math.abs(selectReading(readouts, id)?.volumeCorrection ?? 0) >= MIN_VOLUME_CORRECTION,
   );
+  const note = isCorrecting
+    ? t('lab.probe.volumeCorrection')
+    : t('lab.probe.position', { x: formatFixed(x, 2), y: formatFixed(y, 2), z: formatFixed(z, 2) });
   const color = isHighlighted ? termColors.divergence : colors.muted;
   return (
     <View style={styles.footer}>
@@ -63,9 +66,7 @@ export function ProbeFooter({
           </View>
         )}
         <Text testID="probe-position" variant="caption" color={isCorrecting ? colors.warning : colors.muted} isNumeric>
-          {isCorrecting
-            ? t('lab.probe.volumeCorrection')
-            : t('lab.probe.position', { x: formatFixed(x, 2), y: formatFixed(y, 2), z: formatFixed(z, 2) })}
+          {hasReading ? note : ' '}
         </Text>
       </View>
     </View>

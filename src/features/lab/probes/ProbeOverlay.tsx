@@ -7,7 +7,7 @@ import { formatRound } from '../../../i18n/format';
 import { projectPosition } from '../../../model/camera';
 import { clampNumber } from '../../../model/vector';
 import { Arrow, colors, spacing, Text } from '../../../ui';
-import { useControl } from '../labContext';
+import { useControl, useReadout } from '../labContext';
 import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
 import { MarkerView } from './MarkerView';
 import { getProbeLetter } from './probeSelectors';
@@ -40,18 +40,21 @@ export function ProbeOverlay(): ReactElement | null {
   const probes = useControl((controls) => controls.probes);
   const frame = useFrame();
   const arrowScale = useArrowScale();
+  const hasReading = useReadout(({ measurements }) => measurements[0]?.probes.some(Boolean));
   if (probes.length === 0) return null;
   const referenceLength = clampNumber(0.19 * Math.min(frame.width, frame.height), 32, 140);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <View style={[styles.reference, { left: frame.x + spacing.sm, top: frame.y }]}>
-        <Text testID="arrow-scale" variant="caption" color={colors.muted} isNumeric maxFontScale={1.2}>
-          {formatRound(arrowScale)} {t('common.units.acceleration')}
-        </Text>
-        <Svg width={referenceLength + 2} height={10}>
-          <Arrow from={{ x: 1, y: 5 }} to={{ x: referenceLength + 1, y: 5 }} color={colors.muted} strokeWidth={1.5} />
-        </Svg>
-      </View>
+      {hasReading && (
+        <View style={[styles.reference, { left: frame.x + spacing.sm, top: frame.y }]}>
+          <Text testID="arrow-scale" variant="caption" color={colors.muted} isNumeric maxFontScale={1.2}>
+            {formatRound(arrowScale)} {t('common.units.acceleration')}
+          </Text>
+          <Svg width={referenceLength + 2} height={10}>
+            <Arrow from={{ x: 1, y: 5 }} to={{ x: referenceLength + 1, y: 5 }} color={colors.muted} strokeWidth={1.5} />
+          </Svg>
+        </View>
+      )}
       {probes.map((probe) => (
         <ProbeMarker key={probe.id} probe={probe} referenceLength={referenceLength} />
       ))}

@@ -25,8 +25,8 @@ const caseArbitrary = fc.record({
   }),
 });
 
-test('an arrow points where a small displacement along its term appears', () => {
-  fc.assert(
+test('an arrow points where a small displacement along its term appears', async () => {
+  await fc.assert(
     fc.property(caseArbitrary, ({ reading, position, projection }) => {
       const { vector } = projectTerms(reading, position, projection).find(({ key }) => key === 'gravity')!;
       const start = projectPosition(projection, position);
@@ -39,8 +39,8 @@ test('an arrow points where a small displacement along its term appears', () => 
   );
 });
 
-test('the head-to-tail chain closes on ∂u/∂t and fits its box', () => {
-  fc.assert(
+test('the head-to-tail chain closes on ∂u/∂t and fits its box', async () => {
+  await fc.assert(
     fc.property(caseArbitrary, ({ reading, position, projection }) => {
       const segments = layOutSum(projectTerms(reading, position, projection), 60, 100);
       const [lastForce, sum] = segments.slice(-2);
@@ -58,8 +58,8 @@ test('the arrow scale is round, ignores fluctuation and does not magnify noise',
   expect(updateArrowScale(10, 1e-6)).toBe(MIN_ARROW_SCALE);
 });
 
-test('the arrow scale reaches a fixed point in one update', () => {
-  fc.assert(
+test('the arrow scale reaches a fixed point in one update', async () => {
+  await fc.assert(
     fc.property(fc.constantFrom(0.05, 2, 500), fc.double({ min: 0 }), (previousScale, magnitude) => {
       const scale = updateArrowScale(previousScale, magnitude);
       expect(updateArrowScale(scale, magnitude)).toBe(scale);

@@ -18,6 +18,10 @@ test.each([
   ['Pressure balances gravity and advection.', { pressure: [0, 9.81, -4], advection: [0, 0, 4] }],
   ['Pressure balances advection.', { gravity: ZERO, pressure: [0, 0, -4], advection: [0, 0, 4.1] }],
   ['Viscosity balances advection.', { viscosity: [-1, 0, 0], advection: [0.9, 0, 0] }],
+  [
+    'Pressure balances gravity, viscosity and advection.',
+    { pressure: [0.5, 9.81, -0.7], viscosity: [-1, 0, 0], advection: [0.5, 0, 0.7] },
+  ],
   ['Viscosity slows the flow here.', { viscosity: [-0.6, 0, 0] }],
   ['Pressure turns the flow here.', { pressure: [0, 9.81, 3] }],
   ['Pressure speeds up the flow here.', { velocity: ZERO, pressure: [6, 9.81, 0] }],

@@ -14,15 +14,17 @@ export function formatPressure(pressure: number): string {
   return Math.abs(pressure) < 100 ? formatFixed(pressure, 0) : formatSignificant(pressure);
 }
 
+function formatList(items: readonly string[]): string {
+  if (items.length < 2) return items.join('');
+  return translate('lab.balance.list', { others: items.slice(0, -1).join(', '), last: items.at(-1) ?? '' });
+}
+
 export function describeBalance(reading: ProbeReading): string {
-  const {
-    kind,
-    terms: [subject, first, second],
-  } = classifyBalance(reading);
-  return translate(`lab.balance.${second ? 'steadyPair' : kind}`, {
+  const { kind, terms } = classifyBalance(reading);
+  const [subject, ...objects] = terms;
+  return translate(`lab.balance.${kind}`, {
     subject: subject ? translate(`common.terms.${subject}`) : '',
-    first: first ? translate(`lab.balance.objects.${first}`) : '',
-    second: second ? translate(`lab.balance.objects.${second}`) : '',
+    objects: formatList(objects.map((key) => translate(`lab.balance.objects.${key}`))),
     residual: formatPercent(computeHydrostaticResidual(reading), 1),
   });
 }
