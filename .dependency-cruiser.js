@@ -4,7 +4,8 @@ const FOUNDATION = ['services', 'i18n', 'model'];
 /** The other directories of src/ that each one may import. */
 const ALLOWED_IMPORTS = {
   app: ['features', 'state', 'ui', 'content', 'engine', ...FOUNDATION],
-  features: ['state', 'ui', 'content', 'engine', ...FOUNDATION],
+  features: ['state', 'ui', 'validation', 'content', 'engine', ...FOUNDATION],
+  validation: ['content', 'engine', 'model'],
   state: FOUNDATION,
   ui: FOUNDATION,
   content: FOUNDATION,

@@ -1,7 +1,5 @@
 import type { Device } from '../../src/engine/gpu/device';
-
-/** A computation that yields whenever it needs the device's next readback. */
-export type FrameTask<Result> = Generator<void, Result, void>;
+import type { FrameTask } from '../../src/validation/runCase';
 
 /** Runs `tasks` to completion. Every frame resumes each unfinished task once, and they share its readback. */
 export function runFrameTasks<Result>(device: Device, tasks: readonly FrameTask<Result>[]): Result[] {

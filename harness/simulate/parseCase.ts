@@ -14,7 +14,7 @@ import {
   timeSchema,
 } from './parameterSchema';
 import { sceneDefinitionSchema } from './sceneSchema';
-import { SLICE_FIELDS, type SimulationCase } from './simulationCase';
+import { SLICE_FIELDS, type SimulationCase } from '../../src/validation/simulationCase';
 
 const MAX_REPORTED_ERROR_COUNT = 10;
 const MAX_SLICE_COUNT = 64;

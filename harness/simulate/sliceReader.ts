@@ -3,7 +3,7 @@ import { createUniforms } from '../../src/engine/gpu/uniforms';
 import type { Solver } from '../../src/engine/simulationTypes';
 import { TANK_SIZE } from '../../src/model/physics';
 import { AXES } from '../../src/model/sceneDefinition';
-import { SLICE_FIELDS, type SliceField, type SliceRequest } from './simulationCase';
+import { SLICE_FIELDS, type SliceField, type SliceRequest } from '../../src/validation/simulationCase';
 
 const FIELD_EXPRESSIONS: Record<SliceField, string> = {
   fraction: 'readFraction(cell)',

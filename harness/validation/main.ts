@@ -3,6 +3,7 @@ import { FILTER_OPTIONS, filterByName, parseGridSizes } from '../browser/filters
 import { runCommand, runInBrowser } from '../browser/runCommand';
 import { createCaseRunner, type CaseRunner } from '../simulate/caseRunner';
 import { VALIDATION_CASES } from './cases';
+import { formatCheck } from './checkText';
 import { formatResultTable, type CheckResult } from './table';
 import { createValidationContext, type ValidationCase, type ValidationContext } from './validationCase';
 
@@ -12,10 +13,12 @@ async function runValidationCase(
   context: ValidationContext,
 ): Promise<CheckResult[]> {
   const startTime = performance.now();
-  const checks = await runChecks(context).catch((error: Error) => {
-    console.error(error.message);
-    return [{ quantity: 'Run', limit: 'no error', measured: 'error', isPassed: false }];
-  });
+  const checks = await runChecks(context)
+    .then((results) => results.map(formatCheck))
+    .catch((error: Error) => {
+      console.error(error.message);
+      return [{ quantity: 'Run', limit: 'no error', measured: 'error', isPassed: false }];
+    });
   console.error(`${name}, ${context.gridSize}³ (${((performance.now() - startTime) / 1000).toFixed(1)} s)`);
   for (const { isPassed, quantity, measured, limit } of checks) {
     console.error(`  ${isPassed ? 'ok    ' : 'FAILED'} ${quantity}: ${measured}, limit ${limit}`);

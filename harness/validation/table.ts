@@ -1,8 +1,8 @@
 import { markdownTable } from 'markdown-table';
 import type { GridSize } from '../../src/model/physics';
-import type { Check } from './check';
+import type { CheckText } from './checkText';
 
-export interface CheckResult extends Check {
+export interface CheckResult extends CheckText {
   readonly caseName: string;
   readonly gridSize: GridSize;
 }

@@ -1,18 +1,18 @@
 import type { GridSize } from '../../src/model/physics';
+import type { Check } from '../../src/validation/check';
+import type { CaseSetup, Sample } from '../../src/validation/simulationCase';
+import {
+  createContext,
+  type CaseInput,
+  type ValidationContext as BaseContext,
+} from '../../src/validation/validationContext';
 import type { CaseRunner } from '../simulate/caseRunner';
 import { parseCase } from '../simulate/parseCase';
-import type { CaseSetup, Sample, SimulationCase } from '../simulate/simulationCase';
-import type { Check } from './check';
 
-export type CaseInput = Omit<SimulationCase, 'gridSize'>;
-export type { CaseSetup };
+export type { CaseInput, CaseSetup };
 
 /** The simulate command's runner, bound to one grid size. */
-export interface ValidationContext {
-  readonly gridSize: GridSize;
-  readonly simulateCase: <const Times extends readonly number[]>(
-    input: CaseSetup & { readonly sampleTimes: Times },
-  ) => Promise<{ readonly [Index in keyof Times]: Sample }>;
+export interface ValidationContext extends BaseContext {
   /** Runs several simulations on one solver, in the same frames. */
   readonly simulateCases: (inputs: readonly CaseInput[]) => Promise<Sample[][]>;
 }
@@ -46,5 +46,5 @@ export function defineCases<Variant>(
 export function createValidationContext(runCases: CaseRunner, gridSize: GridSize): ValidationContext {
   const simulateCases: ValidationContext['simulateCases'] = (inputs) =>
     runCases(inputs.map((input) => parseCase({ gridSize, ...input })));
-  return { gridSize, simulateCases, simulateCase: async (input) => (await simulateCases([input]))[0] as never };
+  return { ...createContext(gridSize, async (input) => (await simulateCases([input])).flat()), simulateCases };
 }

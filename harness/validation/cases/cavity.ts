@@ -1,9 +1,9 @@
 import type { WallCondition } from '../../../src/model/sceneDefinition';
 import type { Point } from '../../../src/model/series';
 import type { Vec3 } from '../../../src/model/vector';
-import { checkWorstError, type Check } from '../check';
-import { getProbe } from '../samples';
-import { createPool, FREE_SLIP, PERIODIC } from '../scenes';
+import { checkWorstError, type Check } from '../../../src/validation/check';
+import { getProbe } from '../../../src/validation/samples';
+import { createPool, FREE_SLIP, PERIODIC } from '../../../src/validation/scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 const REYNOLDS_NUMBER = 100;

@@ -1,8 +1,8 @@
 import { createRange } from '../../../src/model/series';
 import { computeLength, scaleVector, subtractVectors, type Vec3 } from '../../../src/model/vector';
-import { checkWorstError, type Check } from '../check';
-import { getProbe } from '../samples';
-import { createPool, FREE_SLIP, NO_SLIP, PERIODIC } from '../scenes';
+import { checkWorstError, type Check } from '../../../src/validation/check';
+import { getProbe } from '../../../src/validation/samples';
+import { createPool, FREE_SLIP, NO_SLIP, PERIODIC } from '../../../src/validation/scenes';
 import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
 
 const MODE_NUMBERS = createRange(1, 200, 1).map(Math.round);

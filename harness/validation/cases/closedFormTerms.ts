@@ -1,8 +1,8 @@
 import { TERM_KEYS, type ProbeReading, type TermKey } from '../../../src/model/measurements';
 import { computeLength, scaleVector, subtractVectors, type Vec3 } from '../../../src/model/vector';
-import { checkWorstError, type Check } from '../check';
-import { getProbe } from '../samples';
-import { createGravity, createTaylorGreenCell, TAYLOR_GREEN_EIGENVALUE } from '../scenes';
+import { checkWorstError, type Check } from '../../../src/validation/check';
+import { getProbe } from '../../../src/validation/samples';
+import { createGravity, createTaylorGreenCell, TAYLOR_GREEN_EIGENVALUE } from '../../../src/validation/scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 /** Off the grid points, and away from the zeros of every term. */

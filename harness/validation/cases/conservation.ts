@@ -1,41 +1,6 @@
-import { DEFAULT_PHYSICS, DENSITY } from '../../../src/model/physics';
-import { createRange, getElement } from '../../../src/model/series';
-import { computeDotProduct } from '../../../src/model/vector';
-import { checkWorstError, type Check } from '../check';
-import { createBlock, createGravity, SLAB_SCENE } from '../scenes';
-import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
-
-interface Variant extends CaseSetup {
-  /** Simulated seconds. */
-  readonly duration?: number;
-}
-
-async function checkConservation(context: ValidationContext, { duration = 10, ...setup }: Variant): Promise<Check[]> {
-  const { gravity = DEFAULT_PHYSICS.gravity } = setup;
-  const samples = await context.simulateCase({
-    ...setup,
-    trackExtremes: true,
-    sampleTimes: createRange(0, duration, 0.5),
-  });
-  const computeVolumeError = (volume = NaN): number => volume / getElement(samples, 0).volume - 1;
-  const volumeErrors = samples
-    .flatMap(({ extremes }) => [extremes?.minVolume, extremes?.maxVolume])
-    .map(computeVolumeError);
-  // Kinetic plus potential energy in J, with the potential zero on the floor.
-  const energies = samples.map(
-    ({ kineticEnergy, volume, centerOfMass }) =>
-      kineticEnergy - DENSITY * volume * computeDotProduct(gravity, centerOfMass),
-  );
-  const energyGains = energies.map(
-    (energy, index) => (energy - Math.min(...energies.slice(0, index + 1))) / getElement(energies, 0),
-  );
-  return [
-    checkWorstError(`Worst volume error over ${duration} s`, volumeErrors, 1),
-    checkWorstError('Final volume error', [computeVolumeError(getElement(samples, -1).volume)], 0.2),
-    // Potential energy grows with the square of a pool's volume, so this is the final volume limit as an energy.
-    checkWorstError('Largest gain of mechanical energy', energyGains, 0.4),
-  ];
-}
+import { checkConservation } from '../../../src/validation/conservation';
+import { createBlock, createGravity, SLAB_SCENE } from '../../../src/validation/scenes';
+import { defineCases } from '../validationCase';
 
 export const CONSERVATION_CASES = defineCases('Conservation', checkConservation, [
   { name: 'dam break', scene: SLAB_SCENE, isQuick: true },

@@ -1,6 +1,6 @@
 import { findZeroCrossings, getElement, interpolatePoints, type Point } from '../../../src/model/series';
-import { checkWorstError, type Check } from '../check';
-import { createBlock, createGravity, FREE_SLIP_WALLS } from '../scenes';
+import { checkWorstError, type Check } from '../../../src/validation/check';
+import { createBlock, createGravity, FREE_SLIP_WALLS } from '../../../src/validation/scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 /**

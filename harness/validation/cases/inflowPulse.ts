@@ -1,8 +1,8 @@
 import { TANK_CENTER } from '../../../src/model/physics';
 import type { InflowPulse } from '../../../src/model/sceneDefinition';
-import { checkRelativeError, checkWorstError, type Check } from '../check';
-import { getProbe } from '../samples';
-import { createTunnel } from '../scenes';
+import { checkRelativeError, checkWorstError, type Check } from '../../../src/validation/check';
+import { getProbe } from '../../../src/validation/samples';
+import { createTunnel } from '../../../src/validation/scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 interface Variant extends InflowPulse {

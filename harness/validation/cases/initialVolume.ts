@@ -1,6 +1,6 @@
 import type { SceneDefinition, Shape } from '../../../src/model/sceneDefinition';
-import { checkRelativeError, type Check } from '../check';
-import { createBlock, createPool } from '../scenes';
+import { checkRelativeError, type Check } from '../../../src/validation/check';
+import { createBlock, createPool } from '../../../src/validation/scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 const SPHERE: Shape = { shape: 'sphere', center: [0.47, 0.4, 0.55], radius: 0.3 };

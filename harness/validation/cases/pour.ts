@@ -1,8 +1,8 @@
 import { DENSITY, EARTH_GRAVITY, MAX_POUR_VOLUME, POUR_RADIUS, POUR_SPEED } from '../../../src/model/physics';
 import type { SceneDefinition } from '../../../src/model/sceneDefinition';
-import { checkAtLeast, checkRelativeError, checkWorstError, type Check } from '../check';
-import { getProbe } from '../samples';
-import { createBlock, createGravity, createPool } from '../scenes';
+import { checkAtLeast, checkRelativeError, checkWorstError, type Check } from '../../../src/validation/check';
+import { getProbe } from '../../../src/validation/samples';
+import { createBlock, createGravity, createPool } from '../../../src/validation/scenes';
 import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
 
 /** m³/s. */

@@ -1,6 +1,6 @@
-import { checkAtLeast, checkAtMost, checkWorstError, type Check } from '../check';
-import { getPeakSpeed } from '../samples';
-import { createPool, SLAB_SCENE } from '../scenes';
+import { checkAtLeast, checkAtMost, checkWorstError, type Check } from '../../../src/validation/check';
+import { getPeakSpeed } from '../../../src/validation/samples';
+import { createPool, SLAB_SCENE } from '../../../src/validation/scenes';
 import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
 
 /** m/s. A fall through the whole tank reaches 4.4 m/s. */

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createRange, getElement } from '../../../src/model/series';
-import { checkAtMost, type Check } from '../check';
-import { createBlock } from '../scenes';
+import { checkAtMost, type Check } from '../../../src/validation/check';
+import { createBlock } from '../../../src/validation/scenes';
 import { defineCases, type CaseInput, type ValidationContext } from '../validationCase';
 
 const END_TIME = 0.4;

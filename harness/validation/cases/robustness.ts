@@ -1,8 +1,8 @@
 import type { ParameterEvent } from '../../../src/model/sceneDefinition';
 import { createRange } from '../../../src/model/series';
 import { scaleVector } from '../../../src/model/vector';
-import { checkRelativeError, checkWorstError, type Check } from '../check';
-import { createGravity, createPool } from '../scenes';
+import { checkRelativeError, checkWorstError, type Check } from '../../../src/validation/check';
+import { createGravity, createPool } from '../../../src/validation/scenes';
 import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
 
 interface Variant extends CaseSetup {

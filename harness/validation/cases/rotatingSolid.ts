@@ -1,8 +1,8 @@
 import { DENSITY, TANK_CENTER } from '../../../src/model/physics';
 import { getElement, interpolatePoints, type Point } from '../../../src/model/series';
-import { checkRelativeError, checkWorstError, type Check } from '../check';
-import { getProbe } from '../samples';
-import { createGravity, createPool, FREE_SLIP_WALLS } from '../scenes';
+import { checkRelativeError, checkWorstError, type Check } from '../../../src/validation/check';
+import { getProbe } from '../../../src/validation/samples';
+import { createGravity, createPool, FREE_SLIP_WALLS } from '../../../src/validation/scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 const VISCOSITY = 1e-2;

@@ -2,9 +2,9 @@ import { TANK_CENTER } from '../../../src/model/physics';
 import type { SceneDefinition } from '../../../src/model/sceneDefinition';
 import { createRange, findZeroCrossings, type Point } from '../../../src/model/series';
 import { addVectors, scaleVector, type Vec3 } from '../../../src/model/vector';
-import { checkRelativeError, checkWorstError, type Check } from '../check';
-import { getProbe } from '../samples';
-import { createTunnel } from '../scenes';
+import { checkRelativeError, checkWorstError, type Check } from '../../../src/validation/check';
+import { getProbe } from '../../../src/validation/samples';
+import { createTunnel } from '../../../src/validation/scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 /** Wake length over diameter, by Reynolds number: Johnson and Patel 1999, J. Fluid Mech. 378, 19. */

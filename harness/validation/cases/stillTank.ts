@@ -1,6 +1,6 @@
-import type { Check } from '../check';
-import { checkRest } from '../restChecks';
-import { createGravity, createPool } from '../scenes';
+import type { Check } from '../../../src/validation/check';
+import { checkRest } from '../../../src/validation/restChecks';
+import { createGravity, createPool } from '../../../src/validation/scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 interface Variant {

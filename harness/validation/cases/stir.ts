@@ -1,10 +1,10 @@
 import { MAX_STIR_SPEED } from '../../../src/model/physics';
 import type { TimedCommand } from '../../../src/model/sceneDefinition';
 import { computeDotProduct, computeLength, normalizeVector, type Vec3 } from '../../../src/model/vector';
-import { checkAtLeast, checkAtMost, checkBetween, type Check } from '../check';
-import { checkRest } from '../restChecks';
-import { getProbe } from '../samples';
-import { createPool } from '../scenes';
+import { checkAtLeast, checkAtMost, checkBetween, type Check } from '../../../src/validation/check';
+import { checkRest } from '../../../src/validation/restChecks';
+import { getProbe } from '../../../src/validation/samples';
+import { createPool } from '../../../src/validation/scenes';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 const INTERVAL = { startTime: 0, endTime: 0.3 };

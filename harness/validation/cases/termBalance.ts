@@ -1,8 +1,8 @@
 import { DEFAULT_PHYSICS } from '../../../src/model/physics';
 import { addVectors, scaleVector, subtractVectors, type Vec3 } from '../../../src/model/vector';
-import { checkAtLeast, checkWorstError, type Check } from '../check';
-import { getProbe, normalizeByGravity } from '../samples';
-import { createGravity, SLAB_SCENE } from '../scenes';
+import { checkAtLeast, checkWorstError, type Check } from '../../../src/validation/check';
+import { getProbe, normalizeByGravity } from '../../../src/validation/samples';
+import { createGravity, SLAB_SCENE } from '../../../src/validation/scenes';
 import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
 
 const PROBES = [0.05, 0.19, 0.52, 0.83].flatMap((x) =>

@@ -1,7 +1,7 @@
 import { DEFAULT_PHYSICS, EARTH_GRAVITY, TANK_CENTER } from '../../../src/model/physics';
 import { normalizeVector, scaleVector, type Vec3 } from '../../../src/model/vector';
-import type { Check } from '../check';
-import { checkRest } from '../restChecks';
+import type { Check } from '../../../src/validation/check';
+import { checkRest } from '../../../src/validation/restChecks';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 interface Variant {

@@ -4,9 +4,15 @@ import { EARTH_GRAVITY } from '../../../src/model/physics';
 import { DEFAULT_SIM_PARAMS } from '../../../src/model/simParams';
 import { TERM_PAGE_KEYS, type TermPageKey } from '../../../src/model/termPageKey';
 import { computeDotProduct, computeLength, normalizeVector, subtractVectors } from '../../../src/model/vector';
-import type { Sample } from '../../simulate/simulationCase';
-import { checkAtLeast, checkAtMost, checkRelativeError, checkWorstError, type Check } from '../check';
-import { getProbe } from '../samples';
+import type { Sample } from '../../../src/validation/simulationCase';
+import {
+  checkAtLeast,
+  checkAtMost,
+  checkRelativeError,
+  checkWorstError,
+  type Check,
+} from '../../../src/validation/check';
+import { getProbe } from '../../../src/validation/samples';
 import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
 
 const MOON_GRAVITY = 1.62;

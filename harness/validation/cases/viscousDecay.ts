@@ -1,21 +1,17 @@
 import { DEFAULT_PHYSICS } from '../../../src/model/physics';
 import type { WaveMode } from '../../../src/model/sceneDefinition';
-import { checkBetween, checkRelativeError, type Check } from '../check';
-import { createGravity, createTaylorGreenCell, FREE_SLIP, TAYLOR_GREEN_EIGENVALUE } from '../scenes';
+import { checkBetween, type Check } from '../../../src/validation/check';
+import {
+  createGravity,
+  createTaylorGreenCell,
+  FREE_SLIP,
+  TAYLOR_GREEN_EIGENVALUE,
+} from '../../../src/validation/scenes';
+import { checkViscousDecay, measureDecayRate } from '../../../src/validation/viscousDecay';
 import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
 
 /** The lowest Stokes eigenvalue of a unit square with no-slip sides, in 1/m². */
 const STOKES_EIGENVALUE = 52.345;
-
-interface DecayInput extends CaseSetup {
-  readonly sampleTimes: readonly [start: number, end: number];
-}
-
-/** The decay rate of speed in 1/s, which is half that of kinetic energy. */
-async function measureDecayRate(context: ValidationContext, input: DecayInput): Promise<number> {
-  const [start, end] = await context.simulateCase(input);
-  return Math.log(start.kineticEnergy / end.kineticEnergy) / (2 * (end.time - start.time));
-}
 
 /** The cell at 0.5 m/s under a free surface, whose shape matches the pressure ρU² (cos 2πx + cos 2πz) / 4. */
 function createOpenCell(depth: number, gravity: number): CaseSetup {
@@ -36,18 +32,6 @@ async function checkNumericalViscosity(context: ValidationContext, setup: CaseSe
   const rate = await measureDecayRate(context, { ...setup, viscosity, sampleTimes: [0, 3] });
   // Below −viscosity, the kinetic energy would grow.
   return [checkBetween('Apparent ν minus set ν', rate / TAYLOR_GREEN_EIGENVALUE - viscosity, -viscosity, 1e-4, 'm²/s')];
-}
-
-interface DecayVariant extends DecayInput {
-  readonly eigenvalue?: number;
-}
-
-async function checkViscousDecay(
-  context: ValidationContext,
-  { eigenvalue = TAYLOR_GREEN_EIGENVALUE, viscosity = 1e-2, ...input }: DecayVariant,
-): Promise<Check[]> {
-  const rate = await measureDecayRate(context, { ...input, viscosity });
-  return [checkRelativeError('Decay rate', rate, eigenvalue * viscosity, 5, '/s')];
 }
 
 export const VISCOUS_DECAY_CASES = [

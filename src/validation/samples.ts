@@ -1,6 +1,6 @@
-import type { ProbeReading } from '../../src/model/measurements';
-import { computeLength, type Vec3 } from '../../src/model/vector';
-import type { Sample } from '../simulate/simulationCase';
+import type { ProbeReading } from '../model/measurements';
+import { computeLength, type Vec3 } from '../model/vector';
+import type { Sample } from './simulationCase';
 
 /** Throws when the probe is outside the liquid. */
 export function getProbe(sample: Sample, index: number): ProbeReading {

@@ -1,8 +1,8 @@
-import type { Measurements } from '../../src/model/measurements';
-import type { GridSize, PhysicsParameters } from '../../src/model/physics';
-import type { Axis, ParameterEvent, SceneDefinition } from '../../src/model/sceneDefinition';
-import type { SceneId } from '../../src/model/sceneId';
-import type { Vec3 } from '../../src/model/vector';
+import type { Measurements } from '../model/measurements';
+import type { GridSize, PhysicsParameters } from '../model/physics';
+import type { Axis, ParameterEvent, SceneDefinition } from '../model/sceneDefinition';
+import type { SceneId } from '../model/sceneId';
+import type { Vec3 } from '../model/vector';
 
 export const SLICE_FIELDS = [
   'fraction',

@@ -15,5 +15,5 @@ test('a value that is NaN or missing fails every kind of check', () => {
 test('relative errors count in both directions', () => {
   const results = [0.94, 0.96, 1.04, 1.06].map((value) => checkRelativeError('value', value, 1, 5).isPassed);
   expect(results).toEqual([false, true, true, false]);
-  expect(checkWorstError('value', [0.01, -0.06], 5)).toMatchObject({ measured: '6%', isPassed: false });
+  expect(checkWorstError('value', [0.01, -0.06], 5)).toMatchObject({ value: 6, unit: '%', isPassed: false });
 });

@@ -1,8 +1,9 @@
-import { DEFAULT_PHYSICS, DENSITY } from '../../src/model/physics';
-import { addVectors, computeDotProduct, subtractVectors, type Vec3 } from '../../src/model/vector';
+import { DEFAULT_PHYSICS, DENSITY } from '../model/physics';
+import { addVectors, computeDotProduct, subtractVectors, type Vec3 } from '../model/vector';
 import { checkAtMost, checkWorstError, type Check } from './check';
 import { getPeakSpeed, getProbe, normalizeByGravity } from './samples';
-import type { CaseSetup, ValidationContext } from './validationCase';
+import type { CaseSetup } from './simulationCase';
+import type { ValidationContext } from './validationContext';
 
 export interface RestVariant extends CaseSetup {
   /** Simulated seconds. */

@@ -1,11 +1,13 @@
-import { SCENES } from '../../src/content/scenes';
-import { MAX_STEPS_PER_FRAME, PROBE_CAPACITY, type Simulation, type Solver } from '../../src/engine/simulationTypes';
-import type { Measurements } from '../../src/model/measurements';
-import { DEFAULT_PHYSICS } from '../../src/model/physics';
-import type { Vec3 } from '../../src/model/vector';
-import type { FrameTask } from './frameTask';
-import type { CaseSetup, Extremes, Sample, SimulationCase } from './simulationCase';
-import type { SliceReader } from './sliceReader';
+import { SCENES } from '../content/scenes';
+import { MAX_STEPS_PER_FRAME, PROBE_CAPACITY, type Simulation, type Solver } from '../engine/simulationTypes';
+import type { Measurements } from '../model/measurements';
+import { DEFAULT_PHYSICS } from '../model/physics';
+import type { Vec3 } from '../model/vector';
+import type { CaseSetup, Extremes, Sample, SimulationCase, SliceRequest } from './simulationCase';
+import type { CaseInput } from './validationContext';
+
+/** A computation that yields whenever it needs the device's next readback. */
+export type FrameTask<Result> = Generator<void, Result, void>;
 
 export function createCaseSimulation(solver: Solver, setup: CaseSetup): Simulation {
   const {
@@ -86,24 +88,24 @@ function findExtremes(states: readonly Pick<Sample, 'volume' | 'maxSpeed'>[]): E
   };
 }
 
-export function* runCase(solver: Solver, readSlice: SliceReader, simulationCase: SimulationCase): FrameTask<Sample[]> {
-  const { sampleTimes, probes = [], slices, trackExtremes, rewinds } = simulationCase;
-  const simulation = createCaseSimulation(solver, simulationCase);
-  try {
-    const samples: Sample[] = [];
-    for (const sampleTime of sampleTimes) {
-      if (rewinds) yield* advanceAndRewind(simulation, sampleTime);
-      const history = yield* advanceToTime(simulation, sampleTime, simulationCase);
-      const sample = yield* measureWithProbes(simulation, probes);
-      if (slices) simulation.bindFields();
-      samples.push({
-        ...sample,
-        slices: slices?.map(readSlice),
-        extremes: trackExtremes ? findExtremes([...samples.slice(-1), ...history, sample]) : undefined,
-      });
-    }
-    return samples;
-  } finally {
-    simulation.dispose();
+/** Takes one sample per sample time. A case with `slices` needs `readSlice`. */
+export function* sampleSimulation(
+  simulation: Simulation,
+  input: CaseInput,
+  readSlice?: (request: SliceRequest) => number[][],
+): FrameTask<Sample[]> {
+  const { sampleTimes, probes = [], slices, trackExtremes, rewinds } = input;
+  const samples: Sample[] = [];
+  for (const sampleTime of sampleTimes) {
+    if (rewinds) yield* advanceAndRewind(simulation, sampleTime);
+    const history = yield* advanceToTime(simulation, sampleTime, input);
+    const sample = yield* measureWithProbes(simulation, probes);
+    if (slices) simulation.bindFields();
+    samples.push({
+      ...sample,
+      slices: readSlice && slices?.map(readSlice),
+      extremes: trackExtremes ? findExtremes([...samples.slice(-1), ...history, sample]) : undefined,
+    });
   }
+  return samples;
 }

@@ -1,5 +1,5 @@
-import type { SceneDefinition, Shape, WallCondition } from '../../src/model/sceneDefinition';
-import type { Vec3 } from '../../src/model/vector';
+import type { SceneDefinition, Shape, WallCondition } from '../model/sceneDefinition';
+import type { Vec3 } from '../model/vector';
 
 export const NO_SLIP: WallCondition = { type: 'noSlip' };
 export const FREE_SLIP: WallCondition = { type: 'freeSlip' };
