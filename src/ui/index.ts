@@ -7,6 +7,7 @@ export { Dialog } from './Dialog';
 export { Equation } from './Equation';
 export { Icon, type IconComponent } from './Icon';
 export { Menu } from './Menu';
+export { ProgressBar } from './ProgressBar';
 export { BackButton, navigateBack, Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
 export { Slider } from './Slider';
