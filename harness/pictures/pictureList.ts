@@ -12,7 +12,7 @@ function createCenteredFrame(share: number): ViewRectangle {
 /** The color offset turns the view's background into a card's. */
 function createCardPicture(name: string, options: Partial<Picture> = {}): Picture {
   const [path, frame] = [`assets/pictures/${name}.jpg`, createCenteredFrame(0.94)];
-  return { path, width: 560, height: 320, pixelRatio: 1.6, frame, colorOffset: '#0A0D13', ...options };
+  return { path, width: 490, height: 280, pixelRatio: 1.4, frame, colorOffset: '#0A0D13', ...options };
 }
 
 function createIcon(name: string, size: number, tankShare: number): Picture {
@@ -47,7 +47,7 @@ export const PICTURE_GROUPS: readonly PictureGroup[] = [
     gridSize: 48,
     time: 1.3,
     pictures: [
-      createCardPicture('lab', { width: 1000, height: 560, frame: { x: 0.38, y: 0.01, width: 0.6, height: 1 } }),
+      createCardPicture('lab', { width: 930, height: 520, frame: { x: 0.38, y: 0.01, width: 0.6, height: 1 } }),
       createIcon('icon', 1024, 0.8),
       // Android's mask keeps a circle of 61% of the size.
       createIcon('adaptive-icon', 512, 0.52),
@@ -85,7 +85,7 @@ export const PICTURE_GROUPS: readonly PictureGroup[] = [
     pictures: [createCardPicture('incompressible', { frame: createCroppedFrame(0.2) })],
   },
   createLessonGroup('sloshing', 0, 0.55, { camera: LOW_CAMERA, frame: createCroppedFrame(0.55) }),
-  createLessonGroup('buoyancy', 0, 0, { camera: LOW_CAMERA, frame: createCroppedFrame(0.15) }),
+  createLessonGroup('buoyancy', 0, 1.6, { camera: LOW_CAMERA, frame: createCroppedFrame(0.15) }),
   createLessonGroup('noSlip', 1, 1.2, { camera: FRONT_CAMERA }),
   createLessonGroup('bernoulli', 0, 1, { camera: FRONT_CAMERA }),
   createLessonGroup('similarity', 0, 1.6, { camera: FRONT_CAMERA }),

@@ -3,7 +3,7 @@ import { DEFAULT_CAMERA } from '../../src/model/camera';
 import { SceneRun } from '../renderer/sceneRun';
 import type { Picture, PictureGroup } from './pictureTypes';
 
-const JPEG_QUALITY = 0.78;
+const JPEG_QUALITY = 0.74;
 
 function encodePicture(run: SceneRun, picture: Picture): string {
   const { width, height, pixelRatio, frame, camera = DEFAULT_CAMERA, colorOffset = 'black' } = picture;

@@ -32,13 +32,13 @@ test('in still water pressure arrows point up and gravity arrows down, at the st
 test('arrow scales follow a parameter change while paused, and do not magnify noise', async ({ startRun }) => {
   const run = await startRun({ scene: SCENES.still, display: { velocityArrows: true, termField: 'gravity' } });
   await run.evaluate((run) => run.advanceTo(0.1));
-  for (const [gravity, acceleration] of [
-    [9.81, 10],
-    [15, 10],
-    [1.62, 2],
+  for (const [gravityY, acceleration] of [
+    [-9.81, 10],
+    [-15, 10],
+    [-1.62, 2],
     [0, 0.05],
   ]) {
-    await run.evaluate(({ simulation }, gravity) => simulation.setParameters({ gravity }), [0, -gravity, 0]);
+    await run.evaluate(({ simulation }, gravity) => simulation.setParameters({ gravity }), [0, gravityY, 0]);
     await listPasses(run);
     expect(await run.evaluate(({ view }) => view.getArrowScales())).toEqual({ velocity: 0.02, acceleration });
   }
@@ -91,4 +91,19 @@ test('two views side by side look as each does alone, and every pixel is opaque'
     expect(maxError).toBeLessThanOrEqual(2);
     expect(minAlpha).toBe(255);
   }
+});
+
+test('a flooded tank shows its liquid collapse once pressure is off', async ({ startRun }) => {
+  const run = await startRun({ scene: { liquid: SCENES.sphere.liquid } });
+  const readBlue = () =>
+    run.evaluate((run, camera) => pageModule.readColors(run, camera, [[0.5, 0.92, 1]])[0][2], {
+      ...CLOSE_CAMERA,
+      zoom: 1,
+    });
+  expect(await readBlue()).toBeGreaterThan(100);
+  await run.evaluate((run) => {
+    run.simulation.setParameters({ pressureOn: false });
+    run.advanceTo(0.25);
+  });
+  expect(await readBlue()).toBeLessThan(70);
 });

@@ -32,7 +32,7 @@ const sizes = generateNumber(100, 1900);
 const frames = fc.record({ x: sizes, y: sizes, width: sizes, height: sizes });
 const coordinates = generateNumber(0.01, 0.99);
 
-test('the ray through a projected position passes through it, inside the tank', () => {
+test('the ray through a projected position passes through it, inside the tank', async () => {
   const property = fc.property(
     cameras,
     frames,
@@ -46,10 +46,10 @@ test('the ray through a projected position passes through it, inside the tank', 
       expect(intersectTank(ray).far).toBeGreaterThan(distance);
     },
   );
-  fc.assert(property, OPTIONS);
+  await fc.assert(property, OPTIONS);
 });
 
-test('the tank fits the frame at zoom 1', () => {
+test('the tank fits the frame at zoom 1', async () => {
   const property = fc.property(cameras, frames, (camera, frame) => {
     const projection = createProjection({ ...camera, zoom: 1 }, frame);
     for (const { x, y } of CORNERS.map((corner) => projectPosition(projection, corner))) {
@@ -57,7 +57,7 @@ test('the tank fits the frame at zoom 1', () => {
       expect(Math.abs((y - frame.y) / frame.height - 0.5)).toBeLessThan(0.5);
     }
   });
-  fc.assert(property, OPTIONS);
+  await fc.assert(property, OPTIONS);
 });
 
 test('the default camera fills nine tenths of the limiting side', () => {
@@ -69,14 +69,14 @@ test('the default camera fills nine tenths of the limiting side', () => {
   expect(measureSpan({ ...FRAME, height: 200 }, 'y')).toBeGreaterThan(0.9 * 200);
 });
 
-test('the basis is orthonormal and right-handed, and the eye is above the ground', () => {
+test('the basis is orthonormal and right-handed, and the eye is above the ground', async () => {
   const property = fc.property(cameras, (camera) => {
     const { right, up, forward, eye } = createProjection(camera, FRAME);
     expect([right, up, forward].map(computeLength)).toEqual(Array(3).fill(expect.closeTo(1, 9)));
     expect(computeLength(subtractVectors(computeCrossProduct(up, right), forward))).toBeLessThan(1e-9);
     expect(eye[1]).toBeGreaterThan(0);
   });
-  fc.assert(property, OPTIONS);
+  await fc.assert(property, OPTIONS);
 });
 
 test('a quarter turn of roll points the top of the tank to the right', () => {

@@ -61,7 +61,7 @@ test('pressure starts at 0 unless suction is significant', () => {
   expect(updateLegendRange(null, 'pressure', { min: -140, max: 120 }, 0)).toMatchObject({ min: -150, max: 150 });
 });
 
-test('a signed range is symmetric and contains every measurement', () => {
+test('a signed range is symmetric and contains every measurement', async () => {
   const values = fc.integer({ min: -50_000, max: 50_000 });
   const property = fc.property(fc.array(fc.tuple(values, values)), (pairs) => {
     let range = null;
@@ -71,5 +71,5 @@ test('a signed range is symmetric and contains every measurement', () => {
       expect(range.max).toBeGreaterThanOrEqual(Math.max(...pair.map(Math.abs)));
     });
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });

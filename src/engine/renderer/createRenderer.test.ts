@@ -40,7 +40,7 @@ function createRecordingRenderer() {
   const sumMebibytes = () =>
     [...targets]
       .flatMap(({ width, height, formats }) => formats.map((format) => width * height * BYTES_PER_TEXEL[format]))
-      .reduce((sum, byteCount) => sum + byteCount / 2 ** 20, 0);
+      .reduce((sum, byteCount) => Number(sum) + byteCount / 2 ** 20, 0);
   return { targets, createView, sumMebibytes };
 }
 

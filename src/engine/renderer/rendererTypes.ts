@@ -50,7 +50,7 @@ export interface DrawOptions {
   readonly display: DisplayOptions;
 }
 
-/** The magnitude of an arrow of ARROW_UNIT_LENGTH: 1, 2 or 5 times a power of ten. Null while no such arrow is drawn. */
+/** The magnitude of an arrow of ARROW_UNIT_LENGTH: 1, 2 or 5 times a power of ten. Null while none is drawn. */
 export interface ArrowScales {
   /** m/s. */
   readonly velocity: number | null;

@@ -50,12 +50,13 @@ void main() {
   vec3 jacobian = vec3(1, 1, 0) + 0.25 * min(column.x, 0.16) * curvature;
   float areaRatio = jacobian.x * jacobian.y - jacobian.z * jacobian.z;
   float brightness = inversesqrt(areaRatio * areaRatio + 0.0625 + 0.2 * pow(fwidth(areaRatio), 2.0));
-  light = vec4(0.25 * brightness, column.x / TANK_EDGE, column.z, 1);
+  float wetness = smoothstep(0.15, 0.6, sampleSurface(TANK_EDGE * vec3(coordinate, 0).xzy));
+  light = vec4(0.25 * brightness, column.x / TANK_EDGE, column.z, wetness);
 }`;
 
 /**
  * Returns a function that maps the light from above onto the floor. The RGBA8 target gets a quarter of the caustic
- * brightness, the depth of the water column in tank edges, and the share of the light that solids let pass.
+ * brightness, the depth of the water column in tank edges, the share of light that solids let pass, and wetness.
  */
 export function createFloorLightStage({ device, solver, glsl, ...scene }: SceneModule): (target: RenderTarget) => void {
   const columns = device.createTarget(COLUMN_MAP_SIZE, COLUMN_MAP_SIZE, 'RGBA16F');

@@ -40,7 +40,7 @@ void main() {
   cornerLayers = blurTile(cornerSource, tileOrigin, corner, 0.75);
 }`;
 
-/** The lightly blurred fraction at cell centres, and the fraction at cell corners under a 1-3-3-1 kernel, for normals. */
+/** The lightly blurred fraction at cell centres, and for normals a 1-3-3-1 blur at cell corners. */
 export const SURFACE_FORMATS = ['RGBA8', 'RGBA16F'] as const;
 
 /** Returns a function that rebuilds a view's surface volumes from `Solver.fields`. */

@@ -35,7 +35,8 @@ void main() {
   glyphSize = vec3(length(span), min(0.5 * weight, 0.7 * length(span)), 0.06 * weight);
   vec2 corner = getQuadCorner();
   float margin = glyphSize.z + 1.5;
-  glyphPoint = vec2(mix(-margin, glyphSize.x + margin, corner.x), (2.0 * corner.y - 1.0) * (0.4 * glyphSize.y + margin));
+  glyphPoint.x = mix(-margin, glyphSize.x + margin, corner.x);
+  glyphPoint.y = (2.0 * corner.y - 1.0) * (0.4 * glyphSize.y + margin);
   position = tail + corner.x * shaft;
   tint = vec4(fieldStyles[field].rgb, mix(0.25 + 0.5 * computeNearness(tail), 1.0, focus));
   vec2 point = projectToPoints(tail) + glyphPoint.x * tangent + glyphPoint.y * vec2(-tangent.y, tangent.x);
@@ -52,7 +53,7 @@ out vec4 color;
 void main() {
   float neck = glyphSize.x - glyphSize.y;
   float shaftDistance = distance(glyphPoint, vec2(clamp(glyphPoint.x, 0.0, neck), 0)) - glyphSize.z;
-  float headDistance = max(neck - glyphPoint.x, dot(vec2(glyphPoint.x - glyphSize.x, abs(glyphPoint.y)), vec2(0.4, 0.917)));
+  float headDistance = max(neck - glyphPoint.x, 0.4 * (glyphPoint.x - glyphSize.x) + 0.917 * abs(glyphPoint.y));
   vec2 coverage = clamp((vec2(0, OUTLINE_WIDTH) - min(shaftDistance, headDistance)) * pixelRatio + 0.5, 0.0, 1.0);
   vec4 outline = 0.5 * coverage.y * vec4(${formatColor(BACKGROUND_COLOR)}, 1);
   color = mix(outline, vec4(tint.rgb, 1), coverage.x) * tint.a * computeVisibility(position);

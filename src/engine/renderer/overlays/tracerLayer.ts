@@ -1,8 +1,11 @@
 import { createChangeDetector } from '../changeDetector';
 import type { LayerFactory } from '../layer';
 import type { SceneModule } from '../sceneModule';
+import { getArrowFields } from './arrowSamples';
 import { createTracerStage, TRACER_COUNT, TRAIL_POINT_COUNT } from './tracers';
 import { createTrailStage } from './tracerTrails';
+
+const OPACITY_UNDER_ARROWS = 0.4;
 
 /** Tracers cost nothing while hidden, and are seeded anew when they are shown. */
 export function createTracerLayerFactory(scene: SceneModule): LayerFactory {
@@ -23,7 +26,9 @@ export function createTracerLayerFactory(scene: SceneModule): LayerFactory {
         stateTime = time;
       },
       draw({ display, region }) {
-        if (display.tracers) drawTrails(state.current.texture, stateTime, region);
+        if (!display.tracers) return;
+        const opacity = getArrowFields(display).length > 0 ? OPACITY_UNDER_ARROWS : 1;
+        drawTrails(state.current.texture, stateTime, opacity, region);
       },
     };
   };

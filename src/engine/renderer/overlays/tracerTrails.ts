@@ -27,13 +27,13 @@ void main() {
   vec2 older = projectToPoints(readTrailPoint(tracerIndex, max(pointIndex + 1, 2)).xyz);
   vec2 tangent = normalize(newer - older + vec2(1e-3, 0));
 
-  float freshness = pointIndex == 0 ? 1.0 : max(1.0 - (float(pointIndex - 1) + trailPhase) / float(POINT_COUNT - 2), 0.0);
+  float freshness = clamp(1.0 - (float(pointIndex - 1) + trailPhase) / float(POINT_COUNT - 2), 0.0, 1.0);
   float nearness = computeNearness(point.xyz);
   float opacity = clamp(min(point.w, ${formatFloat(TRACER_LIFETIME)} - point.w) / FADE_TIME, 0.0, 1.0);
   opacity *= (isHead ? 1.0 : 0.8 * freshness) * mix(0.1 + 0.55 * nearness, 1.0, computeFocus(point.xyz, 0.15));
   opacity *= smoothstep(0.25, 0.5, sampleSurface(point.xyz)) * computeVisibility(point.xyz);
-  opacity *= step(0.0, computeWallClearance(point.xyz));
-  float radius = (isHead ? 0.075 : 0.02 + 0.022 * freshness) * sqrt(computePointsPerMetre(point.xyz));
+  opacity *= trailOpacity * step(0.0, computeWallClearance(point.xyz));
+  float radius = (isHead ? 0.021 : 0.006 + 0.007 * freshness) * pow(computePointsPerMetre(point.xyz), 0.7);
   vec2 offset = (radius + 0.5 / pixelRatio) * (2.0 * corner - 1.0) * vec2(isHead, 1);
   stroke = vec4(offset, radius, opacity);
   vec2 center = projectToPoints(clamp(point.xyz, 0.0, TANK_EDGE));
@@ -47,11 +47,11 @@ void main() {
   color = vec4(0.93, 0.98, 1, 1) * stroke.w * clamp((stroke.z - length(stroke.xy)) * pixelRatio + 0.5, 0.0, 1.0);
 }`;
 
-export type TrailStage = (state: Texture, time: number, region: DrawRegion) => void;
+export type TrailStage = (state: Texture, time: number, opacity: number, region: DrawRegion) => void;
 
 /** Returns a function that draws each tracer as a dot with a trail that narrows and fades behind it. */
 export function createTrailStage({ device, glsl, ...scene }: SceneModule): TrailStage {
-  const uniforms = createUniforms({ tracerState: 'usampler2D', trailPhase: 'float' });
+  const uniforms = createUniforms({ tracerState: 'usampler2D', trailPhase: 'float', trailOpacity: 'float' });
   const pass = device.createPass({
     name: 'drawTrails',
     uniforms: { ...scene.uniforms, ...uniforms },
@@ -61,9 +61,10 @@ export function createTrailStage({ device, glsl, ...scene }: SceneModule): Trail
     blendMode: 'premultiplied',
     isLazy: true,
   });
-  return (state, time, region) => {
+  return (state, time, opacity, region) => {
     uniforms.tracerState.texture = state;
     uniforms.trailPhase.setScalar(computeTrailPhase(time));
+    uniforms.trailOpacity.setScalar(opacity);
     pass.draw(region);
   };
 }

@@ -42,7 +42,8 @@ vec3 sampleStudio(vec3 direction) {
   radiance += vec3(1.4, 4.8, 7) * panel * smoothstep(0.62, 1.0, -0.8 * ray.z - 0.6 * ray.x);
   radiance += vec3(0.3, 3, 5) * (computeLobe(ray, KEY_LIGHT, 14.0) + computeLobe(ray, BACK_LIGHT, 22.0));
   radiance += vec3(5, 22, 38) * computeRing(ray, KEY_LIGHT, 0.88) * smoothstep(0.2, 0.8, -ray.x);
-  radiance += vec3(2.5, 12, 22) * computeRing(vec3(abs(ray.x), ray.yz), SIDE_LIGHT, 0.86) * smoothstep(-0.4, 0.3, ray.y);
+  float sideRings = computeRing(vec3(abs(ray.x), ray.yz), SIDE_LIGHT, 0.86);
+  radiance += vec3(2.5, 12, 22) * sideRings * smoothstep(-0.4, 0.3, ray.y);
   return radiance + 260.0 * (computeLobe(ray, KEY_LIGHT, 320.0) + computeLobe(ray, BACK_LIGHT, 900.0));
 }
 

@@ -1,5 +1,5 @@
 /**
- * A display volume is a row of xz tiles. A texel holds four consecutive y layers, and consecutive tiles share one layer,
+ * A display volume is a row of xz tiles. A texel holds four consecutive y layers, and adjacent tiles share one layer,
  * so one bilinear fetch interpolates trilinearly. A tile has room for the gridSize + 1 cell corners per axis.
  */
 const LAYERS_PER_TILE = 3;

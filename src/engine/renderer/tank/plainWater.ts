@@ -1,5 +1,6 @@
 import type { RenderTarget } from '../../gpu/target';
 import { createUniforms } from '../../gpu/uniforms';
+import { getArrowFields } from '../overlays/arrowSamples';
 import type { DisplayOptions } from '../rendererTypes';
 import type { SceneModule } from '../sceneModule';
 import { RIPPLE_GLSL } from '../shaders/ripples';
@@ -85,8 +86,8 @@ export function createPlainWaterStage({ device, uniforms, glsl }: SceneModule): 
     fragment: glsl + RAY_MARCH_GLSL + STUDIO_GLSL + RIPPLE_GLSL + WATER_OPTICS_GLSL + WATER_FRAGMENT,
     vertexCount: FRONT_WALL_VERTEX_COUNT,
   });
-  return ({ tracers, velocityArrows, pressureArrows, termField }, image) => {
-    const hasOverlay = tracers || velocityArrows || pressureArrows || termField !== null;
+  return (display, image) => {
+    const hasOverlay = display.tracers || getArrowFields(display).length > 0;
     decorationStrength.setScalar(hasOverlay ? OVERLAY_DECORATION_STRENGTH : 1);
     pass.draw(image);
   };

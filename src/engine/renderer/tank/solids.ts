@@ -40,7 +40,7 @@ void main() {
   float diffuse = pow(0.5 + 0.499 * dot(normal, KEY_LIGHT), 1.8);
   float specular = pow(max(dot(normal, normalize(KEY_LIGHT + toEye)), 1e-3), 70.0);
   float rim = pow(1.001 - abs(dot(normal, toEye)), 3.0);
-  float brightness = 0.05 + 0.7 * diffuse + 0.3 * specular + 0.25 * rim;
+  float brightness = (isOnGlass ? 0.22 : 1.0) * (0.05 + 0.7 * diffuse + 0.3 * specular + 0.25 * rim);
   solid = travelled < chord ? vec4(computeNearness(position), brightness, 0, 0) : vec4(0);
 }`;
 

@@ -1,4 +1,4 @@
-/** How plain water looks, in linear radiance. Needs RAY_MARCH_GLSL, STUDIO_GLSL and the uniform `decorationStrength`. */
+/** Plain water's shading, in linear radiance. Needs RAY_MARCH_GLSL, STUDIO_GLSL and `decorationStrength`. */
 export const WATER_OPTICS_GLSL = /* glsl */ `
 const vec3 ABSORPTION = vec3(7.5, 1.5, 0.55); // 1/m
 const float REFRACTIVE_INDEX = 1.33;
@@ -16,9 +16,9 @@ vec3 shadeBackdrop(vec3 origin, vec3 direction, float wetness) {
 
   float mirrorDistance = min(position.y / max(-direction.y, 1e-3), 2.0 * TANK_EDGE);
   vec2 coordinate = abs(mod((position + mirrorDistance * direction).xz / TANK_EDGE + 1.0, 2.0) - 1.0);
-  vec3 light = textureLod(floorLight, coordinate, 0.0).xyz;
+  vec4 light = textureLod(floorLight, coordinate, 0.0);
   float caustic = mix(0.25, light.x, decorationStrength);
-  vec3 floorColor = mix(vec3(0.02, 0.045, 0.09), vec3(0.09, 0.42, 0.72), smoothstep(0.0, 0.03, light.y));
+  vec3 floorColor = mix(vec3(0.016, 0.045, 0.1), vec3(0.09, 0.42, 0.72), light.w);
   floorColor *= exp(-ABSORPTION * (0.25 * light.y * TANK_EDGE + mirrorDistance));
   floorColor *= (0.42 + 1.7 * caustic + 1.5 * caustic * caustic) * mix(0.3, 1.0, light.z);
   floorColor *= 1.15 - 0.8 * dot(coordinate - 0.5, coordinate - 0.5);
@@ -32,8 +32,9 @@ vec3 shadeBackdrop(vec3 origin, vec3 direction, float wetness) {
 vec3 computeScattering(vec3 position, float thickness, float diffuse) {
   float depth = max(textureLod(floorLight, position.xz / TANK_EDGE, 0.0).y * TANK_EDGE - position.y, 0.0);
   vec3 body = mix(vec3(0.001, 0.012, 0.09), vec3(0.002, 0.11, 0.42), exp(-3.5 * depth));
-  vec3 crest = vec3(0.02, 0.52, 0.85) * pow(diffuse, 3.0) * (exp(-6.0 * thickness) - 0.85 * exp(-16.0 * thickness));
-  return crest + body * (1.0 - exp(-4.5 * thickness)) * (0.3 + 1.4 * diffuse * diffuse * diffuse);
+  vec3 crest = vec3(0.02, 0.52, 0.85) * (exp(-6.0 * thickness) - 0.85 * exp(-16.0 * thickness));
+  float lighting = diffuse * diffuse * diffuse;
+  return crest * (0.15 + 0.8 * lighting) + body * (1.0 - exp(-4.5 * thickness)) * (0.55 + 1.15 * lighting);
 }
 
 vec3 applyReflection(vec3 radiance, vec3 direction, vec3 normal, float gloss) {
@@ -45,8 +46,8 @@ vec3 applyReflection(vec3 radiance, vec3 direction, vec3 normal, float gloss) {
 
 // lace is a pattern from 0 to 1: thin foam covers only its lowest parts.
 vec3 applyFoam(vec3 radiance, float density, float lace, float diffuse, bool isOnGlass) {
-  float cover = (isOnGlass ? 0.3 : 1.0) * smoothstep(0.0, 0.8, density - 0.05 - lace);
-  return mix(radiance + vec3(0.08, 0.4, 0.5) * density * density, vec3(1.5, 2.1, 2.5) * (0.3 + diffuse), cover);
+  float cover = (isOnGlass ? 0.3 : 1.0) * smoothstep(0.0, 0.95, density - 0.05 - lace);
+  return mix(radiance + vec3(0.22, 0.8, 1.1) * density * density, vec3(1.8, 2.8, 3.5) * (0.3 + diffuse), cover);
 }
 
 float getExposure() {
