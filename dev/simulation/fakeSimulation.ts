@@ -92,7 +92,7 @@ export class FakeSimulation implements Simulation {
       isFull: false,
       kineticEnergy: 0,
       centerOfMass: [0.5, 0.25, 0.5],
-      solidForce: { pressure: ZERO_VECTOR, viscous: ZERO_VECTOR, buoyancy: ZERO_VECTOR },
+      solidForce: { pressure: ZERO_VECTOR, viscous: ZERO_VECTOR, buoyancy: 0 },
       ranges: { speed: range, pressure: range, dynamicPressure: range, vorticity: range },
       probes: Array.from({ length: probeCount }, () => null),
       probeMedia: Array.from({ length: probeCount }, () => 'air'),

@@ -22,10 +22,14 @@ export interface StepTimes {
   readonly empty: number;
 }
 
-/** True when steps of `stepTime` ms on `gridSize` keep a dam break near real time, with rendering. */
-export function holdsRealTime(gridSize: GridSize, stepTime: number): boolean {
+/** The longest step on `gridSize`, in ms, that keeps a dam break near real time with rendering. */
+export function computeStepTimeLimit(gridSize: GridSize): number {
   const stepRate = (TYPICAL_MAX_SPEED * gridSize) / (COURANT_NUMBER * TANK_SIZE);
-  return stepRate * stepTime <= 1000 * SOLVER_TIME_SHARE;
+  return (1000 * SOLVER_TIME_SHARE) / stepRate;
+}
+
+export function holdsRealTime(gridSize: GridSize, stepTime: number): boolean {
+  return stepTime <= computeStepTimeLimit(gridSize);
 }
 
 export function selectGridSize({ scene, empty }: StepTimes): GridSize {
@@ -35,7 +39,7 @@ export function selectGridSize({ scene, empty }: StepTimes): GridSize {
 }
 
 /** Returns ms per step. The GPU must be idle, as it is after a readback. */
-function timeSteps({ device }: Engine, simulation: Simulation, stepCount: number, clock: Clock): number {
+export function timeSteps({ device }: Engine, simulation: Simulation, stepCount: number, clock: Clock): number {
   const startTime = clock.getTime();
   for (let index = 0; index < stepCount; index++) simulation.advanceStep();
   simulation.requestMeasurements('clock');

@@ -1,10 +1,12 @@
 import { GLView } from 'expo-gl';
-import { Component, type ReactElement, type ReactNode } from 'react';
+import { Component, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewProps } from 'react-native';
 import { ContextLostError } from '../../engine/runtime/runtime';
 import type { ViewContext } from '../../services/graphics';
 import { useServices } from '../../services/services';
 
+/** Phones have no callback for a context that fails to start. In ms. */
+const CONTEXT_TIMEOUT = 10_000;
 /** A module constant, because GLView recreates its context for each new object. */
 const CONTEXT_ATTRIBUTES: WebGLContextAttributes = {
   alpha: false,
@@ -38,13 +40,21 @@ class SurfaceErrorBoundary extends Component<BoundaryProps, { hasFailed: boolean
 interface GraphicsSurfaceProps extends Pick<ViewProps, 'onLayout'> {
   /** Called again, with a new context, when Android shows a screen that was covered. */
   readonly onContextCreate: (gl: ViewContext) => void;
-  /** Receives a ContextLostError when a browser has lost the context. Phones report no failures. */
+  /** Receives a ContextLostError when a browser has lost the context, and another error when none starts. */
   readonly onFailure: (error: unknown) => void;
 }
 
 /** A GLView that fills its parent. */
 export function GraphicsSurface({ onContextCreate, onFailure, onLayout }: GraphicsSurfaceProps): ReactElement {
   const { graphics } = useServices();
+  const hasContext = useRef(false);
+  const checkContext = useEffectEvent(() => {
+    if (!hasContext.current) onFailure(new Error(`no GL context after ${CONTEXT_TIMEOUT} ms`));
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => checkContext(), CONTEXT_TIMEOUT);
+    return () => clearTimeout(timer);
+  }, []);
   const browserProps = Platform.select({
     web: { webglContextAttributes: CONTEXT_ATTRIBUTES, onContextLost: () => onFailure(new ContextLostError()) },
   });
@@ -54,7 +64,10 @@ export function GraphicsSurface({ onContextCreate, onFailure, onLayout }: Graphi
         style={StyleSheet.absoluteFill}
         msaaSamples={0}
         onLayout={onLayout}
-        onContextCreate={(gl) => onContextCreate(graphics.prepareContext(gl))}
+        onContextCreate={(gl) => {
+          hasContext.current = true;
+          onContextCreate(graphics.prepareContext(gl));
+        }}
         {...browserProps}
       />
     </SurfaceErrorBoundary>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useTranslation } from '../../i18n';
-import { Button, colors, Icon, radii, spacing, Text } from '../../ui';
+import { Button, colors, Icon, ProgressBar, spacing, Text } from '../../ui';
 import type { SimulationController } from './controllerTypes';
 
 interface StatusOverlayProps {
@@ -13,23 +13,13 @@ interface StatusOverlayProps {
 
 function CompileProgress({ controller }: Pick<StatusOverlayProps, 'controller'>): ReactElement {
   const { t } = useTranslation();
-  const percentage = useStore(controller.readouts, (state) => Math.round(100 * state.compileProgress));
+  const progress = useStore(controller.readouts, (state) => state.compileProgress);
   return (
     <>
       <Text variant="label" color={colors.muted} style={styles.text}>
         {t('simulation.preparing')}
       </Text>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('simulation.preparing')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percentage}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${percentage}%` }]} />
-      </View>
+      <ProgressBar label={t('simulation.preparing')} fraction={progress} style={styles.progress} />
     </>
   );
 }
@@ -72,6 +62,5 @@ const styles = StyleSheet.create({
   cover: { backgroundColor: colors.background },
   content: { alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.xl },
   text: { textAlign: 'center', maxWidth: 420 },
-  track: { width: 180, height: 4, borderRadius: radii.pill, backgroundColor: colors.track, overflow: 'hidden' },
-  fill: { height: '100%', backgroundColor: colors.accent },
+  progress: { width: 180 },
 });

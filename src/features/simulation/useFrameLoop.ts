@@ -8,15 +8,11 @@ import type { GridSize } from '../../model/physics';
 import { useServices } from '../../services/services';
 import { useSettings, useSettingsActions } from '../../state/settingsStore';
 import { useStorageStatus } from '../../state/userDataContext';
+import { isInBackground } from './appState';
 import { connectFrameLoop } from './connectFrameLoop';
 import type { SimulationController } from './controllerTypes';
 import { showNotice, showSlowFramesNotice } from './notices';
 import type { GraphicsContextState } from './useGraphicsContext';
-
-/** The state is `unknown` or null for a moment after launch. */
-function isInBackground(state: string | null | undefined): boolean {
-  return state === 'background' || state === 'inactive';
-}
 
 /** Runs one frame loop per context, at the quality of the settings, while the screen is in the foreground. */
 export function useFrameLoop(

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ContextLostError } from '../../engine/runtime/runtime';
 import { EMPTY_READOUTS } from '../../engine/runtime/runtimeTypes';
 import type { ViewContext } from '../../services/graphics';
@@ -6,8 +6,6 @@ import { useServices } from '../../services/services';
 import type { SimulationController, SimulationStatus } from './controllerTypes';
 import { showNotice } from './notices';
 
-/** Phones have no callback for a context that fails to start. In ms. */
-const CONTEXT_TIMEOUT = 10_000;
 /** More losses than this within LOSS_WINDOW ms count as a failure. */
 const MAX_LOSS_COUNT = 3;
 const LOSS_WINDOW = 60_000;
@@ -65,15 +63,6 @@ export function useGraphicsContext({ readouts }: SimulationController): Graphics
     },
     [clock, surfaceKey, clearReadouts, replaceSurface],
   );
-
-  useEffect(() => {
-    if (context) return;
-    const timer = setTimeout(
-      () => handleFailure(new Error(`no GL context after ${CONTEXT_TIMEOUT} ms`)),
-      CONTEXT_TIMEOUT,
-    );
-    return () => clearTimeout(timer);
-  }, [context, surfaceKey, handleFailure]);
 
   return { context, surfaceKey, handleContextCreate, handleFailure, replaceSurface };
 }
