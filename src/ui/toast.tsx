@@ -20,6 +20,8 @@ const KINDS = {
 } as const;
 const DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
+/** In a lower window, the area without controls has room for small text only. In points. */
+const MIN_REGULAR_HEIGHT = 620;
 /** Reanimated runs only its predefined animations in a browser. */
 const ANIMATION = { enter: FadeIn, exit: FadeOut };
 
@@ -50,7 +52,8 @@ export function useToastHeight(): number {
 }
 
 function ToastCard({ message, kind = 'info', action }: ToastOptions & { readonly message: string }): ReactElement {
-  const { scale } = useLayout();
+  const { scale, height } = useLayout();
+  const isCompact = height < MIN_REGULAR_HEIGHT;
   useEffect(() => () => useToastStore.setState({ height: 0 }), []);
   return (
     <View
@@ -58,8 +61,8 @@ function ToastCard({ message, kind = 'info', action }: ToastOptions & { readonly
       onLayout={(event) => useToastStore.setState({ height: event.nativeEvent.layout.height })}
     >
       <View role="alert" style={[styles.card, { maxWidth: 460 * scale }]}>
-        <Icon {...KINDS[kind]} />
-        <Text variant="label" maxFontScale={1.4} style={styles.message}>
+        {!(isCompact && action) && <Icon {...KINDS[kind]} />}
+        <Text variant={isCompact ? 'caption' : 'label'} maxFontScale={isCompact ? 1.2 : 1.4} style={styles.message}>
           {message}
         </Text>
         {action && (
@@ -117,5 +120,5 @@ const styles = StyleSheet.create({
     borderColor: colors.track,
     backgroundColor: colors.control,
   },
-  message: { flexShrink: 1, paddingVertical: spacing.xs },
+  message: { flexShrink: 1 },
 });

@@ -53,7 +53,7 @@ test('a probe is shown and announced once, and has no numbers in a solid', async
   expect(announce.mock.calls).toEqual([[expect.stringMatching(/^Probe A\. Speed 0.00 m\/s/)]]);
 });
 
-test('the native viscosity slider is logarithmic, and its value can be typed', async () => {
+test('the native viscosity slider is logarithmic, and typed text is committed on blur and on unmount', async () => {
   await render(<ParamSlider paramKey="viscosity" />);
   const input = screen.getByLabelText('Viscosity value');
   await fireEvent(screen.getByLabelText('Viscosity'), 'valueChange', Math.fround(-3.0000001));
@@ -61,4 +61,7 @@ test('the native viscosity slider is logarithmic, and its value can be typed', a
   await fireEvent.changeText(input, '2,5e−4');
   await fireEvent(input, 'blur');
   expect(useLabStore.getState().params.viscosity).toBe(2.5e-4);
+  await fireEvent.changeText(input, '3e-4');
+  await screen.unmount();
+  expect(useLabStore.getState().params.viscosity).toBe(3e-4);
 });

@@ -21,7 +21,9 @@ export function ToolHint(): ReactElement | null {
   const hasHighlight = useLabStore(({ highlightedTerm }) => highlightedTerm !== null);
   const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
   const hasToolRail = useHasToolRail();
-  if (!hint || !isRunning || hasHighlight || isDrawerOpen) return null;
+  // The tank is then so small that the hint would cover a probe's arrows.
+  const isCrowded = useControl(({ probes }) => hasToolRail && probes.length > 0);
+  if (!hint || isCrowded || !isRunning || hasHighlight || isDrawerOpen) return null;
   return (
     <Text variant="caption" maxFontScale={1.4} style={[styles.hint, hasToolRail && styles.besideRail]}>
       {t(`lab.hints.${hint}`)}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { formatRound } from '../../../i18n/format';
@@ -45,6 +45,10 @@ export function ParamSlider({ paramKey }: { readonly paramKey: RangedParamKey })
     updateParams({ [paramKey]: clampedValue });
     setEdit({ value: clampedValue, message: clampedValue === typedValue ? undefined : rangeMessage });
   }
+
+  // On a phone, closing the drawer removes the focused input without a blur event.
+  const commitPendingText = useEffectEvent(commitText);
+  useEffect(() => () => commitPendingText(), []);
 
   return (
     <View>
