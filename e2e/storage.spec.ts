@@ -8,17 +8,25 @@ const getQuality = (page, name) => page.getByRole('radio', { name: new RegExp(`^
 const getFailureToast = (page) => page.getByText("Couldn't save — try again");
 const getNotice = (page) => page.getByTestId('storage-notice').filter({ visible: true });
 
-test('settings survive a reload, and resetting progress leaves them alone', async ({ page }) => {
+test('settings survive a reload, and "Reset progress" clears only the lessons', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Settings').click();
-  for (const control of [getQuality(page, 'High'), getHaptics(page), getKeepAwake(page)]) await control.click();
+  for (const control of [getQuality(page, 'Low'), getHaptics(page), getKeepAwake(page)]) await control.click();
+  await getButton(page, 'Back').click();
+  await page.getByTestId('lesson-swirl').click();
+  await page.getByRole('radio').first().click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByTestId('lesson-swirl')).toContainText('In progress');
+
+  await getButton(page, 'Settings').click();
   await getButton(page, 'Reset progress').click();
   await getButton(page, 'Reset').click();
   await expect(page.getByText('Lesson progress reset')).toBeVisible();
   await reloadAfterWrites(page);
-  await expect(getQuality(page, 'High')).toBeChecked();
+  await expect(getQuality(page, 'Low')).toBeChecked();
   await expect(getHaptics(page)).not.toBeChecked();
   await expect(getKeepAwake(page)).not.toBeChecked();
+  await expect(page.getByTestId('lesson-swirl')).toContainText('Not started');
 });
 
 test('a second tab asks before discarding its changes, and merges them once the first has closed', async ({
@@ -67,6 +75,27 @@ test('a reload during a write leaves the previous data, and the next write succe
 
   await expect(getQuality(page, 'High')).toBeChecked();
   await getHaptics(page).click();
+  await reloadAfterWrites(page);
+  await expect(getHaptics(page)).not.toBeChecked();
+});
+
+test('a write that exceeds the browser quota is stored by "Try again" once there is space', async ({
+  page,
+  baseURL,
+}) => {
+  const session = await page.context().newCDPSession(page);
+  await page.goto('/settings');
+  await getQuality(page, 'High').click();
+  await waitForWrites(page);
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+  // An open file keeps the space that it has reserved.
+  await page.reload();
+  await expect(getQuality(page, 'High')).toBeChecked();
+  await getHaptics(page).click();
+  await expect(getFailureToast(page)).toBeVisible();
+
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await getButton(page, 'Try again').click();
   await reloadAfterWrites(page);
   await expect(getHaptics(page)).not.toBeChecked();
 });

@@ -2,9 +2,12 @@ import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { createMemoryDatabase } from '../dev/memoryDatabase';
 import { ROUTE_PATHS } from '../scripts/routePaths';
 import { createProviders } from './createApp';
-import { common, home, settings, setups, shell } from './i18n/en';
+import { common, deviceTest, home, settings, setups, shell } from './i18n/en';
 import { createPlatformServices } from './platform/createPlatformServices';
 import { createSqliteStorage } from './storage/sqliteStorage';
+
+// expo-sensors requires this Android module on import, and jest-expo has no mock of it.
+jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
 
 async function renderRoute(initialUrl) {
   const storage = createSqliteStorage(createMemoryDatabase().openDatabase);
@@ -19,6 +22,7 @@ function getExpectedText(route) {
     lab: common.scenes.dam,
     setups: setups.empty,
     settings: settings.quality.title,
+    'device-test': deviceTest.start,
     lessons: home.lessonTitles[parameter],
     terms: common.terms[parameter],
   }[name];

@@ -13,10 +13,10 @@ export interface TryPreset {
 
 /** What "Try it" opens. The text catalog describes each experiment, and a validation case checks that description. */
 export const TRY_PRESETS: Readonly<Record<TermPageKey, TryPreset>> = {
-  dudt: { params: { scene: 'dam', speed: 0.5 }, probes: [[0.42, 0.12, 0.25]], pauseTime: 0.05 },
+  dudt: { params: { scene: 'dam', speed: 0.5 }, probes: [[0.42, 0.17, 0.2]], pauseTime: 0.05 },
   advection: {
     params: { scene: 'stir', stirStrength: 0.7, tracers: true },
-    probes: [[0.72, 0.2, 0.38]],
+    probes: [[0.63, 0.15, 0.43]],
     pauseTime: 1.2,
   },
   pressure: {

@@ -11,7 +11,7 @@ export const terms = {
         'It stands alone on the left of the equation because it is the result. Put the other four arrows head to tail and you get this one. When they cancel, the flow at that spot stays as it is.',
       ],
       experiment:
-        'A column of water is let go, and the Lab pauses a moment later. At its foot, the time change arrow points away from the column: the flow there is gaining speed. Press Step and watch the speed climb.',
+        'A column of water is let go, and the Lab pauses a moment later. At its foot, the time change arrow points down and away from the column: the flow there is gaining speed. Press Step and watch the speed climb.',
       figure: 'At one fixed spot, a short velocity arrow becomes a longer one. The time change is the difference.',
     },
     advection: {
