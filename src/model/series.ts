@@ -25,3 +25,9 @@ export function findZeroCrossings(points: readonly Point[]): number[] {
 export function interpolatePoints(points: readonly Point[], x: number): number {
   return findZeroCrossings(points.map(([pointX, pointY]) => [pointY, pointX - x]))[0] ?? NaN;
 }
+
+/** The upper median. Throws when `values` is empty. */
+export function computeMedian(values: readonly number[]): number {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return getElement(sortedValues, Math.floor(values.length / 2));
+}

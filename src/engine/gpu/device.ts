@@ -24,3 +24,8 @@ export function createDevice(gl: GraphicsContext): Device {
   runSelfTest(gl);
   return new Device(gl);
 }
+
+/** The driver's name for the GPU. Blocks, so call it before the first draw. Chromium masks it in `gl.RENDERER`. */
+export function getRendererName(gl: WebGL2RenderingContext): string {
+  return String(gl.getParameter(gl.getExtension('WEBGL_debug_renderer_info')?.UNMASKED_RENDERER_WEBGL ?? gl.RENDERER));
+}

@@ -5,6 +5,7 @@ import { useTranslation } from '../../i18n';
 import { useSettings, useSettingsActions } from '../../state/settingsStore';
 import { useStorageStatus } from '../../state/userDataContext';
 import { Card, colors, Screen, spacing, Text, Toggle } from '../../ui';
+import { DeviceTestCard } from '../deviceTest/DeviceTestCard';
 import { Section } from '../shell/Section';
 import { StorageNotice } from '../shell/StorageNotice';
 import { QualityPicker } from './QualityPicker';
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactElement {
         )}
       </Section>
       <Section title={t('settings.device')}>
+        <DeviceTestCard />
         <Card style={styles.toggles}>
           {TOGGLE_KEYS.map((key) => (
             <Toggle

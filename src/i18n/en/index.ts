@@ -7,3 +7,4 @@ export { terms } from './terms';
 export { simulation } from './simulation';
 export { lab } from './lab';
 export { lessons } from './lessons';
+export { deviceTest } from './deviceTest';

@@ -1,0 +1,1 @@
+export { DeviceTestScreen as default } from '../features/deviceTest/DeviceTestScreen';
