@@ -5,7 +5,9 @@ import type { Engine, Experiment, Probe, RuntimeControls } from './runtimeTypes'
 /** Keeps the simulations in agreement with the controls. Restarts reuse them, and so allocate no textures. */
 export class RunSet {
   runs: readonly Run[] = [];
+  /** The controls' probes, followed by their hidden probes. */
   probes: readonly Probe[] = [];
+  private probeControls: RuntimeControls | null = null;
   private resetCount: number | null = null;
   private singleStepCount = 0;
 
@@ -23,7 +25,8 @@ export class RunSet {
     return singleStepCount > this.singleStepCount;
   }
 
-  restartRuns({ experiment, probes, resetCount }: RuntimeControls, gravityDirection: Vec3 | null): void {
+  restartRuns(controls: RuntimeControls, gravityDirection: Vec3 | null): void {
+    const { experiment, resetCount } = controls;
     for (const run of this.runs.slice(experiment.runs.length)) run.dispose();
     this.runs = experiment.runs.map(({ definition, parameters }, index) => {
       const runDefinition = { definition, parameters: directGravity(parameters, gravityDirection) };
@@ -31,7 +34,7 @@ export class RunSet {
       run?.reset(runDefinition);
       return run ?? new Run(this.engine, runDefinition);
     });
-    this.setProbes(probes);
+    this.setProbes(controls);
     this.resetCount = resetCount;
     this.singleStepCount = 0;
   }
@@ -60,9 +63,18 @@ export class RunSet {
     this.singleStepCount = singleStepCount;
   }
 
-  setProbes(probes: readonly Probe[]): void {
-    this.probes = probes;
-    const positions = probes.map(({ position }) => position);
+  /** Returns whether a probe has changed. */
+  updateProbes(controls: RuntimeControls): boolean {
+    const previous = this.probeControls;
+    const hasChanged = controls.probes !== previous?.probes || controls.hiddenProbes !== previous.hiddenProbes;
+    if (hasChanged) this.setProbes(controls);
+    return hasChanged;
+  }
+
+  private setProbes(controls: RuntimeControls): void {
+    this.probeControls = controls;
+    this.probes = controls.hiddenProbes.length > 0 ? [...controls.probes, ...controls.hiddenProbes] : controls.probes;
+    const positions = this.probes.map(({ position }) => position);
     for (const { simulation } of this.runs) simulation.setProbes(positions);
   }
 }

@@ -121,11 +121,9 @@ export class Runtime {
     } else if (presenter.isRefinementDue) this.drawRuns(controls, MAX_RENDER_SCALE);
   }
 
-  private applyControls({ experiment, probes }: RuntimeControls): void {
-    if (this.runSet.updateParameters(experiment, this.host.input.sampleGravityDirection())) this.markChanged();
-    if (probes === this.runSet.probes) return;
-    this.runSet.setProbes(probes);
-    this.publisher.isStale = true;
+  private applyControls(controls: RuntimeControls): void {
+    if (this.runSet.updateParameters(controls.experiment, this.host.input.sampleGravityDirection())) this.markChanged();
+    if (this.runSet.updateProbes(controls)) this.publisher.isStale = true;
   }
 
   private markChanged(): void {

@@ -80,6 +80,8 @@ export interface RuntimeControls extends ViewSettings {
   readonly speed: PlaybackSpeed;
   /** Shared by all runs. */
   readonly probes: readonly Probe[];
+  /** Measured after `probes`, without a marker. Their ids are negative. Both lists together fit PROBE_CAPACITY. */
+  readonly hiddenProbes: readonly Probe[];
 }
 
 export interface PickRequest {

@@ -20,6 +20,7 @@ const INITIAL_CONTROLS: SimulationControls = {
   isTiltEnabled: false,
   isHapticsEnabled: true,
   probes: [],
+  hiddenProbes: [],
   selectedProbeId: null,
   viewSize: { width: 0, height: 0, pixelRatio: 1 },
   frames: [],

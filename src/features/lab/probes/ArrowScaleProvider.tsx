@@ -5,6 +5,7 @@ import { computeLength } from '../../../model/vector';
 import { useLabStore } from '../../../state/labStore';
 import { useReadout } from '../labContext';
 import { ARROW_KEYS, MIN_ARROW_SCALE, updateArrowScale } from './arrowGeometry';
+import { selectVisibleReadings } from './probeSelectors';
 
 const ArrowScaleContext = createContext(MIN_ARROW_SCALE);
 
@@ -23,9 +24,9 @@ export function ArrowScaleProvider({ children }: { readonly children: ReactNode 
   const highlightedKey = useHighlightedArrow();
   const [previousScale, setPreviousScale] = useState(MIN_ARROW_SCALE);
   const keys = highlightedKey ? [highlightedKey] : ARROW_KEYS;
-  const scale = useReadout(({ measurements }) => {
-    const magnitudes = (measurements[0]?.probes ?? []).flatMap((reading) =>
-      reading ? keys.map((key) => computeLength(getAcceleration(reading, key))) : [],
+  const scale = useReadout((readouts) => {
+    const magnitudes = selectVisibleReadings(readouts).flatMap((reading) =>
+      keys.map((key) => computeLength(getAcceleration(reading, key))),
     );
     return magnitudes.length > 0 ? updateArrowScale(previousScale, Math.max(...magnitudes)) : previousScale;
   });

@@ -10,7 +10,7 @@ import { Arrow, colors, spacing, Text } from '../../../ui';
 import { useControl, useReadout } from '../labContext';
 import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
 import { MarkerView } from './MarkerView';
-import { getProbeLetter } from './probeSelectors';
+import { getProbeLetter, selectVisibleReadings } from './probeSelectors';
 import { useFrame, useProbeArrows, useProjection } from './useProbeArrows';
 
 interface ProbeMarkerProps {
@@ -40,7 +40,7 @@ export function ProbeOverlay(): ReactElement | null {
   const probes = useControl((controls) => controls.probes);
   const frame = useFrame();
   const arrowScale = useArrowScale();
-  const hasReading = useReadout(({ measurements }) => measurements[0]?.probes.some(Boolean));
+  const hasReading = useReadout((readouts) => selectVisibleReadings(readouts).length > 0);
   if (probes.length === 0) return null;
   const referenceLength = clampNumber(0.19 * Math.min(frame.width, frame.height), 32, 140);
   return (

@@ -14,6 +14,11 @@ export function selectReading(readouts: Readouts, probeId: number): ProbeReading
   return readouts.measurements[0]?.probes[findProbeIndex(readouts, probeId)] ?? null;
 }
 
+/** The readings of the user's probes that are in the water. */
+export function selectVisibleReadings(readouts: Readouts): ProbeReading[] {
+  return readouts.probes.flatMap(({ id }) => (id < 0 ? [] : (selectReading(readouts, id) ?? [])));
+}
+
 export function selectMedium(readouts: Readouts, probeId: number): Measurements['probeMedia'][number] | 'pending' {
   return readouts.measurements[0]?.probeMedia[findProbeIndex(readouts, probeId)] ?? 'pending';
 }
