@@ -7,6 +7,8 @@ export const TANK_CENTER: Vec3 = [TANK_SIZE / 2, TANK_SIZE / 2, TANK_SIZE / 2];
 export const DENSITY = 1000;
 /** m/s². */
 export const EARTH_GRAVITY = 9.81;
+/** Of the stream past the sphere, in m/s. */
+export const DEFAULT_STREAM_SPEED = 0.5;
 /** dt = min(MAX_TIME_STEP, COURANT_NUMBER · Δx / maxSpeed), in s. */
 export const MAX_TIME_STEP = 1 / 60;
 export const COURANT_NUMBER = 0.5;

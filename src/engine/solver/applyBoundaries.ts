@@ -4,10 +4,12 @@ import type { DrawTiles, SolverContext } from './context';
 import { repeatForAxes } from './grid/cells';
 import { FACES_GLSL } from './grid/faces';
 import { SOLIDS_GLSL } from './scene/solids';
+import { SURFACE_GLSL } from './surface';
 
 const FRAGMENT = /* glsl */ `
 ${FACES_GLSL}
 ${SOLIDS_GLSL}
+${SURFACE_GLSL}
 out uvec4 faces;
 
 // The velocity sum and the count of liquid faces, then the same for liquid and spray faces.
@@ -26,8 +28,11 @@ void main() {
   faces = projected;
   bvec3 isLiquid = greaterThanEqual(projectedCodes, ivec3(FACE_LIQUID));
   if (all(isLiquid)) return;
+  // Neighbours along the surface count least: they would shift its velocity profile sideways.
+  vec3 normal = transpose(decodeNormals(uvec4(fetchWord(nextNormalField, cell, GRID_SIZE))))[0];
+  vec3 weights = 1.0 + 100.0 * normal * normal;
   mat4x3 tally = mat4x3(0.0);
-  ${repeatForAxes((_, step) => `tally += tallyFaces(cell - ${step}) + tallyFaces(cell + ${step});`)}
+  ${repeatForAxes((axis, step) => `tally += weights.${axis} * (tallyFaces(cell - ${step}) + tallyFaces(cell + ${step}));`)}
 
   // Spray does not shorten the time step, so it is held to the Courant limit.
   vec3 spray = mix(tally[2] / max(tally[3], 1.0), uintBitsToFloat(projected.xyz), equal(projectedCodes, ivec3(FACE_SPRAY)));

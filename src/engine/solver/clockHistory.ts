@@ -36,10 +36,16 @@ export class ClockHistory {
     reading.maxSpeed = reading.isFinite ? maxSpeed : NaN;
   }
 
-  /** The dt from 16 steps before `stepCount`. It is known wherever the frames ended, so choices based on it repeat. */
+  /**
+   * The mean dt of the 16 steps that end 16 steps before `stepCount`. They are known wherever the frames ended, so
+   * choices based on them repeat.
+   */
   getLaggedTimeStep(stepCount: number): number {
-    const laggedStep = stepCount - MAX_STEPS_PER_FRAME;
-    return laggedStep > 0 ? (this.durations[laggedStep % HISTORY_LENGTH] ?? 0) : MAX_TIME_STEP;
+    let sum = 0;
+    for (let step = stepCount - 2 * MAX_STEPS_PER_FRAME + 1; step <= stepCount - MAX_STEPS_PER_FRAME; step++) {
+      sum += step > 0 ? (this.durations[step % HISTORY_LENGTH] ?? 0) : MAX_TIME_STEP;
+    }
+    return sum / MAX_STEPS_PER_FRAME;
   }
 
   /** An upper bound of the time after `stepCount` steps; exact when that step has been read back. */

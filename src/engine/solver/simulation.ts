@@ -225,13 +225,14 @@ export class GpuSimulation implements Simulation {
   private planStep(): void {
     const { plan, history, issuedStepCount, solvedGravity } = this;
     const { parameters, stir, pour } = this.inputs;
+    const { gridSize } = this.workspace.context;
     const timeStep = history.getLaggedTimeStep(issuedStepCount);
     plan.movesLiquid = this.hasFreeVolume || !parameters.pressureOn;
     plan.hasForces =
       stir !== null || pour !== null || history.getLatestTime(issuedStepCount + 2) > this.script.firstStartTime;
-    plan.sweepCount = countDiffusionSweeps(parameters.viscosity, timeStep, this.workspace.context.gridSize);
+    plan.sweepCount = countDiffusionSweeps(parameters.viscosity, timeStep, gridSize);
     plan.guessScale = solvedGravity ? computeGuessScale(solvedGravity, this.appliedGravity) : 0;
-    const cycleCount = plan.guessScale === 0 ? COLD_CYCLE_COUNT : countCycles(timeStep);
+    const cycleCount = plan.guessScale === 0 ? COLD_CYCLE_COUNT : countCycles(parameters.gravity, timeStep, gridSize);
     plan.cycleCount = parameters.pressureOn ? cycleCount : 0;
   }
 

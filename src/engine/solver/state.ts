@@ -55,6 +55,7 @@ export function bindState(uniforms: SolverUniforms, { liquid, motion }: State): 
 export function bindNextState(uniforms: SolverUniforms, liquid: LiquidState, motion: MotionState): void {
   uniforms.nextFractionField.texture = liquid.fraction.texture;
   uniforms.nextLevelSetField.texture = liquid.surface.texture;
+  uniforms.nextNormalField.texture = liquid.surface.secondTexture;
   uniforms.nextVelocityField.texture = motion.velocity.texture;
   uniforms.nextPressureField.texture = motion.pressure.texture;
   uniforms.nextBlockField.texture = motion.blocks.texture;

@@ -1,4 +1,4 @@
-import { TANK_SIZE, type GridSize } from '../../model/physics';
+import { EARTH_GRAVITY, TANK_SIZE, type GridSize } from '../../model/physics';
 import { computeDotProduct, computeLength, type Vec3 } from '../../model/vector';
 
 /** What JavaScript decides for one step. */
@@ -15,8 +15,8 @@ export interface StepPlan {
 
 /** V-cycles for a solve that has no useful guess. */
 export const COLD_CYCLE_COUNT = 16;
-/** s. In a longer step, the divergence that one cycle leaves makes waves grow. */
-const MAX_SINGLE_CYCLE_TIME_STEP = 1 / 120;
+/** Above this g·dt²/Δx, the divergence that one cycle leaves makes waves grow. */
+const MAX_SINGLE_CYCLE_FALL = 0.016;
 /** Below this ν·dt/Δx², one sweep leaves about 1% of the viscous increment unresolved. */
 const MAX_FUSED_DIFFUSION_NUMBER = 0.002;
 const DIFFUSION_TOLERANCE = 0.01;
@@ -25,8 +25,10 @@ const MIN_GRAVITY_ALIGNMENT = 0.9;
 /** Scaling the guess also scales its dynamic part, which a larger ratio would turn into a kick. */
 const MAX_GUESS_SCALE = 2;
 
-export function countCycles(timeStep: number): number {
-  return timeStep > MAX_SINGLE_CYCLE_TIME_STEP ? 2 : 1;
+/** Weak gravity counts as Earth's: the long steps of a slow flow need the second cycle for its dynamic pressure. */
+export function countCycles(gravity: Vec3, timeStep: number, gridSize: GridSize): number {
+  const fall = (Math.max(computeLength(gravity), EARTH_GRAVITY) * timeStep ** 2 * gridSize) / TANK_SIZE;
+  return fall > MAX_SINGLE_CYCLE_FALL ? 2 : 1;
 }
 
 /** Chebyshev sweeps that bring the error of the implicit diffusion below DIFFUSION_TOLERANCE of its increment. */

@@ -14,6 +14,7 @@ const UNIFORM_TYPES = {
   nextVelocityField: 'usampler2D',
   nextFractionField: 'usampler2D',
   nextLevelSetField: 'usampler2D',
+  nextNormalField: 'usampler2D',
   nextPressureField: 'usampler2D',
   nextBlockField: 'usampler2D',
   // The output of the previous stage, and the velocity before and after diffusion.

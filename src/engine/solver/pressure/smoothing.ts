@@ -4,8 +4,9 @@ import { GUESS_GLSL } from './residual';
 function createSweepGlsl(kind: LevelKind): string {
   return /* glsl */ `
 ${createLevelGlsl(kind)}
-const float FIRST_SWEEP_WEIGHT = 1.3;
-const float SECOND_SWEEP_WEIGHT = 0.6;
+// Chebyshev weights for the eigenvalues from 1/3 to 2, which the coarser level cannot represent.
+const float FIRST_SWEEP_WEIGHT = 1.7;
+const float SECOND_SWEEP_WEIGHT = 0.57;
 
 ivec3 getLevelBase() {
   return ${kind === 'fine' ? 'getTileCell()' : 'getColumnBase(gl_FragCoord.xy, LEVEL_SIZE)'};
