@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { TERM_KEYS, type ScalarField, type ValueRange } from './measurements';
-import { DEFAULT_PHYSICS, EARTH_GRAVITY } from './physics';
+import { DEFAULT_PHYSICS, DEFAULT_STREAM_SPEED, EARTH_GRAVITY } from './physics';
 import { SCENE_IDS } from './sceneId';
 import { clampNumber } from './vector';
 
@@ -13,6 +13,7 @@ export const PARAM_RANGES = {
   viscosity: { min: 1e-6, max: 1e-2 },
   stirStrength: { min: 0, max: 1 },
   tankRotation: { min: -180, max: 180 },
+  streamSpeed: { min: 0, max: 2 },
 } as const satisfies Record<string, ValueRange>;
 export type RangedParamKey = keyof typeof PARAM_RANGES;
 
@@ -42,6 +43,8 @@ export const simParamsSchema = type({
   termField: type.enumerated(...TERM_FIELDS).default('none'),
   /** The `pressure` color mode omits the hydrostatic part. */
   dynamicPressure: 'boolean = false',
+  /** m/s. Applies to a scene with an inflow. */
+  streamSpeed: type.number.pipe((value) => clampParam('streamSpeed', value)).default(DEFAULT_STREAM_SPEED),
 });
 
 export type SimParams = Readonly<typeof simParamsSchema.infer>;
@@ -61,6 +64,7 @@ export const DEFAULT_SIM_PARAMS: SimParams = {
   tankRotation: 0,
   termField: 'none',
   dynamicPressure: false,
+  streamSpeed: DEFAULT_STREAM_SPEED,
 };
 
 /** The field that colors the water, or null for plain water. */

@@ -8,6 +8,7 @@ import { openDatabase } from './database';
 import { graphics } from './graphics';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
+import { labUrl } from './labUrl';
 import { motion } from './motion';
 import { sharing } from './sharing';
 
@@ -17,6 +18,7 @@ export function createPlatformServices(): Services {
     graphics,
     haptics,
     keepAwake,
+    labUrl,
     motion,
     sharing,
     storage: createSqliteStorage(openDatabase),

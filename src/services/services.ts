@@ -19,6 +19,8 @@ export interface Services {
   readonly createUuid: () => string;
   /** BCP 47 tag. */
   readonly deviceLocale: string;
+  /** The address that opens the Lab, without a query. */
+  readonly labUrl: string;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -4,10 +4,17 @@ import type { PhysicsParameters } from '../../model/physics';
 import { getColorField, type SimParams } from '../../model/simParams';
 import { useLabStore, type LabPreset } from '../../state/labStore';
 import type { SimulationController } from '../simulation/controllerTypes';
+import { followRewind } from './followRewind';
 import { SCENE_STARTUP } from './sceneStartup';
 
-function getPhysicsParameters({ gravity, viscosity, pressureOn, stirStrength }: SimParams): PhysicsParameters {
-  return { gravity: [0, -gravity, 0], viscosity, pressureOn, stirStrength };
+function getPhysicsParameters({
+  gravity,
+  viscosity,
+  pressureOn,
+  stirStrength,
+  streamSpeed,
+}: SimParams): PhysicsParameters {
+  return { gravity: [0, -gravity, 0], viscosity, pressureOn, stirStrength, streamSpeed };
 }
 
 /** Makes `controller` follow the Lab's store until the returned function is called. */
@@ -28,12 +35,14 @@ export function connectController(controller: SimulationController): () => void 
     controller.loadExperiment({
       runs: [{ definition: SCENES[params.scene], parameters: getPhysicsParameters(params) }],
       stopTime,
+      isRecorded: true,
     });
     controller.setTool(SCENE_STARTUP[params.scene].tool);
   }
 
   function startPreset(preset: LabPreset, params: SimParams): void {
     controller.setCamera(preset.camera ?? DEFAULT_CAMERA);
+    controller.setDisplay({ slice: null, colorRange: null });
     startScene(params, preset.pauseTime);
     controller.setProbes(preset.probes ?? []);
     controller.setPlaying(true);
@@ -53,7 +62,9 @@ export function connectController(controller: SimulationController): () => void 
   const unsubscribeFromReadouts = controller.readouts.subscribe(({ isFinished }, previous) => {
     if (isFinished && !previous.isFinished) controller.setStopTime(undefined);
   });
+  const unsubscribeFromTimeline = followRewind(controller);
   return () => {
+    unsubscribeFromTimeline();
     unsubscribeFromStore();
     unsubscribeFromReadouts();
   };

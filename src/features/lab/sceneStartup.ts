@@ -1,5 +1,5 @@
 import type { SceneId } from '../../model/sceneId';
-import type { SimParams } from '../../model/simParams';
+import { DEFAULT_SIM_PARAMS, type SimParams } from '../../model/simParams';
 import type { Tool } from '../simulation/controllerTypes';
 
 /** Tracers are on where clear water would hide the motion. */
@@ -14,4 +14,10 @@ export const SCENE_STARTUP: Readonly<Record<SceneId, { readonly tool: Tool; read
 export function getSceneChanges(params: SimParams, scene: SceneId): Partial<SimParams> {
   const hasUserTracers = params.tracers && !SCENE_STARTUP[params.scene].tracers;
   return { scene, tracers: SCENE_STARTUP[scene].tracers || hasUserTracers };
+}
+
+/** Gives each missing parameter the value that its scene starts with. */
+export function completeParams(params: Partial<SimParams>): SimParams {
+  const { tracers } = SCENE_STARTUP[params.scene ?? DEFAULT_SIM_PARAMS.scene];
+  return { ...DEFAULT_SIM_PARAMS, tracers, ...params };
 }

@@ -1,27 +1,23 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
-import { translate } from '../../i18n';
 import { parseLabLink, type LinkQuery } from '../../model/labLink';
-import { DEFAULT_SIM_PARAMS } from '../../model/simParams';
+import { findLinkError } from '../../model/sharedLink';
 import { loadPreset } from '../../state/labStore';
 import { showToast } from '../../ui';
-import { getSceneChanges } from './sceneStartup';
+import { describeInvalidKeys, describeLinkError } from './linkText';
+import { completeParams } from './sceneStartup';
 
 /** Loads the route's query parameters, at mount and whenever their values change. */
 export function useLabLink(): void {
   // The router returns a new object on each render.
   const serializedQuery = JSON.stringify(useLocalSearchParams());
   useEffect(() => {
-    const link = parseLabLink(JSON.parse(serializedQuery) as LinkQuery);
+    const query = JSON.parse(serializedQuery) as LinkQuery;
+    const error = findLinkError(query);
+    if (error) return showToast(describeLinkError(error), { kind: 'error' });
+    const link = parseLabLink(query);
     if (!link) return;
-    const { params, camera, invalidKeys } = link;
-    loadPreset({
-      params: { ...getSceneChanges(DEFAULT_SIM_PARAMS, params.scene ?? DEFAULT_SIM_PARAMS.scene), ...params },
-      camera,
-    });
-    if (invalidKeys.length === 0) return;
-    showToast(translate('lab.invalidLink', { count: invalidKeys.length, keys: invalidKeys.join(', ') }), {
-      kind: 'error',
-    });
+    loadPreset({ params: completeParams(link.params), camera: link.camera });
+    if (link.invalidKeys.length > 0) showToast(describeInvalidKeys(link.invalidKeys), { kind: 'error' });
   }, [serializedQuery]);
 }

@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { colors, IconButton, radii, spacing, Text, Touchable } from '../../ui';
 
 interface SetupListItemProps {
   readonly setup: SavedSetup;
+  readonly onShare: (setup: SavedSetup) => void;
   readonly onRename: (setup: SavedSetup) => void;
   readonly onDelete: (setup: SavedSetup) => void;
 }
@@ -21,6 +23,7 @@ function openSetup({ params, cameraYaw, cameraPitch, cameraZoom }: SavedSetup): 
 
 export const SetupListItem = memo(function SetupListItem({
   setup,
+  onShare,
   onRename,
   onDelete,
 }: SetupListItemProps): ReactElement {
@@ -36,6 +39,12 @@ export const SetupListItem = memo(function SetupListItem({
           {t('setups.details', { scene: t(`common.scenes.${params.scene}`), date: formatDate(createdAt) })}
         </Text>
       </Touchable>
+      <IconButton
+        variant="plain"
+        icon={Share2}
+        label={t('links.shareLabel', { name })}
+        onPress={() => onShare(setup)}
+      />
       <IconButton
         variant="plain"
         icon={Pencil}

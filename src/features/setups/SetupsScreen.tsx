@@ -1,4 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n';
@@ -10,8 +11,10 @@ import { Button, colors, Screen, spacing } from '../../ui';
 import { ConfirmDialog } from '../shell/ConfirmDialog';
 import { Message } from '../shell/Message';
 import { StorageNotice } from '../shell/StorageNotice';
+import { ImportLinkDialog } from './ImportLinkDialog';
 import { SetupListItem } from './SetupListItem';
 import { SetupNameDialog } from './SetupNameDialog';
+import { ShareSetupDialog } from './ShareSetupDialog';
 
 function EmptyList(): ReactElement | null {
   const { t } = useTranslation();
@@ -31,15 +34,26 @@ export function SetupsScreen(): ReactElement {
   const { t } = useTranslation();
   const setups = useSavedSetups();
   const { renameSetup, deleteSetup } = useSetupActions();
+  const [isImporting, setIsImporting] = useState(false);
+  const [setupToShare, setSetupToShare] = useState<SavedSetup | null>(null);
   const [setupToRename, setSetupToRename] = useState<SavedSetup | null>(null);
   const [setupToDelete, setSetupToDelete] = useState<SavedSetup | null>(null);
   return (
-    <Screen title={t('setups.title')} isScrollable={false}>
+    <Screen
+      title={t('setups.title')}
+      isScrollable={false}
+      headerAction={<Button isCompact icon={Link} label={t('links.importLink')} onPress={() => setIsImporting(true)} />}
+    >
       <FlatList
         testID="setup-list"
         data={setups}
         renderItem={({ item }) => (
-          <SetupListItem setup={item} onRename={setSetupToRename} onDelete={setSetupToDelete} />
+          <SetupListItem
+            setup={item}
+            onShare={setSetupToShare}
+            onRename={setSetupToRename}
+            onDelete={setSetupToDelete}
+          />
         )}
         ListHeaderComponent={StorageNotice}
         ListEmptyComponent={EmptyList}
@@ -47,6 +61,8 @@ export function SetupsScreen(): ReactElement {
         windowSize={7}
         contentContainerStyle={styles.content}
       />
+      {isImporting && <ImportLinkDialog onClose={() => setIsImporting(false)} />}
+      {setupToShare && <ShareSetupDialog content={setupToShare} onClose={() => setSetupToShare(null)} />}
       {setupToRename && (
         <SetupNameDialog
           title={t('setups.renameTitle')}

@@ -8,3 +8,7 @@ export { simulation } from './simulation';
 export { lab } from './lab';
 export { lessons } from './lessons';
 export { deviceTest } from './deviceTest';
+export { links } from './links';
+export { slice } from './slice';
+export { rewind } from './rewind';
+export { picture } from './picture';

@@ -73,6 +73,7 @@ export const lab = {
     viscosity: 'Viscosity',
     stirStrength: 'Stir strength',
     tankRotation: 'Tip the tank',
+    streamSpeed: 'Stream speed',
     value: '{{name}} value',
     notANumber: 'That isn’t a number. Type one like {{example}} or 1e-3.',
     outOfRange: 'The range is {{min}} to {{max}}, so the nearest value is used.',

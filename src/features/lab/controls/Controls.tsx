@@ -14,7 +14,7 @@ const TOGGLE_KEYS = ['showVel', 'showPress', 'tracers', 'pressureOn'] as const;
 /** Degrees. */
 const NAMED_ROTATIONS = { upright: 0, side: 90, inverted: 180 } as const;
 
-function ParamToggle({ paramKey }: { readonly paramKey: (typeof TOGGLE_KEYS)[number] }): ReactElement {
+export function ParamToggle({ paramKey }: { readonly paramKey: (typeof TOGGLE_KEYS)[number] }): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useLayout();
   return (
@@ -31,9 +31,11 @@ function ParamToggle({ paramKey }: { readonly paramKey: (typeof TOGGLE_KEYS)[num
 /** The content of the drawer. */
 export function Controls(): ReactElement {
   const { t } = useTranslation();
+  const hasStream = useParam('scene') === 'sphere';
   return (
     <View role="group" style={styles.controls}>
       <ControlsHeader />
+      {hasStream && <ParamSlider paramKey="streamSpeed" />}
       <View>
         <ParamSlider paramKey="gravity" />
         <ParamChips

@@ -2,19 +2,14 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { useLabStore } from '../../../state/labStore';
 import { Button, colors, Icon, spacing, Text, useLayout } from '../../../ui';
 import { SaveSetupDialog } from '../../setups/SaveSetupDialog';
-import { useControl } from '../labContext';
 import { ReynoldsButton, ReynoldsNumber } from '../reynolds/ReynoldsButton';
 import { useReynoldsRegime } from '../reynolds/useReynolds';
+import { useSetupContent } from '../useSetupContent';
 
 function CurrentSetupDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
-  const params = useLabStore((state) => state.params);
-  const { yaw, pitch, zoom } = useControl(({ camera }) => camera);
-  return (
-    <SaveSetupDialog content={{ params, cameraYaw: yaw, cameraPitch: pitch, cameraZoom: zoom }} onClose={onClose} />
-  );
+  return <SaveSetupDialog content={useSetupContent()} onClose={onClose} />;
 }
 
 /** The live Reynolds number and "Save setup". */

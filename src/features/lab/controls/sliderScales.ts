@@ -2,7 +2,7 @@ import { formatFixed, formatScientific } from '../../../i18n/format';
 import type { RangedParamKey } from '../../../model/simParams';
 
 interface SliderScale {
-  readonly unit: 'acceleration' | 'viscosity' | 'degrees' | null;
+  readonly unit: 'acceleration' | 'viscosity' | 'degrees' | 'speed' | null;
   /** In slider positions. */
   readonly step: number;
   readonly computePosition: (value: number) => number;
@@ -36,4 +36,5 @@ export const SLIDER_SCALES: Readonly<Record<RangedParamKey, SliderScale>> = {
   },
   stirStrength: createLinearScale(null, 2),
   tankRotation: createLinearScale('degrees', 0),
+  streamSpeed: createLinearScale('speed', 2),
 };

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SCENES } from '../../../content/scenes';
 import { useTranslation } from '../../../i18n';
 import { formatRound, formatScientific, formatSignificant } from '../../../i18n/format';
 import { TANK_SIZE } from '../../../model/physics';
@@ -19,7 +18,8 @@ export function ReynoldsDialog({ onClose }: { readonly onClose: () => void }): R
   const speedText = useReadout(({ measurements }) =>
     formatSignificant(Math.max(measurements[0]?.maxSpeed ?? NaN, MIN_REYNOLDS_SPEED)),
   );
-  const inflow = Object.values(SCENES[useParam('scene')].walls ?? {}).find((wall) => wall.type === 'inflow');
+  const hasStream = useParam('scene') === 'sphere';
+  const streamSpeed = useParam('streamSpeed');
   const factors = [
     { symbol: 'U', name: t('lab.reynolds.speed'), value: `${speedText} ${t('common.units.speed')}` },
     {
@@ -65,11 +65,11 @@ export function ReynoldsDialog({ onClose }: { readonly onClose: () => void }): R
           {t(`lab.reynolds.details.${regime}`)}
         </Text>
       )}
-      {inflow && (
+      {hasStream && (
         <Text variant="label" color={colors.muted}>
           {t('lab.reynolds.stream', {
-            speed: formatRound(inflow.speed),
-            value: formatSignificant(computeReynoldsNumber(inflow.speed, length, viscosity)),
+            speed: formatRound(streamSpeed),
+            value: formatSignificant(computeReynoldsNumber(streamSpeed, length, viscosity)),
           })}
         </Text>
       )}

@@ -1,0 +1,25 @@
+export const links = {
+  share: 'Share setup',
+  shareLabel: 'Share {{name}}',
+  qrCode: 'QR code of the link',
+  copy: 'Copy link',
+  send: 'Send link',
+  statuses: {
+    ready: 'Scan to open this setup.',
+    copied: 'Link copied',
+    failed: 'Couldn’t copy or send the link. Select it below and copy it.',
+  },
+  importLink: 'Import link',
+  import: 'Import',
+  field: 'Link',
+  placeholder: 'Paste a link, or a message that has one',
+  found: 'Found: {{name}}',
+  importedName: '{{scene}}, g = {{gravity}} m/s²',
+  imported: 'Setup imported',
+  errors: {
+    truncated: 'This link is cut off before its end, so it wasn’t used. Copy the whole link and try again.',
+    tooLong: 'This link is too long, so it wasn’t used. Its settings can have up to {{maxLength}} characters.',
+    textTooLong: 'This text is too long: it has over {{maxLength}} characters. Paste only the link.',
+    noLink: 'There’s no Fluid Lab link here, or it’s cut off before its settings. A link has “/lab?” in it.',
+  },
+} as const;

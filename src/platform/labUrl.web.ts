@@ -1,0 +1,1 @@
+export const labUrl = [location.origin, process.env.EXPO_BASE_URL, '/lab'].join('');
