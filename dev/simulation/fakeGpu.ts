@@ -75,6 +75,10 @@ export class FakeGpu {
         this.draws.push(options);
         this.queueWork('draw', this.renderCost * options.renderScale ** 2);
       },
+      readPicture: ({ viewport: { width, height } }) => {
+        this.calls.push('read');
+        return this.isLost ? null : { width, height, data: new Uint8Array(4 * width * height) };
+      },
       requestPick: (ray) => (pickRay = ray),
       collectPick: () => {
         const path = pickRay && intersectTank(pickRay);

@@ -1,4 +1,9 @@
-import { MAX_STEPS_PER_FRAME, type MeasurementDetail, type Simulation } from '../../src/engine/simulationTypes';
+import {
+  MAX_STEPS_PER_FRAME,
+  type MeasurementDetail,
+  type Simulation,
+  type Snapshot,
+} from '../../src/engine/simulationTypes';
 import type { Measurements } from '../../src/model/measurements';
 import { MAX_TIME_STEP, type PhysicsParameters } from '../../src/model/physics';
 import type { PourInput, SceneDefinition, StirInput } from '../../src/model/sceneDefinition';
@@ -6,6 +11,7 @@ import { ZERO_VECTOR, type Vec3 } from '../../src/model/vector';
 
 export interface FakeStep {
   readonly timeStep: number;
+  readonly parameters: PhysicsParameters;
   readonly stir: StirInput | null;
   readonly pour: PourInput | null;
 }
@@ -17,6 +23,8 @@ export class FakeSimulation implements Simulation {
   steps: FakeStep[] = [];
   probes: readonly Vec3[] = [];
   fullRequestCount = 0;
+  /** Snapshots that have not been disposed. */
+  snapshotCount = 0;
   /** Values that the following measurements report. */
   overrides: Partial<Measurements> = {};
   private stir: StirInput | null = null;
@@ -68,7 +76,7 @@ export class FakeSimulation implements Simulation {
 
   advanceStep(): void {
     const timeStep = this.getTimeStep(this.steps.length, this.parameters);
-    this.steps.push({ timeStep, stir: this.stir, pour: this.pour });
+    this.steps.push({ timeStep, parameters: this.parameters, stir: this.stir, pour: this.pour });
     this.time += timeStep;
     this.onStep();
   }
@@ -100,8 +108,19 @@ export class FakeSimulation implements Simulation {
     };
   }
 
-  saveSnapshot(): never {
-    throw new Error('FakeSimulation has no state to save');
+  saveSnapshot(): Snapshot {
+    const { parameters, stir, stirArgument, pour, time } = this;
+    const [clock, steps] = [{ ...this.clock }, [...this.steps]];
+    this.snapshotCount++;
+    return {
+      clock,
+      restore: () => {
+        Object.assign(this, { parameters, stir, stirArgument, pour, time, steps: [...steps], request: null });
+        Object.assign(this.clock, clock);
+        this.resetCount++;
+      },
+      dispose: () => void this.snapshotCount--,
+    };
   }
 
   bindFields(): void {}

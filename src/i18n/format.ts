@@ -43,8 +43,13 @@ export function formatSignificant(value: number, { digitCount = 3, noiseFloor = 
 }
 
 /** A round number without trailing zeros, for axes and legends: `0.5`, `20`, `6,000`. */
-export function formatRound(value: number): string {
-  return formatNumber(Number(value.toPrecision(3)), { maximumFractionDigits: 10 });
+export function formatRound(value: number, digitCount = 3): string {
+  return formatNumber(Number(value.toPrecision(digitCount)), { maximumFractionDigits: 10 });
+}
+
+/** `6000` or `0.25`, for a text input: `parseNumber` would read a group separator as the decimal one. */
+export function formatEditable(value: number): string {
+  return formatNumber(value, { useGrouping: false, maximumSignificantDigits: 6 });
 }
 
 /** `76%` for a `fraction` of 0.76. */

@@ -8,7 +8,12 @@ import type { ScalarField, ValueRange } from '../model/measurements';
 import { Text } from './Text';
 import { useLayout } from './useLayout';
 
-const FIELD_UNITS = { speed: 'speed', pressure: 'pressure', dynamicPressure: 'pressure', vorticity: 'rate' } as const;
+export const FIELD_UNITS = {
+  speed: 'speed',
+  pressure: 'pressure',
+  dynamicPressure: 'pressure',
+  vorticity: 'rate',
+} as const;
 
 /** The name, color map, limits and unit of the field that colors the water. */
 export function ColorLegend({ field, min, max }: ValueRange & { readonly field: ScalarField }): ReactElement {
@@ -18,8 +23,8 @@ export function ColorLegend({ field, min, max }: ValueRange & { readonly field: 
   const stops = COLOR_MAPS[field];
   const texts = {
     name: t(`lab.color.names.${field}`),
-    min: formatRound(min),
-    max: formatRound(max),
+    min: formatRound(min, 6),
+    max: formatRound(max, 6),
     unit: t(`common.units.${FIELD_UNITS[field]}`),
   };
   const textProps = { variant: 'caption', maxFontScale: 1.2, isNumeric: true, style: styles.text } as const;

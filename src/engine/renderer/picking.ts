@@ -1,4 +1,6 @@
 import { computeRayPosition, intersectTank, type Ray } from '../../model/camera';
+import { TANK_SIZE } from '../../model/physics';
+import { computeSliceDistance, projectOntoSlice, type Slice } from '../../model/slice';
 import type { ReadbackChannel } from '../gpu/readback';
 import { createUniforms } from '../gpu/uniforms';
 import type { Simulation } from '../simulationTypes';
@@ -6,8 +8,10 @@ import type { PickResult } from './rendererTypes';
 import type { SceneModule } from './sceneModule';
 import { createSolidModule } from './tank/solids';
 
+const CELLS_PER_STEP = 0.25;
+
 const PICK_FRAGMENT = /* glsl */ `
-const float PICK_STEP = 0.25 * CELL_SIZE;
+const float PICK_STEP = ${CELLS_PER_STEP} * CELL_SIZE;
 // A shorter path through the liquid is spray, and is picked only when the ray has no longer one.
 const float MIN_BODY_LENGTH = 2.0 * CELL_SIZE;
 out uvec4 result;
@@ -38,7 +42,18 @@ void main() {
   result = floatBitsToUint(vec4(pickOrigin + (longest.x + 0.5 * longest.y) * pickDirection, longest.y));
 }`;
 
-export type PickStage = (simulation: Simulation, ray: Ray, channel: ReadbackChannel) => void;
+export type PickStage = (simulation: Simulation, ray: Ray, slice: Slice | null, channel: ReadbackChannel) => void;
+
+const EMPTY_PATH = { near: 0, far: 0 };
+
+/** The distances in m between which the ray is searched. On a slice they hold one sample, which lies on the plane. */
+function findSearchPath(ray: Ray, slice: Slice | null, stepLength: number): typeof EMPTY_PATH {
+  const path = intersectTank(ray) ?? EMPTY_PATH;
+  if (!slice) return path;
+  const distance = computeSliceDistance(ray, slice);
+  const isInTank = distance >= path.near && distance <= path.far;
+  return isInTank ? { near: distance - stepLength / 2, far: distance + stepLength } : EMPTY_PATH;
+}
 
 /** Returns a function that queues a pick into a channel of one texel: the midpoint and the length of the path. */
 export function createPickStage({ device, solver }: SceneModule): PickStage {
@@ -50,8 +65,8 @@ export function createPickStage({ device, solver }: SceneModule): PickStage {
     uniforms: { ...solver.fields.uniforms, ...solidModule.uniforms, ...uniforms },
     fragment: solver.fields.glsl + solidModule.glsl + PICK_FRAGMENT,
   });
-  return (simulation, ray, channel) => {
-    const { near, far } = intersectTank(ray) ?? { near: 0, far: 0 };
+  return (simulation, ray, slice, channel) => {
+    const { near, far } = findSearchPath(ray, slice, (CELLS_PER_STEP * TANK_SIZE) / solver.gridSize);
     simulation.bindFields();
     solidModule.setShapes(simulation.definition.solids ?? []);
     uniforms.pickOrigin.setVector(computeRayPosition(ray, near));
@@ -62,7 +77,8 @@ export function createPickStage({ device, solver }: SceneModule): PickStage {
   };
 }
 
-export function decodePick({ values }: ReadbackChannel): PickResult {
+export function decodePick({ values }: ReadbackChannel, slice: Slice | null): PickResult {
   const [x = 0, y = 0, z = 0, pathLength = 0] = values;
-  return { position: pathLength > 0 ? [x, y, z] : null };
+  if (!(pathLength > 0)) return { position: null };
+  return { position: slice ? projectOntoSlice([x, y, z], slice) : [x, y, z] };
 }

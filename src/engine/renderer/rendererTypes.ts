@@ -1,6 +1,7 @@
 import type { Camera, Ray, ViewRectangle } from '../../model/camera';
 import type { ScalarField, TermKey, ValueRange } from '../../model/measurements';
 import type { PourInput, StirInput } from '../../model/sceneDefinition';
+import type { Slice } from '../../model/slice';
 import type { Vec3 } from '../../model/vector';
 import type { Viewport } from '../gpu/target';
 import type { Simulation } from '../simulationTypes';
@@ -23,6 +24,8 @@ export interface DisplayOptions {
   readonly pressureArrows: boolean;
   readonly tracers: boolean;
   readonly termField: TermKey | null;
+  /** Confines the colors, arrows and tracers to a plane. */
+  readonly slice: Slice | null;
   /** Live input, for the bubbles and spray that mark it. */
   readonly stir: StirInput | null;
   readonly pour: PourInput | null;
@@ -34,6 +37,7 @@ export const PLAIN_DISPLAY: DisplayOptions = {
   pressureArrows: false,
   tracers: false,
   termField: null,
+  slice: null,
   stir: null,
   pour: null,
 };
@@ -63,12 +67,21 @@ export interface PickResult {
   readonly position: Vec3 | null;
 }
 
-/** The display state of one simulation: surface textures, tracers and foam. No method blocks. */
+/** Opaque 8-bit RGBA pixels, top row first. */
+export interface Picture {
+  readonly width: number;
+  readonly height: number;
+  readonly data: Uint8Array;
+}
+
+/** The display state of one simulation: surface textures, tracers and foam. Only `readPicture` blocks. */
 export interface RendererView {
   /** Detects steps and resets of the simulation by itself. Tracers and foam advance in simulated time. */
   draw(options: DrawOptions): void;
-  /** Needs no `draw`. Replaces a request that has not been collected. */
-  requestPick(ray: Ray): void;
+  /** As `draw`, into a picture of the viewport's size. It is the frame's one blocking call. Null on a lost context. */
+  readPicture(options: DrawOptions): Picture | null;
+  /** Needs no `draw`. Replaces a request that has not been collected. With `slice`, only liquid on it is picked. */
+  requestPick(ray: Ray, slice?: Slice | null): void;
   /** Call after `device.readback.read`. Returns null unless a request was pending. */
   collectPick(): PickResult | null;
   /** The scales that the GPU chose in the last `draw` before `device.readback.read`. */

@@ -1,6 +1,7 @@
 import type { Projection, ViewRectangle } from '../../model/camera';
 import type { PhysicsParameters } from '../../model/physics';
 import { findPourEntry, getDownDirection } from '../../model/pour';
+import { getSliceNormal, type Slice } from '../../model/slice';
 import { computeLength, ZERO_VECTOR } from '../../model/vector';
 import type { Device } from '../gpu/device';
 import { createUniforms, type UniformsOf } from '../gpu/uniforms';
@@ -10,6 +11,7 @@ import type { ScreenLayout } from './screenLayout';
 import { TANK_GLSL } from './shaders/glslLibrary';
 import { PROJECTION_GLSL } from './shaders/projection';
 import { SAMPLING_GLSL } from './shaders/sampling';
+import { SLICE_GLSL } from './shaders/slicePlane';
 import { createAtlasGlsl } from './shaders/volumeAtlas';
 
 const UNIFORM_TYPES = {
@@ -29,6 +31,8 @@ const UNIFORM_TYPES = {
   /** A start position with the marker's strength, then the end of the stir path or the direction of the stream. */
   stirMarker: 'vec4[2]',
   pourMarker: 'vec4[2]',
+  /** The slice's unit normal and its coordinate in m. Zero without a slice. */
+  slicePlane: 'vec4',
   surfaceVolume: 'sampler2D',
   smoothVolume: 'sampler2D',
   foamVolume: 'sampler2D',
@@ -45,7 +49,7 @@ export interface SceneModule {
 }
 
 export function createSceneModule(device: Device, solver: Solver): SceneModule {
-  const glsl = TANK_GLSL + createAtlasGlsl(solver.gridSize) + PROJECTION_GLSL + SAMPLING_GLSL;
+  const glsl = TANK_GLSL + SLICE_GLSL + createAtlasGlsl(solver.gridSize) + PROJECTION_GLSL + SAMPLING_GLSL;
   return { device, solver, uniforms: createUniforms(UNIFORM_TYPES), glsl };
 }
 
@@ -60,6 +64,11 @@ export function bindScreenLayout({ uniforms }: SceneModule, { projection, view, 
   uniforms.viewTransform.setVector(computeTransform(projection, view));
   uniforms.imageTransform.setVector(computeTransform(projection, image));
   uniforms.viewSize.setVector([view.width, view.height]);
+}
+
+export function bindSlice({ uniforms }: SceneModule, slice: Slice | null): void {
+  uniforms.slicePlane.setVector(slice ? getSliceNormal(slice) : ZERO_VECTOR);
+  uniforms.slicePlane.setScalar(slice?.position ?? 0, 3);
 }
 
 export function bindInputMarkers(

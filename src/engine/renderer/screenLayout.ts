@@ -8,6 +8,8 @@ const IMAGE_SIZE_INCREMENT = 32;
 /** With the margin and the rounding, an image side stays within the 2,048 texels that OpenGL ES 3.0 guarantees. */
 const MAX_IMAGE_SIDE = 2000;
 const MAX_SAMPLE_COUNT = 2_200_000;
+/** Samples per layout point of the dimmed water. The slice itself has the view's resolution. */
+const MAX_SCALE_AROUND_SLICE = 1;
 
 const TANK_CORNERS = [0, TANK_SIZE].flatMap((x) =>
   [0, TANK_SIZE].flatMap((y) => [0, TANK_SIZE].map((z): Vec3 => [x, y, z])),
@@ -24,7 +26,8 @@ export interface ScreenLayout {
   readonly imageHeight: number;
 }
 
-export function computeScreenLayout({ viewport, pixelRatio, camera, frame, renderScale }: DrawOptions): ScreenLayout {
+export function computeScreenLayout(options: DrawOptions): ScreenLayout {
+  const { viewport, pixelRatio, camera, frame, renderScale, display } = options;
   const projection = createProjection(camera, frame);
   const view = { x: 0, y: 0, width: viewport.width / pixelRatio, height: viewport.height / pixelRatio };
   const corners = TANK_CORNERS.map((corner) => projectPosition(projection, corner));
@@ -34,6 +37,7 @@ export function computeScreenLayout({ viewport, pixelRatio, camera, frame, rende
   const [width, height] = [Math.max(...xValues) - left, Math.max(...yValues) - top];
   const scale = Math.min(
     renderScale,
+    display.slice ? MAX_SCALE_AROUND_SLICE : Infinity,
     MAX_IMAGE_SIDE / Math.max(width, height),
     Math.sqrt(MAX_SAMPLE_COUNT / (width * height)),
   );

@@ -59,6 +59,13 @@ export class FrameLoop {
     this.scheduler.requestFrame();
   }
 
+  /** As `requestFrame`, when playing starts. */
+  startPlaying(): void {
+    this.scheduler.restartSchedule();
+    this.runtime?.resumeFrames(false);
+    this.requestFrame();
+  }
+
   /** As `requestFrame`, but runs the frame before returning when the runtime is ready for one. */
   flushFrame(): void {
     if (!this.canRun || !this.runtime || this.isInFrame) return this.requestFrame();

@@ -26,6 +26,11 @@ export class FrameScheduler {
     this.cancelRequest ??= this.clock.requestFrame(this.handleRefresh, Math.max(0, delay - EARLY_TOLERANCE / 2));
   }
 
+  /** The next frame is due one interval from now, on a display of any refresh rate. */
+  restartSchedule(): void {
+    this.dueTime = this.clock.getTime() + FRAME_INTERVAL;
+  }
+
   cancelFrame(): void {
     this.cancelRequest?.();
     this.cancelRequest = null;

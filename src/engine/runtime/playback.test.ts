@@ -23,6 +23,17 @@ test.each([30, 60, 75, 90, 120, 144].flatMap((rate) => [1, 0.5].map((speed) => [
   },
 );
 
+test.each([3, 4, 5, 6, 7, 8, 9, 12])('30, 60 and 120 Hz displays agree %d/30 s into an impact', (frameCount) => {
+  const getTimeStep = (stepIndex) => (stepIndex > 12 && stepIndex < 50 ? 0.0025 : 0.007);
+  const stepCounts = [30, 60, 120].map((refreshRate) => {
+    const fixture = createLoopFixture({ refreshRate, gpu: { getTimeStep } });
+    fixture.clock.advanceTime(8 * frameCount);
+    playFor(fixture, (1000 * frameCount) / 30);
+    return getMeasurements(fixture)[0].stepCount;
+  });
+  expect(stepCounts).toEqual(stepCounts.map(() => stepCounts[0]));
+});
+
 test('a frame reads back once, then steps, draws and presents', () => {
   const { controller, clock, gpu } = createLoopFixture({ gpu: { getTimeStep: () => 1 / 120 } });
   controller.setPlaying(true);

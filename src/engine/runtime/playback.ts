@@ -2,6 +2,7 @@ import type { PourInput, StirInput } from '../../model/sceneDefinition';
 import { MAX_STEPS_PER_FRAME } from '../simulationTypes';
 import type { Run } from './run';
 import type { Experiment, LiveInput, RuntimeControls } from './runtimeTypes';
+import { StepPlanner } from './stepPlanner';
 import { StirSweep } from './stirSweep';
 
 /** Simulated seconds by which a run may trail the target time and still catch up. */
@@ -19,6 +20,7 @@ export class Playback {
   /** True when the budget kept the latest `advanceRuns` from covering its real time. */
   isLimited = false;
   private targetTime: number | null = null;
+  private readonly planner = new StepPlanner();
   private readonly sweep = new StirSweep();
 
   constructor(private readonly input: LiveInput) {}
@@ -27,7 +29,9 @@ export class Playback {
   stopRuns(runs: readonly Run[]): boolean {
     const hadInput = this.stir !== null || this.pour !== null;
     this.targetTime = null;
-    this.setLiveInput(runs, null, null);
+    this.planner.restartPlan();
+    this.stir = this.pour = null;
+    if (hadInput) for (const run of runs) run.clearLiveInput();
     return hadInput;
   }
 
@@ -53,11 +57,14 @@ export class Playback {
     this.hasReachedStop = false;
     this.isLimited = duration === maxDuration;
 
-    const stepCounts = runs.map(({ simulation: { clock } }) =>
-      Math.min(Math.round((targetTime - clock.time) / clock.timeStep), Math.ceil(maxDuration / clock.timeStep)),
+    this.planner.startFrame(realTime, this.isLimited);
+    const stepCounts = runs.map(({ simulation }) =>
+      Math.min(this.planner.countSteps(simulation, targetTime), Math.ceil(maxDuration / simulation.clock.timeStep)),
     );
-    if (stepCounts.some((count) => count > 0))
-      this.setLiveInput(runs, this.input.sampleStir(), this.input.samplePour());
+    if (stepCounts.some((count) => count > 0)) {
+      this.stir = this.input.sampleStir();
+      this.pour = this.input.samplePour();
+    }
     const timeRatio = duration < realTime ? duration / realTime : 1;
     return runs.reduce(
       (sum, run, index) => sum + this.issueSteps(run, experiment, stepCounts[index] ?? 0, timeRatio),
@@ -70,19 +77,9 @@ export class Playback {
     const stopTime = run.getNextStopTime(experiment);
     let stepIndex = 0;
     for (; stepIndex < stepCount && simulation.canAdvance(stopTime); stepIndex++) {
-      if (this.stir) simulation.setStir(this.sweep.getSegment(this.stir, stepIndex, stepCount, timeRatio));
-      simulation.advanceStep();
+      run.advanceStep(this.stir && this.sweep.getSegment(this.stir, stepIndex, stepCount, timeRatio), this.pour);
     }
     if (simulation.clock.time + stepIndex * simulation.clock.timeStep >= stopTime) this.hasReachedStop = true;
     return stepIndex;
-  }
-
-  private setLiveInput(runs: readonly Run[], stir: StirInput | null, pour: PourInput | null): void {
-    for (const { simulation } of runs) {
-      if (stir !== this.stir) simulation.setStir(stir);
-      if (pour !== this.pour) simulation.setPour(pour);
-    }
-    this.stir = stir;
-    this.pour = pour;
   }
 }

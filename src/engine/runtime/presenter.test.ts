@@ -82,3 +82,26 @@ test('a run that finished while hidden is drawn when it is shown, without a rest
   clock.runRefresh();
   expect([gpu.draws.length, controller.readouts.getState().isFinished]).toEqual([1, true]);
 });
+
+test('a picture pauses, and is read in a frame of its own that presents nothing', async () => {
+  const { controller, clock, gpu } = createLoopFixture();
+  controller.setPlaying(true);
+  clock.advanceTime(100);
+  const picture = controller.capturePicture({ x: 0, y: 100, width: 400, height: 300 });
+  gpu.calls.length = 0;
+  clock.runRefresh();
+  expect([gpu.calls, controller.controls.getState().isPlaying]).toEqual([['read'], false]);
+  expect(await picture).toMatchObject({ width: 800, height: 600 });
+
+  const largePicture = controller.capturePicture({ x: 0, y: 0, width: 3000, height: 150 });
+  clock.runRefresh();
+  expect(await largePicture).toMatchObject({ width: 2048, height: 102 });
+});
+
+test('a picture is refused when the engine is replaced first', async () => {
+  const { controller, loop } = createLoopFixture();
+  const picture = controller.capturePicture({ x: 0, y: 0, width: 400, height: 300 });
+  loop.loadGrid(48);
+  await expect(picture).rejects.toThrow('received compiling');
+  expect(controller.controls.getState().pictureRequest).toBeNull();
+});

@@ -1,12 +1,14 @@
 import type { ViewRectangle } from '../../model/camera';
 import type { LegendRange } from '../../model/colorMaps';
 import type { Clock } from '../../services/clock';
-import { MAX_RENDER_SCALE, type DisplayOptions, type DrawOptions } from '../renderer/rendererTypes';
+import { MAX_RENDER_SCALE, type DisplayOptions, type DrawOptions, type Picture } from '../renderer/rendererTypes';
 import type { Run } from './run';
 import type { Engine, RuntimeControls, ViewSize } from './runtimeTypes';
 
 /** A paused view is redrawn at full quality when it has not changed for this many ms. */
 const REFINE_DELAY = 200;
+/** Pixels. OpenGL ES 3.0 guarantees textures of this size. */
+const MAX_PICTURE_SIDE = 2048;
 
 /** A single run paints the whole view, also behind the panels. Each of two runs is clipped to its frame. */
 export function computePlacement(
@@ -60,6 +62,24 @@ export class Presenter {
     return (
       viewSize !== drawn.viewSize || frames !== drawn.frames || camera !== drawn.camera || display !== drawn.display
     );
+  }
+
+  /** Draws the part of the view within `bounds` at full quality, and blocks. Null when the context is lost. */
+  readPicture({ view }: Run, controls: RuntimeControls, overlay: Overlay, bounds: ViewRectangle): Picture | null {
+    const { viewSize, frames, camera } = controls;
+    const { x, y, width, height } = bounds;
+    const frame = frames[0] ?? bounds;
+    const pixelRatio = Math.min(
+      Math.max(viewSize.pixelRatio, MAX_RENDER_SCALE),
+      MAX_PICTURE_SIDE / Math.max(width, height),
+    );
+    const placement = computePlacement(
+      { width, height, pixelRatio },
+      { ...frame, x: frame.x - x, y: frame.y - y },
+      false,
+    );
+    const display = { ...controls.display, ...overlay };
+    return view.readPicture({ ...placement, pixelRatio, camera, renderScale: MAX_RENDER_SCALE, display });
   }
 
   /** Returns false when there is nothing to show. */

@@ -1,9 +1,12 @@
 import type { Measurements } from '../../model/measurements';
 import type { PhysicsParameters } from '../../model/physics';
+import type { PourInput, StirInput } from '../../model/sceneDefinition';
 import { computeLength, scaleVector, type Vec3 } from '../../model/vector';
 import type { RendererView } from '../renderer/rendererTypes';
 import type { Simulation } from '../simulationTypes';
-import type { Engine, Experiment, RunDefinition } from './runtimeTypes';
+import { findParameterChanges } from './parameterChanges';
+import { Timeline } from './rewind/timeline';
+import type { Engine, Experiment, RecordedSettings, RunDefinition } from './runtimeTypes';
 
 /** Returns `parameters` with gravity turned to `direction`. */
 export function directGravity(parameters: PhysicsParameters, direction: Vec3 | null): PhysicsParameters {
@@ -15,6 +18,10 @@ export class Run {
   readonly simulation: Simulation;
   readonly view: RendererView;
   samples: readonly Measurements[] = [];
+  /** Null unless the experiment is recorded. */
+  timeline: Timeline | null = null;
+  /** What the controls show. Recorded with each step. */
+  settings: RecordedSettings;
   /** As last set from outside. `simulation.parameters` also holds the changes made by the scene's events. */
   private parameters: PhysicsParameters;
 
@@ -22,6 +29,7 @@ export class Run {
     this.simulation = solver.createSimulation(definition, parameters);
     this.view = renderer.createView(this.simulation);
     this.parameters = parameters;
+    this.settings = { parameters, roll: 0 };
   }
 
   reset({ definition, parameters }: RunDefinition): void {
@@ -30,18 +38,43 @@ export class Run {
     this.samples = [];
   }
 
+  restartRecording(isRecorded: boolean): void {
+    this.timeline?.recording.dispose();
+    this.timeline = isRecorded ? new Timeline(this.simulation) : null;
+  }
+
   /** Passes on only the changed values, so that the scene's events stay in effect. Returns whether any changed. */
   updateParameters(parameters: PhysicsParameters): boolean {
-    const previous = this.parameters;
-    if (parameters === previous) return false;
+    const changes = findParameterChanges(this.parameters, parameters);
     this.parameters = parameters;
-    const changes = Object.entries(parameters).filter(([key, value]) =>
-      key === 'gravity'
-        ? parameters.gravity.some((component, axis) => component !== previous.gravity[axis])
-        : value !== previous[key as keyof PhysicsParameters],
-    );
-    if (changes.length > 0) this.simulation.setParameters(Object.fromEntries(changes));
-    return changes.length > 0;
+    if (!changes || this.timeline?.replayedInput) return false;
+    this.simulation.setParameters(changes);
+    return true;
+  }
+
+  /** Replays the recorded step after a rewind, unless there is live input. */
+  advanceStep(stir: StirInput | null = null, pour: PourInput | null = null): void {
+    const { simulation, timeline, settings } = this;
+    if (timeline?.canReplay && !stir && !pour) return timeline.replayStep();
+    this.stopReplay();
+    simulation.setStir(stir);
+    simulation.setPour(pour);
+    timeline?.recordStep({ parameters: simulation.parameters, stir, pour, settings });
+    simulation.advanceStep();
+  }
+
+  /** Replaces replayed input with the controls' parameters. Returns whether there was any. */
+  stopReplay(): boolean {
+    if (!this.timeline?.replayedInput) return false;
+    this.timeline.replayedInput = null;
+    this.simulation.setParameters(this.parameters);
+    this.clearLiveInput();
+    return true;
+  }
+
+  clearLiveInput(): void {
+    this.simulation.setStir(null);
+    this.simulation.setPour(null);
   }
 
   hasFinished({ stopTime = Infinity }: Experiment): boolean {
@@ -56,6 +89,7 @@ export class Run {
   /** Call after a readback. Records the result for every sample time that the run has reached. */
   collectMeasurements({ sampleTimes }: Experiment): Measurements | null {
     const measurements = this.simulation.collectMeasurements();
+    this.timeline?.recordMoment();
     while (measurements && measurements.time >= (sampleTimes?.[this.samples.length] ?? Infinity)) {
       this.samples = [...this.samples, measurements];
     }
@@ -63,6 +97,7 @@ export class Run {
   }
 
   dispose(): void {
+    this.timeline?.recording.dispose();
     this.view.dispose();
     this.simulation.dispose();
   }

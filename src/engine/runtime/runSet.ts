@@ -34,6 +34,7 @@ export class RunSet {
       run?.reset(runDefinition);
       return run ?? new Run(this.engine, runDefinition);
     });
+    this.runs[0]?.restartRecording(experiment.isRecorded ?? false);
     this.setProbes(controls);
     this.resetCount = resetCount;
     this.singleStepCount = 0;
@@ -54,7 +55,7 @@ export class RunSet {
     const { experiment } = controls;
     const runs = this.runs.filter((run) => !run.hasFinished(experiment));
     if (!runs.every((run) => run.simulation.canAdvance(run.getNextStopTime(experiment)))) return false;
-    for (const { simulation } of runs) simulation.advanceStep();
+    for (const run of runs) run.advanceStep();
     this.singleStepCount++;
     return runs.length > 0;
   }

@@ -2,10 +2,11 @@ import type { Clock } from '../../services/clock';
 import { MAX_RENDER_SCALE } from '../renderer/rendererTypes';
 import { FramePacer } from './framePacer';
 import { Playback } from './playback';
-import { Presenter } from './presenter';
+import { Presenter, type Overlay } from './presenter';
 import { ReadoutPublisher } from './readoutPublisher';
+import { Rewinder } from './rewind/rewinder';
 import { RunSet } from './runSet';
-import type { Engine, PickRequest, RuntimeControls, RuntimeHost } from './runtimeTypes';
+import type { Engine, PickRequest, PictureRequest, RuntimeControls, RuntimeHost } from './runtimeTypes';
 import { SpeedMonitor } from './speedMonitor';
 
 export class ContextLostError extends Error {
@@ -22,6 +23,8 @@ export class Runtime {
   private readonly presenter: Presenter;
   private readonly publisher: ReadoutPublisher;
   private speedMonitor = new SpeedMonitor();
+  /** Null unless the experiment is recorded. */
+  private rewinder: Rewinder | null = null;
   private pickRequest: PickRequest | undefined;
   /** True when GL calls have been issued since the last readback. */
   private hasUnreadWork = false;
@@ -35,7 +38,10 @@ export class Runtime {
     this.playback = new Playback(host.input);
     this.pacer = new FramePacer(clock);
     this.presenter = new Presenter(engine, clock);
-    this.publisher = new ReadoutPublisher(this.runSet, clock, (readouts) => host.onReadouts(readouts));
+    this.publisher = new ReadoutPublisher(this.runSet, clock, (readouts) => {
+      host.onReadouts(readouts);
+      this.rewinder?.publishStatus();
+    });
   }
 
   /** Call when frames resume after a gap. A suspended view may also have lost its picture. */
@@ -52,9 +58,16 @@ export class Runtime {
 
   /** Returns whether another frame is needed while the controls stay unchanged. Throws ContextLostError. */
   runFrame(): boolean {
-    const controls = this.host.getControls();
+    const needsFrame = this.dispatchFrame(this.host.getControls());
+    this.rewinder?.publishSettings();
+    return needsFrame;
+  }
+
+  private dispatchFrame(controls: RuntimeControls): boolean {
     const { runSet } = this;
     if (runSet.needsRestart(controls)) this.runRestartFrame(controls);
+    else if (this.rewinder?.isSeeking) this.runSeekFrame(controls, this.rewinder);
+    else if (controls.pictureRequest) this.runPictureFrame(controls, controls.pictureRequest);
     else if (controls.isPlaying && !runSet.hasFinished(controls.experiment)) this.runPlayingFrame(controls);
     else {
       this.runPausedFrame(controls);
@@ -67,6 +80,8 @@ export class Runtime {
   private runRestartFrame(controls: RuntimeControls): void {
     this.playback.stopRuns(this.runSet.runs);
     this.runSet.restartRuns(controls, this.host.input.sampleGravityDirection());
+    const [run] = this.runSet.runs;
+    this.rewinder = run?.timeline ? new Rewinder(run, run.timeline, this.host) : null;
     this.publisher.clearReadouts();
     this.publisher.requestFullMeasurements();
     if (!this.readResults(controls)) return;
@@ -121,7 +136,33 @@ export class Runtime {
     } else if (presenter.isRefinementDue) this.drawRuns(controls, MAX_RENDER_SCALE);
   }
 
+  /** Replays one frame's steps. States on the way are neither measured nor drawn, unless the view itself changes. */
+  private runSeekFrame(controls: RuntimeControls, rewinder: Rewinder): void {
+    const { pacer, publisher } = this;
+    this.playback.stopRuns(this.runSet.runs);
+    if (!this.readResults(controls)) return;
+    this.applyControls(controls);
+    if (rewinder.continueSeek(controls, pacer.stepBudget.value)) {
+      this.markChanged();
+      publisher.requestFullMeasurements();
+    }
+    if (this.presenter.isOutdated(controls, publisher.readouts.legend))
+      this.drawRuns(controls, pacer.renderScale.value);
+    this.hasUnreadWork = true;
+    pacer.restartTiming();
+  }
+
+  /** The picture's pixels are this frame's one readback. Nothing is presented. */
+  private runPictureFrame(controls: RuntimeControls, { bounds, onResult }: PictureRequest): void {
+    const [run] = this.runSet.runs;
+    const picture = run && this.presenter.readPicture(run, controls, this.getOverlay(), bounds);
+    if (!picture) throw new ContextLostError();
+    this.pacer.restartTiming();
+    onResult(picture);
+  }
+
   private applyControls(controls: RuntimeControls): void {
+    if (this.rewinder?.applySettings(controls)) this.markChanged();
     if (this.runSet.updateParameters(controls.experiment, this.host.input.sampleGravityDirection())) this.markChanged();
     if (this.runSet.updateProbes(controls)) this.publisher.isStale = true;
   }
@@ -133,7 +174,8 @@ export class Runtime {
 
   private requestPick(): void {
     this.pickRequest ??= this.host.input.takePickRequest();
-    if (this.pickRequest) this.runSet.runs[0]?.view.requestPick(this.pickRequest.ray);
+    if (this.pickRequest)
+      this.runSet.runs[0]?.view.requestPick(this.pickRequest.ray, this.host.getControls().display.slice);
   }
 
   /** The frame's one blocking call. Returns false when a field is not finite. */
@@ -148,9 +190,13 @@ export class Runtime {
     return isFinite;
   }
 
+  private getOverlay(): Overlay {
+    const { stir, pour } = this.runSet.runs[0]?.timeline?.replayedInput ?? this.playback;
+    return { colorField: this.publisher.readouts.legend, stir, pour };
+  }
+
   private drawRuns(controls: RuntimeControls, renderScale: number): boolean {
-    const overlay = { colorField: this.publisher.readouts.legend, stir: this.playback.stir, pour: this.playback.pour };
-    const isDrawn = this.presenter.drawRuns(this.runSet.runs, controls, overlay, renderScale);
+    const isDrawn = this.presenter.drawRuns(this.runSet.runs, controls, this.getOverlay(), renderScale);
     this.hasUnreadWork ||= isDrawn;
     return isDrawn;
   }

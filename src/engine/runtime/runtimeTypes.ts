@@ -3,9 +3,10 @@ import type { LegendRange } from '../../model/colorMaps';
 import type { Measurements, ScalarField, TermKey, ValueRange } from '../../model/measurements';
 import type { PhysicsParameters } from '../../model/physics';
 import type { PourInput, SceneDefinition, StirInput } from '../../model/sceneDefinition';
+import type { Slice } from '../../model/slice';
 import type { Vec3 } from '../../model/vector';
 import type { Device } from '../gpu/device';
-import type { ArrowScales, Renderer } from '../renderer/rendererTypes';
+import type { ArrowScales, Picture, Renderer } from '../renderer/rendererTypes';
 import type { Solver } from '../simulationTypes';
 
 /** The programs of one context and one grid size. */
@@ -29,6 +30,8 @@ export interface Experiment {
   readonly sampleTimes?: readonly number[];
   /** Draws nothing, and advances as fast as the device allows. */
   readonly isHidden?: boolean;
+  /** Keeps the last simulated seconds for `seekRequest`. Requires one run, whose scene has no events. */
+  readonly isRecorded?: boolean;
 }
 
 /** Simulated seconds per real second: above 0, and at most 1. */
@@ -50,6 +53,8 @@ export interface DisplaySettings {
   readonly pressureArrows: boolean;
   readonly tracers: boolean;
   readonly termField: TermKey | null;
+  /** Confines the colors, arrows, tracers and picks to a plane. */
+  readonly slice: Slice | null;
 }
 
 /** In layout points. */
@@ -68,6 +73,12 @@ export interface ViewSettings {
   readonly display: DisplaySettings;
 }
 
+export interface PictureRequest {
+  /** The part of the view to draw, in layout points. */
+  readonly bounds: ViewRectangle;
+  readonly onResult: (picture: Picture) => void;
+}
+
 /** An immutable snapshot. Each frame applies what differs from the previous frame's snapshot. */
 export interface RuntimeControls extends ViewSettings {
   /** Holds the current parameters. A change of definition takes effect with the next `resetCount`. */
@@ -78,6 +89,11 @@ export interface RuntimeControls extends ViewSettings {
   readonly singleStepCount: number;
   readonly isPlaying: boolean;
   readonly speed: PlaybackSpeed;
+  readonly isTiltEnabled: boolean;
+  /** Each new object moves a recorded experiment to the recorded step nearest to `time`, in simulated s. */
+  readonly seekRequest: { readonly time: number } | null;
+  /** Served by a frame of its own. `onResult` must clear it. */
+  readonly pictureRequest: PictureRequest | null;
   /** Shared by all runs. */
   readonly probes: readonly Probe[];
   /** Measured after `probes`, without a marker. Their ids are negative. Both lists together fit PROBE_CAPACITY. */
@@ -127,11 +143,32 @@ export const EMPTY_READOUTS: Readouts = {
   isFinished: false,
 };
 
+/** The controls under which a step ran. */
+export interface RecordedSettings {
+  readonly parameters: PhysicsParameters;
+  /** `Camera.roll`. */
+  readonly roll: number;
+}
+
+/** The recorded interval, in simulated s. */
+export interface TimelineStatus {
+  readonly startTime: number;
+  readonly endTime: number;
+  /** True while steps are being replayed to reach a requested time. */
+  readonly isSeeking: boolean;
+}
+
+export const EMPTY_TIMELINE: TimelineStatus = { startTime: 0, endTime: 0, isSeeking: false };
+
 export interface RuntimeHost {
   readonly input: LiveInput;
   getControls(): RuntimeControls;
   /** About 10 times per second while playing, and once after each change while paused. */
   onReadouts(readouts: Readouts): void;
+  /** With each `onReadouts` of a recorded experiment, and when a seek starts or ends. */
+  onTimelineStatus(status: TimelineStatus): void;
+  /** A replay has reached a step that ran under other settings. The host must set its controls to them. */
+  onSettingsReplayed(settings: RecordedSettings): void;
   /** A field held NaN or infinity. The host must restart the experiment. */
   onNonFiniteField(): void;
   /** Called repeatedly once frames have been too slow for 3 s. */

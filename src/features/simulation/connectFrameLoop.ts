@@ -16,7 +16,7 @@ export interface LoopConnection {
 
 /** Creates a frame loop that follows the controller's controls and fills its readouts. */
 export function connectFrameLoop(
-  { controls, readouts, input, resetExperiment }: SimulationController,
+  { controls, readouts, timeline, input, resetExperiment }: SimulationController,
   createEngine: (gridSize: GridSize) => Engine,
   clock: Clock,
   listener: LoopListener,
@@ -29,6 +29,14 @@ export function connectFrameLoop(
       readouts.setState({ ...EMPTY_READOUTS, status: 'compiling', compileProgress, gridSize: null }),
     onReady: (gridSize) => readouts.setState({ status: 'running', gridSize }),
     onReadouts: (published) => readouts.setState(published),
+    onTimelineStatus: (status) => timeline.setState(status),
+    onSettingsReplayed: ({ parameters, roll }) => {
+      controls.setState(({ experiment, camera }) => ({
+        experiment: { ...experiment, runs: experiment.runs.map((run) => ({ ...run, parameters })) },
+        camera: { ...camera, roll },
+      }));
+      timeline.setState({ replayedSettings: { parameters, roll } });
+    },
     onNonFiniteField: () => {
       resetExperiment();
       listener.onNonFiniteField();
@@ -38,6 +46,7 @@ export function connectFrameLoop(
   const unsubscribe = controls.subscribe(({ isPlaying }, previous) => {
     // Pausing measures at once, so that the readouts are final when the Play button appears.
     if (previous.isPlaying && !isPlaying) loop.flushFrame();
+    else if (isPlaying && !previous.isPlaying) loop.startPlaying();
     else loop.requestFrame();
   });
   return {

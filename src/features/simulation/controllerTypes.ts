@@ -1,10 +1,13 @@
 import type { StoreApi } from 'zustand';
+import type { Picture } from '../../engine/renderer/rendererTypes';
 import type {
   DisplaySettings,
   Experiment,
   PlaybackSpeed,
   Readouts,
+  RecordedSettings,
   RuntimeControls,
+  TimelineStatus,
   ViewSize,
 } from '../../engine/runtime/runtimeTypes';
 import type { Camera, ViewRectangle } from '../../model/camera';
@@ -25,7 +28,8 @@ export interface SimulationControls extends RuntimeControls {
   readonly tool: Tool;
   /** A tool joins when its gesture first acts. */
   readonly usedTools: readonly Tool[];
-  readonly isTiltEnabled: boolean;
+  /** The time of the last `seekTime`, until playing, a single step or a restart moves on from it. */
+  readonly scrubTime: number | null;
   readonly isHapticsEnabled: boolean;
   /** The probe that was placed or touched last. Null without probes. */
   readonly selectedProbeId: number | null;
@@ -42,6 +46,11 @@ export interface SimulationReadouts extends Readouts {
   readonly gridSize: GridSize | null;
 }
 
+export interface SimulationTimeline extends TimelineStatus {
+  /** A new object each time that a replay has changed the parameters or the tank's rotation in the controls. */
+  readonly replayedSettings: RecordedSettings | null;
+}
+
 export type Notice = 'probeLimit' | 'noFreeWater' | 'tankFull' | 'flooded' | 'nonFinite' | 'contextLost';
 
 export interface Feedback {
@@ -53,6 +62,7 @@ export interface Feedback {
 export interface SimulationController {
   readonly controls: StoreApi<SimulationControls>;
   readonly readouts: StoreApi<SimulationReadouts>;
+  readonly timeline: StoreApi<SimulationTimeline>;
   /** Starts `experiment` at t = 0. Keeps every other control, including `isPlaying` and the probes. */
   readonly loadExperiment: (experiment: Experiment) => void;
   /** Returns to t = 0 with the current parameters. */
@@ -61,6 +71,10 @@ export interface SimulationController {
   readonly setPlaying: (isPlaying: boolean) => void;
   /** Pauses, and advances each run by one dt, with a haptic tick. */
   readonly advanceStep: () => void;
+  /** Pauses, and goes to the recorded step nearest to `time`. Measurements then report that step's time. */
+  readonly seekTime: (time: number) => void;
+  /** Pauses, and draws the part of the view within `bounds`. Rejects when the graphics stop first. */
+  readonly capturePicture: (bounds: ViewRectangle) => Promise<Picture>;
   readonly setSpeed: (speed: PlaybackSpeed) => void;
   readonly setStopTime: (stopTime: number | undefined) => void;
   /** Changes the experiment's `isHidden` without a restart. */
@@ -71,6 +85,7 @@ export interface SimulationController {
   readonly setTankRotation: (degrees: number) => void;
   /** Makes gravity follow the motion sensor. See `useTiltAccess`. */
   readonly setTiltEnabled: (isEnabled: boolean) => void;
+  /** A new `colorField` clears `colorRange`, whose unit no longer fits, unless `changes` has one. */
   readonly setDisplay: (changes: Partial<DisplaySettings>) => void;
   /** Clamps yaw, pitch and zoom. `roll` comes from `setTankRotation`. */
   readonly setCamera: (camera: Camera) => void;

@@ -1,8 +1,15 @@
 import { createStore } from 'zustand/vanilla';
-import { EMPTY_READOUTS } from '../../engine/runtime/runtimeTypes';
+import { EMPTY_READOUTS, EMPTY_TIMELINE } from '../../engine/runtime/runtimeTypes';
 import { DEFAULT_CAMERA } from '../../model/camera';
 import type { Clock } from '../../services/clock';
-import type { Feedback, SimulationController, SimulationControls, SimulationReadouts } from './controllerTypes';
+import { capturePicture } from './capturePicture';
+import type {
+  Feedback,
+  SimulationController,
+  SimulationControls,
+  SimulationReadouts,
+  SimulationTimeline,
+} from './controllerTypes';
 import { InputState } from './input/inputState';
 import { PointerHandler } from './input/pointerHandler';
 import { createPlaybackActions } from './playbackActions';
@@ -15,6 +22,9 @@ const INITIAL_CONTROLS: SimulationControls = {
   singleStepCount: 0,
   isPlaying: false,
   speed: 1,
+  seekRequest: null,
+  scrubTime: null,
+  pictureRequest: null,
   tool: 'orbit',
   usedTools: [],
   isTiltEnabled: false,
@@ -32,6 +42,7 @@ const INITIAL_CONTROLS: SimulationControls = {
     pressureArrows: false,
     tracers: false,
     termField: null,
+    slice: null,
   },
 };
 
@@ -45,6 +56,7 @@ const INITIAL_READOUTS: SimulationReadouts = {
 export function createSimulationController(clock: Clock, { playTick, showNotice }: Feedback): SimulationController {
   const controls = createStore(() => INITIAL_CONTROLS);
   const readouts = createStore(() => INITIAL_READOUTS);
+  const timeline = createStore<SimulationTimeline>(() => ({ ...EMPTY_TIMELINE, replayedSettings: null }));
   const input = new InputState(clock, controls.getState);
   const feedback: Feedback = {
     playTick: () => {
@@ -52,12 +64,13 @@ export function createSimulationController(clock: Clock, { playTick, showNotice 
     },
     showNotice,
   };
-  const state = { controls, readouts, input };
+  const state = { controls, readouts, timeline, input };
   const controller: Omit<SimulationController, 'pointer'> = {
     ...state,
     ...createPlaybackActions(state, feedback),
     ...createViewActions(controls),
     ...createProbeActions(state, feedback),
+    capturePicture: (bounds) => capturePicture(state, bounds),
     setTool: (tool) => controls.setState({ tool }),
     setTiltEnabled: (isTiltEnabled) => controls.setState({ isTiltEnabled }),
     subscribeToMeasurements: (listener) =>

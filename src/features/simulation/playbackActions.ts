@@ -7,6 +7,7 @@ export type PlaybackActions = Pick<
   | 'resetExperiment'
   | 'setPlaying'
   | 'advanceStep'
+  | 'seekTime'
   | 'setSpeed'
   | 'setStopTime'
   | 'setHidden'
@@ -19,7 +20,12 @@ export function createPlaybackActions(
 ): PlaybackActions {
   const getExperiment = (): Experiment => controls.getState().experiment;
   const restartExperiment = (experiment: Experiment): void =>
-    controls.setState(({ resetCount }) => ({ experiment, resetCount: resetCount + 1, singleStepCount: 0 }));
+    controls.setState(({ resetCount }) => ({
+      experiment,
+      resetCount: resetCount + 1,
+      singleStepCount: 0,
+      scrubTime: null,
+    }));
   const resetExperiment = (): void => {
     // The measurements stay until the next frame replaces them, so that readouts do not blink.
     readouts.setState({ samples: [], isFinished: false });
@@ -38,13 +44,17 @@ export function createPlaybackActions(
     resetExperiment,
     setPlaying: (isPlaying) => {
       if (isPlaying && readouts.getState().isFinished) resetExperiment();
-      controls.setState({ isPlaying });
+      controls.setState(isPlaying ? { isPlaying, scrubTime: null } : { isPlaying });
     },
     advanceStep: () => {
       controls.setState({ isPlaying: false });
       if (readouts.getState().isFinished) return;
-      controls.setState(({ singleStepCount }) => ({ singleStepCount: singleStepCount + 1 }));
+      controls.setState(({ singleStepCount }) => ({ singleStepCount: singleStepCount + 1, scrubTime: null }));
       feedback.playTick();
+    },
+    seekTime: (time) => {
+      controls.setState({ isPlaying: false });
+      controls.setState({ seekRequest: { time }, scrubTime: time });
     },
     setSpeed: (speed) => controls.setState({ speed }),
     setStopTime: (stopTime) => {

@@ -1,5 +1,6 @@
 import { computeViewRay, projectPosition, type Projection, type Ray } from '../../model/camera';
 import { TANK_CENTER } from '../../model/physics';
+import { projectOntoSlice } from '../../model/slice';
 import type { Vec3 } from '../../model/vector';
 import { MAX_PROBE_COUNT, type Feedback, type SimulationController, type SimulationControls } from './controllerTypes';
 import { clampToTank, computeViewDistance, getProjection } from './input/viewGeometry';
@@ -42,11 +43,12 @@ export function createProbeActions(
   }
 
   function addProbe(position?: Vec3): void {
-    const { probes } = controls.getState();
+    const { probes, display } = controls.getState();
     if (probes.length >= MAX_PROBE_COUNT) return feedback.showNotice('probeLimit');
     if (!position) {
       const center = readouts.getState().measurements[0]?.centerOfMass ?? TANK_CENTER;
-      return addProbeOnFreeRay(createCandidateRays(getProjection(controls.getState()), center));
+      const target = display.slice ? projectOntoSlice(center, display.slice) : center;
+      return addProbeOnFreeRay(createCandidateRays(getProjection(controls.getState()), target));
     }
     let id = 0;
     while (probes.some((probe) => probe.id === id)) id++;

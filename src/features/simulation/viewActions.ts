@@ -45,7 +45,11 @@ export function createViewActions(controls: SimulationController['controls']): V
   });
 
   return {
-    setDisplay: (changes) => mergeSetting('display', changes),
+    setDisplay: (changes) => {
+      const { colorField } = controls.getState().display;
+      const isSameField = changes.colorField === undefined || changes.colorField === colorField;
+      mergeSetting('display', isSameField ? changes : { colorRange: null, ...changes });
+    },
     setCamera: ({ yaw, pitch, zoom }) => mergeSetting('camera', clampCamera({ yaw, pitch, zoom })),
     setTankRotation: (degrees) => mergeSetting('camera', { roll: toRadians(degrees) }),
     setViewSize: (viewSize) => mergeSetting('viewSize', viewSize),

@@ -22,7 +22,9 @@ export function createBaseLayerFactory(scene: SceneModule): LayerFactory {
     const floorLight = pool.createTarget(FLOOR_LIGHT_SIZE, FLOOR_LIGHT_SIZE, 'RGBA8');
     const hasChanged = createChangeDetector();
     const hasRestarted = createChangeDetector();
-    // A flooded scene has no surface to rebuild, until its liquid collapses without pressure.
+    const hasSceneChanged = createChangeDetector();
+    // A flooded scene has no surface to rebuild, until its liquid collapses without pressure. A rewind can
+    // return to such a state, so only a new scene sets this again.
     let isTankFull = false;
     return {
       update({ stateVersion }) {
@@ -34,7 +36,7 @@ export function createBaseLayerFactory(scene: SceneModule): LayerFactory {
         simulation.bindFields();
         const { definition, parameters, resetCount } = simulation;
         const isRestart = hasRestarted(resetCount);
-        if (isRestart) isTankFull = isFlooded(definition) && !definition.events?.length;
+        if (hasSceneChanged(definition)) isTankFull = isFlooded(definition) && !definition.events?.length;
         isTankFull &&= parameters.pressureOn;
         if (isRestart || !isTankFull) buildSurface(surface);
         foamPass.draw(foam.swap());

@@ -25,13 +25,13 @@ void main() {
   vec4 arrow = uintBitsToFloat(texelFetch(arrowSamples, ivec2(arrowIndex, field), 0));
   vec2 scales = uintBitsToFloat(texelFetch(arrowScales, ivec2(0), 0).xy);
   vec3 units = arrow.xyz / (fieldStyles[field].w > 0.0 ? scales.y : scales.x);
-  vec3 tail = getLatticePosition(node);
+  vec3 tail = getArrowPosition(arrowIndex);
   vec3 shaft = ${formatFloat(ARROW_UNIT_LENGTH)} * units / max(length(units) / MAX_ARROW_UNITS, 1.0);
 
   vec2 span = projectToPoints(tail + shaft) - projectToPoints(tail) + vec2(1e-3, 0);
   vec2 tangent = normalize(span);
   float focus = computeFocus(tail, 0.1);
-  float weight = sqrt(computePointsPerMetre(tail)) * mix(0.7, 1.0, focus);
+  float weight = sqrt(computePointsPerMetre(tail)) * (hasSlice() ? 0.75 : mix(0.7, 1.0, focus));
   glyphSize = vec3(length(span), min(0.5 * weight, 0.7 * length(span)), 0.06 * weight);
   vec2 corner = getQuadCorner();
   float margin = glyphSize.z + 1.5;

@@ -32,9 +32,9 @@ export function createArrowLayerFactory(scene: SceneModule): LayerFactory<ArrowL
     return {
       update({ display, forceVersion }) {
         fields = getArrowFields(display);
-        if (!hasChanged(forceVersion, ...fields) || fields.length === 0) return;
+        if (!hasChanged(forceVersion, display.slice, ...fields) || fields.length === 0) return;
         sampleArrows(simulation, fields, samples);
-        chooseScales(samples.texture, fields, simulation.parameters.viscosity, scales);
+        chooseScales(samples.texture, fields, simulation.parameters.viscosity, display.slice !== null, scales);
         channel.copyFrom(scales.current.texture);
       },
       draw({ region }) {

@@ -10,6 +10,8 @@ import type { SceneModule } from '../sceneModule';
 /** Arrows per axis. Odd, so that one plane of arrows passes through the tank's centre. */
 const LATTICE_SIZE = 7;
 export const ARROW_COUNT = LATTICE_SIZE ** 3;
+/** Arrows per axis of a slice. They take the first indices. */
+const SLICE_LATTICE_SIZE = 13;
 /** Velocity, pressure and one more term. */
 export const MAX_ARROW_FIELD_COUNT = 3;
 
@@ -25,23 +27,28 @@ export function getArrowFields({ velocityArrows, pressureArrows, termField }: Di
 
 export const LATTICE_GLSL = /* glsl */ `
 const int LATTICE_SIZE = ${LATTICE_SIZE};
+const int SLICE_LATTICE_SIZE = ${SLICE_LATTICE_SIZE};
 const int ARROW_COUNT = ${ARROW_COUNT};
 
 ivec3 getLatticeNode(int arrowIndex) {
   return (arrowIndex / ivec3(1, LATTICE_SIZE, LATTICE_SIZE * LATTICE_SIZE)) % LATTICE_SIZE;
 }
 
-vec3 getLatticePosition(ivec3 node) {
-  return TANK_EDGE * (vec3(node) + 0.5) / float(LATTICE_SIZE);
+vec3 getArrowPosition(int arrowIndex) {
+  vec2 sliceNode = vec2(arrowIndex % SLICE_LATTICE_SIZE, arrowIndex / SLICE_LATTICE_SIZE % SLICE_LATTICE_SIZE);
+  if (hasSlice()) return getSlicePosition((sliceNode + 0.5) / float(SLICE_LATTICE_SIZE));
+  return TANK_EDGE * (vec3(getLatticeNode(arrowIndex)) + 0.5) / float(LATTICE_SIZE);
 }`;
 
 function createSampleFragment(expression: string): string {
   return /* glsl */ `
 out uvec4 arrow;
 void main() {
-  vec3 position = getLatticePosition(getLatticeNode(int(gl_FragCoord.x)));
-  ivec3 cell = ivec3(position / CELL_SIZE + 1e-3);
-  bool isPresent = readFraction(cell) >= 0.5 && readOpenVolume(cell) >= 0.5;
+  int arrowIndex = int(gl_FragCoord.x);
+  vec3 position = getArrowPosition(arrowIndex);
+  ivec3 cell = min(ivec3(position / CELL_SIZE + 1e-3), GRID_SIZE - 1);
+  bool isUsed = !hasSlice() || arrowIndex < SLICE_LATTICE_SIZE * SLICE_LATTICE_SIZE;
+  bool isPresent = isUsed && readFraction(cell) >= 0.5 && readOpenVolume(cell) >= 0.5;
   arrow = floatBitsToUint(isPresent ? vec4(${expression}, 1) : vec4(0));
 }`;
 }

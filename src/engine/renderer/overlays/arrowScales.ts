@@ -9,6 +9,8 @@ const MIN_VELOCITY_SCALE = 0.02;
 const MIN_ACCELERATION_SCALE = 0.05;
 /** Times the viscosity, the smallest scale of the viscous term shown alone. In 1/(m·s). */
 const MIN_LAPLACIAN_SCALE = 2;
+/** The arrows of a slice stand closer together, and are shorter by this factor. */
+const SLICE_SCALE_FACTOR = 1.8;
 
 const SCALE_FRAGMENT = /* glsl */ `
 out uvec4 scales;
@@ -20,7 +22,7 @@ float measureField(int row) {
     float magnitude = length(uintBitsToFloat(texelFetch(arrowSamples, ivec2(index, row), 0).xyz));
     sum += magnitude * vec2(magnitude, 1);
   }
-  return sum.x / sum.y;
+  return scaleFactor * sum.x / sum.y;
 }
 
 // Keeps previous while the mean arrow is 0.45 to 1.7 units long; otherwise the next 1, 2 or 5 that fits.
@@ -47,6 +49,7 @@ export type ArrowScaleStage = (
   samples: Texture,
   fields: readonly ArrowField[],
   viscosity: number,
+  hasSlice: boolean,
   scales: TargetPair,
 ) => void;
 
@@ -57,9 +60,10 @@ export function createArrowScaleStage({ device }: SceneModule): ArrowScaleStage 
     previousScales: 'usampler2D',
     fieldCounts: 'vec2',
     minScales: 'vec2',
+    scaleFactor: 'float',
   });
   const pass = device.createPass({ name: 'chooseArrowScales', uniforms, fragment: SCALE_FRAGMENT, isLazy: true });
-  return (samples, fields, viscosity, scales) => {
+  return (samples, fields, viscosity, hasSlice, scales) => {
     const terms = fields.filter((field) => field !== 'velocity');
     const isViscousOnly = viscosity > 0 && terms.every((term) => term === 'viscosity');
     uniforms.arrowSamples.texture = samples;
@@ -69,6 +73,7 @@ export function createArrowScaleStage({ device }: SceneModule): ArrowScaleStage 
       MIN_VELOCITY_SCALE,
       isViscousOnly ? MIN_LAPLACIAN_SCALE * viscosity : MIN_ACCELERATION_SCALE,
     ]);
+    uniforms.scaleFactor.setScalar(hasSlice ? SLICE_SCALE_FACTOR : 1);
     pass.draw(scales.swap());
   };
 }

@@ -129,7 +129,7 @@ export function createSprayLayerFactory({ device, solver, glsl, ...scene }: Scen
       },
       draw({ display, region }) {
         uniforms.sprayState.texture = state.current.texture;
-        if (!display.colorField) drawPass.draw(region);
+        if (!display.colorField && !display.slice) drawPass.draw(region);
       },
     };
   };

@@ -3,7 +3,7 @@ import type { DrawRegion, Texture } from '../../gpu/target';
 import { createUniforms } from '../../gpu/uniforms';
 import type { SceneModule } from '../sceneModule';
 import { QUAD_GLSL, QUAD_VERTEX_COUNT } from '../shaders/glslLibrary';
-import { computeTrailPhase, TRACER_COUNT, TRACER_LIFETIME, TRAIL_POINT_COUNT } from './tracers';
+import { computeTrailPhase, TRACER_LIFETIME, TRAIL_POINT_COUNT } from './tracers';
 
 const TRAIL_VERTEX = /* glsl */ `
 const int POINT_COUNT = ${TRAIL_POINT_COUNT};
@@ -47,7 +47,13 @@ void main() {
   color = vec4(0.93, 0.98, 1, 1) * stroke.w * clamp((stroke.z - length(stroke.xy)) * pixelRatio + 0.5, 0.0, 1.0);
 }`;
 
-export type TrailStage = (state: Texture, time: number, opacity: number, region: DrawRegion) => void;
+export type TrailStage = (
+  state: Texture,
+  tracerCount: number,
+  time: number,
+  opacity: number,
+  region: DrawRegion,
+) => void;
 
 /** Returns a function that draws each tracer as a dot with a trail that narrows and fades behind it. */
 export function createTrailStage({ device, glsl, ...scene }: SceneModule): TrailStage {
@@ -57,14 +63,12 @@ export function createTrailStage({ device, glsl, ...scene }: SceneModule): Trail
     uniforms: { ...scene.uniforms, ...uniforms },
     vertex: glsl + QUAD_GLSL + TRAIL_VERTEX,
     fragment: TRAIL_FRAGMENT,
-    vertexCount: TRACER_COUNT * TRAIL_POINT_COUNT * QUAD_VERTEX_COUNT,
     blendMode: 'premultiplied',
-    isLazy: true,
   });
-  return (state, time, opacity, region) => {
+  return (state, tracerCount, time, opacity, region) => {
     uniforms.tracerState.texture = state;
     uniforms.trailPhase.setScalar(computeTrailPhase(time));
     uniforms.trailOpacity.setScalar(opacity);
-    pass.draw(region);
+    pass.draw(region, tracerCount * TRAIL_POINT_COUNT * QUAD_VERTEX_COUNT);
   };
 }

@@ -34,6 +34,7 @@ vec3 integratePath(vec3 position, float duration) {
   for (int index = 0; index < 2 * int(stepCount); index++) {
     bool isFullStep = (index & 1) == 1;
     samplePosition = position + sampleVelocity(samplePosition) * duration / stepCount * (isFullStep ? 1.0 : 0.5);
+    samplePosition = projectOntoSlice(samplePosition);
     if (isFullStep) position = samplePosition;
   }
   return position;
@@ -47,7 +48,8 @@ bool isInLiquid(vec3 position, float minFraction) {
 vec4 findSeed(int tracerIndex, int attemptCount) {
   for (int attempt = 0; attempt < attemptCount; attempt++) {
     vec4 candidate = generateRandom(ivec4(tracerIndex, attempt, randomSeed, 2));
-    if (isInLiquid(TANK_EDGE * candidate.xyz, 0.6)) return vec4(TANK_EDGE * candidate.xyz, 1.0 - candidate.w);
+    vec3 position = projectOntoSlice(TANK_EDGE * candidate.xyz);
+    if (isInLiquid(position, 0.6)) return vec4(position, 1.0 - candidate.w);
   }
   return vec4(0);
 }
@@ -82,7 +84,7 @@ void main() {
   float pointAge = pointIndex == 0 ? 0.0 : TRAIL_INTERVAL * (float(pointIndex - 1) + trailPhase);
   position = integratePath(position, isRecorded ? 0.0 : -pointAge);
   if (isRecorded) position = readTrailPoint(tracerIndex, max(pointIndex - int(trailShift), 0)).xyz;
-  nextPoint = floatBitsToUint(vec4(position, age));
+  nextPoint = floatBitsToUint(vec4(projectOntoSlice(position), age));
 }`;
 
 /** The time since the newest recorded trail point, in trail intervals. */
@@ -105,7 +107,6 @@ export function createTracerStage({ device, solver, glsl, ...scene }: SceneModul
     name: 'advanceTracers',
     uniforms: { ...solver.fields.uniforms, ...scene.uniforms, ...uniforms },
     fragment: solver.fields.glsl + glsl + RANDOM_GLSL + TRACER_FRAGMENT,
-    isLazy: true,
   });
   return (state, definition, startTime, endTime) => {
     uniforms.tracerState.texture = state.current.texture;

@@ -30,9 +30,9 @@ float computeNearness(vec3 position) {
   return 0.5 - dot(position - TANK_MIDPOINT, cameraAxes[2]) / NEARNESS_SPAN;
 }
 
-// 1 on the central plane of the tank that faces the camera most, falling to 1/e at the distance width.
+// 1 on a slice, or on the tank's central plane that faces the camera most, falling to 1/e at the distance width.
 float computeFocus(vec3 position, float width) {
   vec3 normal = sign(cameraAxes[2]) * pow(abs(cameraAxes[2]) + 1e-3, vec3(7));
   float offset = dot(position - TANK_MIDPOINT, normalize(normal)) / width;
-  return exp(-offset * offset);
+  return hasSlice() ? 1.0 : exp(-offset * offset);
 }`;

@@ -22,9 +22,9 @@ vec2 sampleFoam(vec3 position) {
   return mix(lower, upper, fract(index.y));
 }
 
-// 0 where a solid hides the position, otherwise 1.
+// 0 where a solid hides the position, otherwise 1. Nothing hides a slice.
 float computeVisibility(vec3 position) {
   vec4 clipPosition = projectPosition(position, imageTransform);
   float solidNearness = textureLod(solidImage, 0.5 + 0.5 * clipPosition.xy / clipPosition.w, 0.0).x;
-  return step(solidNearness, computeNearness(position) + NEARNESS_STEP);
+  return hasSlice() ? 1.0 : step(solidNearness, computeNearness(position) + NEARNESS_STEP);
 }`;

@@ -1,15 +1,10 @@
-import { COLOR_STOP_COUNT } from '../../../model/colorMaps';
+import { LEGEND_GLSL } from '../shaders/legend';
 
 /** Needs RAY_MARCH_GLSL and STUDIO_GLSL. Field values run from 0 to 1 over the legend. */
-export const COLORED_WATER_FRAGMENT = /* glsl */ `
+export const COLORED_WATER_FRAGMENT = /* glsl */ `${LEGEND_GLSL}
 const float FIELD_STEP = TANK_EDGE / 44.0;
 const float FOCUS_WIDTH = 0.09; // m
 out vec4 color;
-
-vec3 applyColorMap(float value) {
-  float index = clamp(value, 0.0, 0.9999) * ${COLOR_STOP_COUNT - 1}.0;
-  return mix(colorStops[int(index)], colorStops[int(index) + 1], fract(index));
-}
 
 // A weighted mean of the field along the ray, and the share of the ray that passes. Values are averaged, not colors, so
 // every result is on the legend. Liquid counts by how much it differs from the ambient value, and most near the central
@@ -31,15 +26,6 @@ vec2 averageField(vec3 origin, vec3 direction, float maxDistance) {
     transmittance *= 1.0 - opacity;
   }
   return vec2(sum.x / sum.y, transmittance);
-}
-
-// From 0 to 1: a line at each tenth of the legend. Lines fade where the field is nearly uniform or very steep.
-float computeContours(float value, float sampleSize) {
-  float slope = length(vec2(dFdx(value), dFdy(value))) + 1e-6;
-  float offset = 0.1 * abs(10.0 * value - clamp(round(10.0 * value), 1.0, 9.0)) / slope; // samples
-  float halfWidth = 0.003 / sampleSize;
-  float coverage = min(halfWidth, 1.0) * max(1.0 - offset / max(halfWidth, 1.0), 0.0);
-  return coverage * smoothstep(0.25, 0.7, slope / sampleSize) * (1.0 - smoothstep(0.02, 0.04, slope));
 }
 
 void main() {

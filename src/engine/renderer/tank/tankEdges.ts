@@ -1,4 +1,4 @@
-import type { Pass } from '../../gpu/pass';
+import type { LayerFactory } from '../layer';
 import type { SceneModule } from '../sceneModule';
 import { QUAD_GLSL, QUAD_VERTEX_COUNT } from '../shaders/glslLibrary';
 
@@ -41,8 +41,8 @@ void main() {
 }`;
 
 /** The twelve edges of the glass, antialiased at the view's resolution. Rear edges fade behind the water. */
-export function createTankEdgePass({ device, uniforms, glsl }: SceneModule): Pass {
-  return device.createPass({
+export function createEdgeLayerFactory({ device, uniforms, glsl }: SceneModule): LayerFactory {
+  const pass = device.createPass({
     name: 'drawTankEdges',
     uniforms,
     vertex: glsl + QUAD_GLSL + EDGE_VERTEX,
@@ -50,4 +50,5 @@ export function createTankEdgePass({ device, uniforms, glsl }: SceneModule): Pas
     vertexCount: 12 * QUAD_VERTEX_COUNT,
     blendMode: 'premultiplied',
   });
+  return () => ({ update: () => {}, draw: ({ region }) => pass.draw(region) });
 }

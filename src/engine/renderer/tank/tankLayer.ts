@@ -7,10 +7,11 @@ import { createColoredWaterStage } from './coloredWater';
 import { createFieldVolumeStage } from './fieldVolume';
 import { createPlainWaterStage } from './plainWater';
 import { createSolidStage } from './solids';
-import { createTankEdgePass } from './tankEdges';
 import { createUpscaleStage } from './upscale';
 
-/** Ray-marches the water and the solids into an image at the render scale, and draws it with the tank's edges. */
+const OPACITY_AROUND_SLICE = 0.3;
+
+/** Ray-marches the water and the solids into an image at the render scale, and draws it into the view. */
 export function createTankLayerFactory(scene: SceneModule): LayerFactory {
   const { device, solver, uniforms } = scene;
   const drawSolids = createSolidStage(scene);
@@ -18,7 +19,6 @@ export function createTankLayerFactory(scene: SceneModule): LayerFactory {
   const storeField = createFieldVolumeStage(scene);
   const drawColoredWater = createColoredWaterStage(scene);
   const upscaleImage = createUpscaleStage(scene);
-  const edgePass = createTankEdgePass(scene);
   return (simulation, pool) => {
     let image = pool.createTarget(1, 1, 'RGBA8');
     let solidImage = pool.createTarget(1, 1, 'RG8');
@@ -46,7 +46,7 @@ export function createTankLayerFactory(scene: SceneModule): LayerFactory {
 
     return {
       update(frame) {
-        const { colorField } = frame.display;
+        const colorField = frame.display.slice ? null : frame.display.colorField;
         image = pool.resizeTarget(image, frame.layout.imageWidth, frame.layout.imageHeight, 'RGBA8');
         updateSolids();
         if (colorField) updateField(colorField, frame);
@@ -54,10 +54,7 @@ export function createTankLayerFactory(scene: SceneModule): LayerFactory {
         if (colorField) drawColoredWater(colorField, fieldVolume.texture, simulation, image);
         else drawPlainWater(frame.display, image);
       },
-      draw({ region }) {
-        upscaleImage(image.texture, region);
-        edgePass.draw(region);
-      },
+      draw: ({ display, region }) => upscaleImage(image.texture, display.slice ? OPACITY_AROUND_SLICE : 1, region),
     };
   };
 }

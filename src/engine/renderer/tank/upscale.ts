@@ -21,12 +21,12 @@ void main() {
   // Dividing by the coverage removes the cleared texels beyond the silhouette from the filter.
   vec4 sum = texture(waterImage, center - offset) + texture(waterImage, center + offset);
   sum += 1e-3 * vec4(${formatColor(BACKGROUND_COLOR)}, 1);
-  color = vec4(sum.rgb / sum.a, 1);
+  color = vec4(mix(${formatColor(BACKGROUND_COLOR)}, sum.rgb / sum.a, waterOpacity), 1);
 }`;
 
 /** Returns a function that copies the ray-marched image into the view, with the silhouette at the view's resolution. */
-export function createUpscaleStage(scene: SceneModule): (image: Texture, region: DrawRegion) => void {
-  const uniforms = { ...scene.uniforms, ...createUniforms({ waterImage: 'sampler2D' }) };
+export function createUpscaleStage(scene: SceneModule): (image: Texture, opacity: number, region: DrawRegion) => void {
+  const uniforms = { ...scene.uniforms, ...createUniforms({ waterImage: 'sampler2D', waterOpacity: 'float' }) };
   const pass = scene.device.createPass({
     name: 'upscaleImage',
     uniforms,
@@ -34,7 +34,8 @@ export function createUpscaleStage(scene: SceneModule): (image: Texture, region:
     fragment: UPSCALE_FRAGMENT,
     vertexCount: FRONT_WALL_VERTEX_COUNT,
   });
-  return (image, region) => {
+  return (image, opacity, region) => {
+    uniforms.waterOpacity.setScalar(opacity);
     uniforms.waterImage.texture = image;
     pass.draw(region);
   };

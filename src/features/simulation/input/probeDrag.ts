@@ -1,5 +1,6 @@
 import type { Probe } from '../../../engine/runtime/runtimeTypes';
 import { computeViewRay, projectPosition, type ViewPoint } from '../../../model/camera';
+import { intersectSlice } from '../../../model/slice';
 import type { Vec3 } from '../../../model/vector';
 import type { SimulationController } from '../controllerTypes';
 import { computeViewDistance, getProjection, unprojectPoint } from './viewGeometry';
@@ -9,7 +10,7 @@ const GRAB_RADIUS = 22;
 
 type ProbeController = Pick<SimulationController, 'controls' | 'input' | 'moveProbe'>;
 
-/** A touched probe. It follows the finger at the depth that a tap would give, or at its own depth outside the water. */
+/** A touched probe. It follows the finger on the slice, or at a tap's depth, or at its own depth outside the water. */
 export class ProbeDrag {
   readonly id: number;
   private position: Vec3;
@@ -47,7 +48,10 @@ export class ProbeDrag {
 
   private readonly applyPick = (position: Vec3 | null): void => {
     const { controls, moveProbe } = this.controller;
-    this.position = position ?? unprojectPoint(getProjection(controls.getState()), this.markerPoint, this.position);
+    const projection = getProjection(controls.getState());
+    const { slice } = controls.getState().display;
+    if (slice) this.position = intersectSlice(computeViewRay(projection, this.markerPoint), slice) ?? this.position;
+    else this.position = position ?? unprojectPoint(projection, this.markerPoint, this.position);
     moveProbe(this.id, this.position);
   };
 }
