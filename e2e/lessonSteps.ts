@@ -27,7 +27,7 @@ export async function readResults(page: Page) {
   await expect(page.getByTestId(/^evidence-/)).toHaveCount(4, { timeout: COMPARISON_TIMEOUT });
   const entries = await page
     .getByTestId(/^result-/)
-    .evaluateAll((elements) => elements.map((element) => [element.dataset.testid ?? '', element.textContent]));
+    .evaluateAll((elements) => elements.map((element) => [element.dataset.testid ?? '', element.textContent] as const));
   return Object.fromEntries(
     entries.map(([testId, text]) => [
       testId.replace('result-', ''),

@@ -1,5 +1,8 @@
 import { StrictGlError, type CallHook } from './hooks';
 
+/** In expo-gl these wait until the GL thread has drained its queue. */
+export const BLOCKING_METHODS = /^(get|is)[A-Z]|^checkFramebufferStatus$|^readPixels$/;
+
 const ERROR_NAMES = [
   'INVALID_ENUM',
   'INVALID_VALUE',
@@ -59,7 +62,7 @@ export function createFrameRules(gl: WebGL2RenderingContext): FrameRules {
 
   return {
     hooks: [
-      { methods: /^(get|is)[A-Z]|^checkFramebufferStatus$|^readPixels$/, before: countBlockingCall },
+      { methods: BLOCKING_METHODS, before: countBlockingCall },
       { methods: ['readPixels'], after: (_, method) => assertNoError(method) },
       { methods: ['useProgram'], before: (args) => (program = args[0]) },
       { methods: ['bindFramebuffer'], before: (args) => (framebuffer = args[1]) },

@@ -12,11 +12,11 @@ function findChromium(): string {
 }
 
 /** Headless Chromium on the GPU. On Linux, EGL selects Mesa's llvmpipe rasterizer when there is no GPU. */
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArguments: readonly string[] = []): LaunchOptions {
   const backendArguments = process.platform === 'linux' ? ['--use-angle=gl-egl'] : [];
   return {
     executablePath: findChromium(),
     // The watchdog would terminate the GPU process during a long shader compilation on a loaded machine.
-    args: ['--enable-gpu', '--ignore-gpu-blocklist', '--disable-gpu-watchdog', ...backendArguments],
+    args: ['--enable-gpu', '--ignore-gpu-blocklist', '--disable-gpu-watchdog', ...backendArguments, ...extraArguments],
   };
 }

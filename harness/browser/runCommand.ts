@@ -1,8 +1,11 @@
 import { chromium, type Browser } from '@playwright/test';
 import { getLaunchOptions } from './launchOptions';
 
-export async function runInBrowser<Result>(runTask: (browser: Browser) => Promise<Result>): Promise<Result> {
-  const browser = await chromium.launch(getLaunchOptions());
+export async function runInBrowser<Result>(
+  runTask: (browser: Browser) => Promise<Result>,
+  extraArguments: readonly string[] = [],
+): Promise<Result> {
+  const browser = await chromium.launch(getLaunchOptions(extraArguments));
   try {
     return await runTask(browser);
   } finally {
