@@ -48,12 +48,7 @@ async function checkRepeatability(
   const differingKeys = Object.entries(expected)
     .filter(([key, value]) => !isDeepStrictEqual(Reflect.get(received, key), value))
     .map(([key]) => key);
-  return [
-    {
-      ...checkAtMost('Readings that differ in any bit', differingKeys.length, 0),
-      measured: differingKeys.join(', ') || '0',
-    },
-  ];
+  return [checkAtMost(['Readings that differ in any bit', ...differingKeys].join(', '), differingKeys.length, 0)];
 }
 
 const PROBES: CaseInput['probes'] = [

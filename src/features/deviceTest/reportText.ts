@@ -1,6 +1,6 @@
 import { computeStepTimeLimit } from '../../engine/runtime/deviceMeasurement';
 import { translate } from '../../i18n';
-import { formatPercent, formatRound, formatSignificant } from '../../i18n/format';
+import { formatFixed, formatPercent, formatRound, formatSignificant } from '../../i18n/format';
 import { GRID_SIZE_BY_QUALITY, QUALITIES, type Quality } from '../../model/appSettings';
 import { getElement } from '../../model/series';
 import { checkAtMost, type Check } from '../../validation/check';
@@ -49,7 +49,8 @@ function formatLimit({ limit, unit }: Check): string {
 }
 
 function createRow(check: Check): ReportRow {
-  const measured = formatSignificant(check.value, { digitCount: check.limit.type === 'atMost' ? 3 : 4 });
+  const digitCount = check.limit.type === 'atMost' ? 3 : 4;
+  const measured = check.unit === '%' ? formatFixed(check.value, 2) : formatSignificant(check.value, { digitCount });
   return { quantity: check.quantity, measured: appendUnit(measured, check.unit), expected: formatLimit(check) };
 }
 

@@ -20,7 +20,7 @@ export const deviceTest = {
   cases: {
     stillTank: { name: 'Still water', description: 'It must stay still, with pressure rising as ρ·g·h.' },
     sloshing: { name: 'Sloshing', description: 'A wave must keep the rhythm that theory gives.' },
-    viscousDecay: { name: 'Thick liquid', description: 'A swirl must fade at the rate that its viscosity sets.' },
+    viscousDecay: { name: 'Thick liquid', description: 'A swirl must fade as fast as viscosity says.' },
     damBreak: { name: 'Dam break', description: 'A splash must neither lose nor gain water.' },
   },
   quantities: {
