@@ -1,27 +1,8 @@
 import { expect } from '@playwright/test';
 import { SCENES } from '../../src/content/scenes';
-import { parseColor } from '../../src/engine/renderer/shaders/glslLibrary';
 import { DEFAULT_CAMERA } from '../../src/model/camera';
-import { COLOR_MAPS } from '../../src/model/colorMaps';
 import { test } from './fixtures';
-
-/** Reads a pixel against the legend, as a user does. */
-function decodeColor(color, { field, min, max }) {
-  const stops = COLOR_MAPS[field].map(parseColor);
-  const distances = Array.from({ length: 1000 }, (_, index) => {
-    const position = (index / 1000) * (stops.length - 1);
-    const [lower, upper] = stops.slice(Math.floor(position));
-    const expected = lower.map((value, channel) => 255 * (value + (upper[channel] - value) * (position % 1)));
-    return Math.hypot(...expected.map((value, channel) => value - color[channel]));
-  });
-  return min + ((max - min) * distances.indexOf(Math.min(...distances))) / 1000;
-}
-
-async function readValues(run, colorField, positions, camera = DEFAULT_CAMERA) {
-  await run.evaluate((run, colorField) => (run.display = { ...run.display, colorField }), colorField);
-  const colors = await run.evaluate((run, args) => pageModule.readColors(run, ...args), [camera, positions]);
-  return colors.map((color) => decodeColor(color, colorField));
-}
+import { readValues } from './legendReader';
 
 test('pressure colors match the legend at every depth, and follow its range', async ({ startRun }) => {
   const run = await startRun({ scene: SCENES.still });

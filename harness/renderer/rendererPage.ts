@@ -39,7 +39,7 @@ export function listFramePasses(run: SceneRun, camera: Camera): string[] {
 }
 
 export function pickPosition(run: SceneRun, ray: Ray): Vec3 | null | undefined {
-  run.view.requestPick(ray);
+  run.view.requestPick(ray, run.display.slice);
   run.finishFrame();
   return run.view.collectPick()?.position;
 }

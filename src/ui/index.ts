@@ -21,3 +21,4 @@ export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
 export { getFontFamily, useAppFonts } from './typefaces';
 export { useLayout } from './useLayout';
+export { useNumberInput } from './useNumberInput';

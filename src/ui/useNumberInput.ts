@@ -15,6 +15,8 @@ export const NUMBER_INPUT_PROPS: TextInputProps = {
 export interface NumberInputOptions {
   readonly value: number;
   readonly formatValue: (value: number) => string;
+  /** Shown in the message for text that is not a number. */
+  readonly example?: number;
   /** Receives a typed number when the input loses focus. May return a message, which is shown until the next edit. */
   readonly onCommit: (value: number) => string | void;
 }
@@ -33,7 +35,7 @@ interface Edit {
 }
 
 /** The state of a text input that edits a number. */
-export function useNumberInput({ value, formatValue, onCommit }: NumberInputOptions): NumberInput {
+export function useNumberInput({ value, formatValue, example = 0.5, onCommit }: NumberInputOptions): NumberInput {
   const { t } = useTranslation();
   const [edit, setEdit] = useState<Edit>({ value });
   if (!Object.is(edit.value, value)) setEdit(edit.value === null ? { ...edit, value } : { value });
@@ -42,7 +44,7 @@ export function useNumberInput({ value, formatValue, onCommit }: NumberInputOpti
     if (edit.text === undefined) return;
     const typedValue = parseNumber(edit.text);
     const message =
-      typedValue === null ? t('lab.controls.notANumber', { example: formatRound(0.5) }) : onCommit(typedValue);
+      typedValue === null ? t('lab.controls.notANumber', { example: formatRound(example) }) : onCommit(typedValue);
     setEdit({ value: null, message: message ?? undefined });
   }
 

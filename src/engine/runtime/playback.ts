@@ -77,6 +77,8 @@ export class Playback {
     const stopTime = run.getNextStopTime(experiment);
     let stepIndex = 0;
     for (; stepIndex < stepCount && simulation.canAdvance(stopTime); stepIndex++) {
+      // Live steps follow a replay in the next frame, when the controls hold its last settings.
+      if (stepIndex > 0 && run.timeline?.isReplayComplete) break;
       run.advanceStep(this.stir && this.sweep.getSegment(this.stir, stepIndex, stepCount, timeRatio), this.pour);
     }
     if (simulation.clock.time + stepIndex * simulation.clock.timeStep >= stopTime) this.hasReachedStop = true;

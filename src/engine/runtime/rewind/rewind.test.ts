@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createLoopFixture } from '../../../../dev/simulation/loopFixture';
 
 const getTimeStep = (stepIndex) => 0.007 + 0.004 * Math.sin(stepIndex / 20);
@@ -126,6 +126,26 @@ test('the controls follow the replayed settings, and a change replaces the futur
   expect(simulation.snapshotCount).toBe(1);
   playFor(1);
   expect(simulation.parameters).toMatchObject({ viscosity: 0.003, gravity: [0, -9.81, 0] });
+});
+
+test('the settings of the last recorded step carry over into live steps', () => {
+  const { controller, playFor, seekTime, runUntilIdle, simulation } = createRecordedFixture();
+  playFor(0.7);
+  controller.setParameters({ viscosity: 0.01 });
+  controller.advanceStep();
+  runUntilIdle();
+  seekTime(0.5);
+  playFor(0.5);
+  expect(simulation.steps.at(-1).parameters.viscosity).toBe(0.01);
+});
+
+test('a seek undoes a change of the settings that no step has used', () => {
+  const { controller, playFor, seekTime } = createRecordedFixture();
+  playFor(1);
+  seekTime(0.5);
+  controller.setParameters({ viscosity: 0.01 });
+  seekTime(0.6);
+  expect(controller.controls.getState().experiment.runs[0].parameters.viscosity).toBe(1e-6);
 });
 
 test('a seek keeps the frame rules, and publishes and draws only its result', () => {

@@ -52,6 +52,7 @@ export class Rewinder {
   applySettings(controls: RuntimeControls): boolean {
     const hasChanged = this.readSettings(controls) || controls.isTiltEnabled !== this.isTiltEnabled;
     this.isTiltEnabled = controls.isTiltEnabled;
+    if (hasChanged) this.replayedSettings = undefined;
     return hasChanged && this.run.stopReplay();
   }
 

@@ -18,6 +18,10 @@ export class Timeline {
     return this.replayedInput !== null && this.stepCount < this.recording.endStepCount;
   }
 
+  get isReplayComplete(): boolean {
+    return this.replayedInput !== null && !this.canReplay;
+  }
+
   /** Call after a readback. */
   recordMoment(): void {
     if (this.simulation.clock.stepCount === this.stepCount) this.recording.recordMoment(this.simulation);

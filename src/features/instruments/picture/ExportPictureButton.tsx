@@ -1,6 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
-import type { StyleProp, View, ViewStyle } from 'react-native';
+import type { ViewInstance } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useLabStore } from '../../../state/labStore';
@@ -9,7 +9,7 @@ import { useController, useReadout } from '../../lab/labContext';
 import { PictureSheet, type PictureSheetProps } from './PictureSheet';
 
 /** Pauses, and shares the tank with its probes, legends and status as a PNG file. */
-export function ExportPictureButton({ style }: { readonly style?: StyleProp<ViewStyle> }): ReactElement {
+export function ExportPictureButton(): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const { controls, readouts, capturePicture } = useController();
@@ -22,7 +22,9 @@ export function ExportPictureButton({ style }: { readonly style?: StyleProp<View
     const bounds = { y: 0, height: viewSize.height, ...frames[0], x: 0, width: viewSize.width };
     const [picture, { encodeDataUri, captureView }] = await Promise.all([capturePicture(bounds), import('./encoding')]);
     const source = { uri: encodeDataUri(picture), width: picture.width, height: picture.height };
-    const sheet = await new Promise<View>((onReady, onError) => setSheetProps({ source, bounds, onReady, onError }));
+    const sheet = await new Promise<ViewInstance>((onReady, onError) =>
+      setSheetProps({ source, bounds, onReady, onError }),
+    );
     const time = readouts.getState().measurements[0]?.time ?? 0;
     const name = `fluid-lab-${useLabStore.getState().params.scene}-${time.toFixed(2)}s.png`;
     await sharing.shareFile({ name, mimeType: 'image/png', bytes: await captureView(sheet) });
@@ -48,7 +50,6 @@ export function ExportPictureButton({ style }: { readonly style?: StyleProp<View
         icon={ImageIcon}
         disabled={isBusy || !isRunning}
         onPress={handlePress}
-        style={style}
       />
       {sheetProps && <PictureSheet {...sheetProps} />}
     </>

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type ViewInstance } from 'react-native';
 import type { ViewRectangle } from '../../../model/camera';
-import { colors, spacing } from '../../../ui';
+import { colors } from '../../../ui';
 import { Legends } from '../../lab/bars/Legends';
 import { StatusStrip } from '../../lab/bars/StatusStrip';
 import { ProbeOverlay } from '../../lab/probes/ProbeOverlay';
@@ -10,13 +10,13 @@ export interface PictureSheetProps {
   /** The water within `bounds`. Its size is in pixels. */
   readonly source: { readonly uri: string; readonly width: number; readonly height: number };
   readonly bounds: ViewRectangle;
-  readonly onReady: (sheet: View) => void;
+  readonly onReady: (sheet: ViewInstance) => void;
   readonly onError: (error: unknown) => void;
 }
 
 /** Lays the Lab's own status, legends and probes over a picture of the water, off the screen. */
 export function PictureSheet({ source, bounds, onReady, onError }: PictureSheetProps): ReactElement {
-  const sheetRef = useRef<View>(null);
+  const sheetRef = useRef<ViewInstance>(null);
   const { x, y, width, height } = bounds;
   // A browser's capture resamples an image to its layout size, so it is laid out in pixels and scaled down.
   const imageStyle = { transformOrigin: 'top left', transform: [{ scale: width / source.width }] };
@@ -44,7 +44,7 @@ export function PictureSheet({ source, bounds, onReady, onError }: PictureSheetP
 
 const styles = StyleSheet.create({
   offscreen: { position: 'absolute', left: -100_000, bottom: 0, pointerEvents: 'none' },
-  sheet: { paddingVertical: spacing.sm, backgroundColor: colors.background },
+  sheet: { backgroundColor: colors.background },
   tank: { overflow: 'hidden' },
   layer: { position: 'absolute' },
 });

@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { encode } from 'fast-png';
-import type { View } from 'react-native';
+import type { ViewInstance } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { Picture } from '../../../engine/renderer/rendererTypes';
 
@@ -10,6 +10,6 @@ export function encodeDataUri(picture: Picture): string {
 }
 
 /** The bytes of a PNG file of `view`, which the platform compresses. */
-export async function captureView(view: View): Promise<Uint8Array<ArrayBuffer>> {
+export async function captureView(view: ViewInstance): Promise<Uint8Array<ArrayBuffer>> {
   return new Uint8Array(toByteArray(await captureRef(view, { format: 'png', result: 'base64' })));
 }

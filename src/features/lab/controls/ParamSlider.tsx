@@ -1,22 +1,13 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { formatRound } from '../../../i18n/format';
-import { parseNumber } from '../../../model/parseNumber';
-import { clampParam, PARAM_RANGES, type RangedParamKey } from '../../../model/simParams';
+import { PARAM_RANGES, type RangedParamKey } from '../../../model/simParams';
 import { updateParams, useParam } from '../../../state/labStore';
-import { colors, radii, Slider, spacing, Text, useLayout, useTextStyle } from '../../../ui';
+import { colors, radii, Slider, spacing, Text, useLayout, useNumberInput, useTextStyle } from '../../../ui';
 import { SLIDER_SCALES } from './sliderScales';
 
 const MAX_INPUT_FONT_SCALE = 1.5;
 const INPUT_FONT_SIZE = 16;
-
-/** Typed text and its message belong to one parameter value, and lapse when a chip or the slider changes that value. */
-interface Edit {
-  readonly value: number;
-  readonly text?: string;
-  readonly message?: string;
-}
 
 /** A slider whose value can also be typed. */
 export function ParamSlider({ paramKey }: { readonly paramKey: RangedParamKey }): ReactElement {
@@ -28,27 +19,19 @@ export function ParamSlider({ paramKey }: { readonly paramKey: RangedParamKey })
     maxFontScale: MAX_INPUT_FONT_SCALE,
   });
   const value = useParam(paramKey);
-  const [edit, setEdit] = useState<Edit>({ value });
-  if (edit.value !== value) setEdit({ value });
   const { unit, step, computePosition, computeValue, formatValue, inputWidth } = SLIDER_SCALES[paramKey];
   const { min, max } = PARAM_RANGES[paramKey];
   const name = t(`lab.controls.${paramKey}`);
   const unitText = unit ? t(`common.units.${unit}`) : '';
 
-  function commitText(): void {
-    if (edit.text === undefined) return;
-    const typedValue = parseNumber(edit.text);
-    if (typedValue === null)
-      return setEdit({ value, message: t('lab.controls.notANumber', { example: formatRound(max / 4) }) });
-    const clampedValue = clampParam(paramKey, typedValue);
-    const rangeMessage = t('lab.controls.outOfRange', { min: formatValue(min), max: formatValue(max) });
-    updateParams({ [paramKey]: clampedValue });
-    setEdit({ value: clampedValue, message: clampedValue === typedValue ? undefined : rangeMessage });
+  function commitValue(typedValue: number): string | void {
+    updateParams({ [paramKey]: typedValue });
+    if (typedValue < min || typedValue > max) {
+      return t('lab.controls.outOfRange', { min: formatValue(min), max: formatValue(max) });
+    }
   }
 
-  // On a phone, closing the drawer removes the focused input without a blur event.
-  const commitPendingText = useEffectEvent(commitText);
-  useEffect(() => () => commitPendingText(), []);
+  const { inputProps, message } = useNumberInput({ value, formatValue, example: max / 4, onCommit: commitValue });
 
   return (
     <View>
@@ -61,15 +44,8 @@ export function ParamSlider({ paramKey }: { readonly paramKey: RangedParamKey })
           <View style={styles.inputBox} />
           <TextInput
             aria-label={t('lab.controls.value', { name })}
-            value={edit.text ?? formatValue(value)}
-            onChangeText={(text) => setEdit({ value, text })}
-            onBlur={commitText}
-            selectTextOnFocus
-            autoCapitalize="none"
-            autoCorrect={false}
-            keyboardType="numbers-and-punctuation"
+            {...inputProps}
             keyboardAppearance="dark"
-            enterKeyHint="done"
             maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
             style={[
               inputStyle,
@@ -82,9 +58,9 @@ export function ParamSlider({ paramKey }: { readonly paramKey: RangedParamKey })
           />
         </View>
       </View>
-      {edit.message !== undefined && (
+      {message !== undefined && (
         <Text role="alert" variant="caption" color={colors.warning}>
-          {edit.message}
+          {message}
         </Text>
       )}
       <View style={styles.slider}>
