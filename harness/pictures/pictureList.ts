@@ -77,6 +77,11 @@ export const PICTURE_GROUPS: readonly PictureGroup[] = [
     pictures: [
       createCardPicture('sphere', { display: { tracers: true }, camera: { ...FRONT_CAMERA, zoom: 2.4 } }),
       createDocumentPicture('wake', { colorField: { field: 'vorticity', min: 0, max: 10 } }),
+      createDocumentPicture('slice', {
+        slice: { axis: 'z', position: 0.5 },
+        colorField: { field: 'speed', min: 0, max: 0.8 },
+        velocityArrows: true,
+      }),
     ],
   },
   {
