@@ -3,6 +3,7 @@ import type { Vec3 } from './vector';
 /** Edge of the cubic tank in m. The origin is a bottom corner and y points up. */
 export const TANK_SIZE = 1;
 export const TANK_CENTER: Vec3 = [TANK_SIZE / 2, TANK_SIZE / 2, TANK_SIZE / 2];
+export const LITRES_PER_CUBIC_METRE = 1000;
 /** kg/m³, for every liquid. */
 export const DENSITY = 1000;
 /** m/s². */

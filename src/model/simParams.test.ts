@@ -1,7 +1,7 @@
 import { DEFAULT_SIM_PARAMS, getColorField, simParamsSchema } from './simParams';
 
 test('fills the optional keys, clamps the numbers and drops unknown keys', () => {
-  const { tankRotation, termField, dynamicPressure, ...requiredParams } = DEFAULT_SIM_PARAMS;
+  const { tankRotation, termField, dynamicPressure, streamSpeed, ...requiredParams } = DEFAULT_SIM_PARAMS;
   expect(simParamsSchema.assert({ ...requiredParams, gravity: 50, viscosity: 0, stirStrength: -1, extra: 1 })).toEqual({
     ...DEFAULT_SIM_PARAMS,
     gravity: 20,

@@ -17,7 +17,7 @@ export interface GraphSeries {
   readonly points: readonly Point[];
   /** A thin dashed line, for a theory curve. */
   readonly isDashed?: boolean;
-  /** Marks each point with a dot. */
+  /** Marks each point with a dot. A point without neighbors always has one. */
   readonly hasDots?: boolean;
 }
 
@@ -51,7 +51,11 @@ function Stroke({ path, series }: { readonly path: string; readonly series: Grap
 function Curve({ series, x, y }: GraphLayout & { readonly series: GraphSeries }): ReactElement {
   const { scale } = useLayout();
   const positions = series.points.map((point): [number, number] => [x.scale(point[0]), y.scale(point[1])]);
-  const dots = series.hasDots ? positions.filter(isPointFinite) : [];
+  const hasNeighbor = (index: number): boolean =>
+    [positions[index - 1], positions[index + 1]].some((neighbor) => neighbor && isPointFinite(neighbor));
+  const dots = positions.filter(
+    (position, index) => isPointFinite(position) && (series.hasDots || !hasNeighbor(index)),
+  );
   return (
     <>
       <Stroke path={line().defined(isPointFinite)(positions) ?? ''} series={series} />
@@ -127,7 +131,7 @@ export function LineGraph({
               <Svg width={11 * scale} height={6}>
                 <Stroke path={`M0 3H${11 * scale}`} series={entry} />
               </Svg>
-              <Text variant="caption" color={colors.muted}>
+              <Text variant="caption" color={colors.muted} isNumeric>
                 {entry.label}
               </Text>
             </View>

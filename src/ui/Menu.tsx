@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clampNumber } from '../model/vector';
 import { Backdrop } from './Backdrop';
 import { Button, IconButton, type ButtonProps } from './Button';
@@ -22,7 +23,7 @@ type MenuProps<Value> = Pick<ButtonProps, 'variant' | 'style'> & {
   readonly onChange: (value: Value) => void;
 };
 
-/** A button that opens a list of choices below itself. */
+/** A button that opens a list of choices below or above itself, wherever more height is free. */
 export function Menu<Value extends string>({
   label,
   trigger,
@@ -32,12 +33,13 @@ export function Menu<Value extends string>({
   ...props
 }: MenuProps<Value>): ReactElement {
   const layout = useLayout();
+  const topInset = useSafeAreaInsets().top;
   const buttonRef = useRef<ComponentRef<typeof View>>(null);
-  const [anchor, setAnchor] = useState<{ centerX: number; top: number } | null>(null);
+  const [anchor, setAnchor] = useState<{ centerX: number; top: number; bottom: number } | null>(null);
   const closeMenu = (): void => setAnchor(null);
   const openMenu = (): void =>
     buttonRef.current?.measure((_x, _y, width, height, pageX, pageY) =>
-      setAnchor({ centerX: pageX + width / 2, top: pageY + height + spacing.sm }),
+      setAnchor({ centerX: pageX + width / 2, top: pageY + height + spacing.sm, bottom: pageY - spacing.sm }),
     );
   const buttonProps = {
     ...props,
@@ -46,6 +48,7 @@ export function Menu<Value extends string>({
     'aria-expanded': anchor !== null,
     onPress: openMenu,
   };
+  const isAbove = anchor !== null && anchor.bottom > layout.height - anchor.top;
   const width = Math.min(300 * layout.scale * layout.fontScale, layout.width - 2 * spacing.md);
   return (
     <>
@@ -63,9 +66,10 @@ export function Menu<Value extends string>({
               styles.menu,
               {
                 width,
-                top: anchor.top,
+                top: isAbove ? anchor.bottom : anchor.top,
+                transform: [{ translateY: isAbove ? '-100%' : 0 }],
                 left: clampNumber(anchor.centerX - width / 2, spacing.md, layout.width - width - spacing.md),
-                maxHeight: layout.height - anchor.top - spacing.xxl,
+                maxHeight: isAbove ? anchor.bottom - topInset - spacing.sm : layout.height - anchor.top - spacing.xxl,
               },
             ]}
           >

@@ -13,6 +13,8 @@ export interface GraphAxis {
   readonly range?: ValueRange;
   /** The smallest extent of the default range, so that noise is not magnified. */
   readonly minSpan?: number;
+  /** Extends the default range to 0. */
+  readonly includesZero?: boolean;
 }
 
 export interface AxisLayout {
@@ -35,12 +37,12 @@ const X_TICK_SPACING = 5.5;
 const Y_TICK_SPACING = 2.5;
 
 function computeDomain(
-  { range, minSpan = DEFAULT_MIN_SPAN }: GraphAxis,
+  { range, minSpan = DEFAULT_MIN_SPAN, includesZero = false }: GraphAxis,
   values: readonly number[],
   tickCount: number,
 ): number[] {
   if (range) return [range.min, range.max];
-  const finiteValues = values.filter(Number.isFinite);
+  const finiteValues = [...values.filter(Number.isFinite), ...(includesZero ? [0] : [])];
   const min = finiteValues.reduce((lowest, value) => Math.min(lowest, value), finiteValues[0] ?? 0);
   const max = finiteValues.reduce((highest, value) => Math.max(highest, value), min);
   const span = Math.max(max - min, minSpan);

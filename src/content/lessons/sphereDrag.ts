@@ -2,7 +2,7 @@ import { DENSITY } from '../../model/physics';
 import type { LessonSample } from './lessonTypes';
 
 /** The force on the solids along +x, in N. */
-export function measureDrag({ solidForce }: LessonSample): number {
+export function measureDrag({ solidForce }: Pick<LessonSample, 'solidForce'>): number {
   return solidForce.pressure[0] + solidForce.viscous[0];
 }
 

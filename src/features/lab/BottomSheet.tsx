@@ -3,6 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setDrawerOpen, useLabStore } from '../../state/labStore';
 import { colors, radii, spacing, useLayout } from '../../ui';
+import { InstrumentPanel } from '../instruments/InstrumentPanel';
+import { useInstrumentStore } from '../instruments/instrumentStore';
+import { InstrumentTabs } from '../instruments/InstrumentTabs';
 import { PlaybackBar } from './bars/PlaybackBar';
 import { ToolBar } from './bars/ToolBar';
 import { Controls } from './controls/Controls';
@@ -13,6 +16,7 @@ import { useLabLayout } from './useLabLayout';
 /** Shares of the screen's height. */
 const MAX_PANEL_SHARE = 0.425;
 const MAX_DRAWER_SHARE = 0.47;
+const MAX_INSTRUMENT_SHARE = 0.375;
 const MAX_CONTENT_WIDTH = 620;
 
 interface BottomSheetProps {
@@ -20,7 +24,7 @@ interface BottomSheetProps {
   readonly screenHeight: number;
 }
 
-/** The narrow layout: the tools, the drawer or the live values, and the playback bar. */
+/** The narrow layout: the tools, the drawer, the instruments or the live values, and the playback bar. */
 export function BottomSheet({ screenHeight }: BottomSheetProps): ReactElement {
   const { fontScale } = useLayout();
   // The height is fixed, so that a changing reading never moves the tank.
@@ -31,6 +35,7 @@ export function BottomSheet({ screenHeight }: BottomSheetProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { controls } = useController();
   const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
+  const instrumentTab = useInstrumentStore(({ isOpen, tab }) => (isOpen ? tab : null));
   const hasProbes = useControl(({ probes }) => probes.length > 0);
   useEffect(
     () =>
@@ -52,7 +57,20 @@ export function BottomSheet({ screenHeight }: BottomSheetProps): ReactElement {
             <Controls />
           </ScrollView>
         )}
-        {!isDrawerOpen && hasProbes && (
+        {!isDrawerOpen && instrumentTab && (
+          <>
+            <ScrollView
+              key={instrumentTab}
+              keyboardShouldPersistTaps="handled"
+              style={[styles.scrollArea, { maxHeight: MAX_INSTRUMENT_SHARE * screenHeight }]}
+              contentContainerStyle={styles.content}
+            >
+              <InstrumentPanel />
+            </ScrollView>
+            <InstrumentTabs style={[styles.content, styles.tabs]} />
+          </>
+        )}
+        {!isDrawerOpen && !instrumentTab && hasProbes && (
           <ScrollView style={[styles.scrollArea, { height: panelHeight }]} contentContainerStyle={styles.content}>
             <ProbePanel />
           </ScrollView>
@@ -84,5 +102,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
   },
+  tabs: { paddingVertical: 0, marginBottom: -spacing.sm, zIndex: 1 },
   playback: { paddingVertical: spacing.sm },
 });

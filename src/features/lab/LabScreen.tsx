@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { registerOpenLab } from '../../state/labStore';
 import { colors, spacing, useLayout } from '../../ui';
+import { InstrumentOverlay } from '../instruments/InstrumentOverlay';
+import { connectRecorder } from '../instruments/recording/connectRecorder';
 import { SimulationView } from '../simulation/SimulationView';
 import { useSimulationController } from '../simulation/useSimulationController';
 import { Legends } from './bars/Legends';
@@ -32,6 +34,7 @@ export function LabScreen(): ReactElement {
   const [screenHeight, setScreenHeight] = useState(useLayout().height);
   useLabLink();
   useEffect(() => connectController(controller), [controller]);
+  useEffect(() => connectRecorder(controller), [controller]);
   useEffect(() => registerOpenLab(), []);
   return (
     <ControllerContext value={controller}>
@@ -49,6 +52,7 @@ export function LabScreen(): ReactElement {
               accessibilityLabel={t('lab.view')}
               style={StyleSheet.absoluteFill}
             >
+              <InstrumentOverlay />
               <ProbeOverlay />
             </SimulationView>
             <KeyboardAvoidingView behavior="padding" style={[styles.bars, { paddingTop: insets.top }]}>

@@ -1,8 +1,11 @@
-import { useImperativeHandle, useRef, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../ui';
+import { InstrumentPanel } from '../instruments/InstrumentPanel';
+import { useAreInstrumentsOpen } from '../instruments/instrumentStore';
+import { InstrumentTabs } from '../instruments/InstrumentTabs';
 import { Controls } from './controls/Controls';
 import { ProbePanel } from './probes/ProbePanel';
 import { useLabLayout } from './useLabLayout';
@@ -11,7 +14,7 @@ export interface SideColumnHandle {
   readonly scrollToControls: () => void;
 }
 
-/** The wide layout: the live values above the controls. */
+/** The wide layout: the live values or the instruments above the controls. */
 export function SideColumn({ ref }: { readonly ref: Ref<SideColumnHandle> }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const width = useLabLayout().sideColumnWidth;
@@ -19,6 +22,10 @@ export function SideColumn({ ref }: { readonly ref: Ref<SideColumnHandle> }): Re
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const panelHeight = useRef(0);
+  const areInstrumentsOpen = useAreInstrumentsOpen();
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [areInstrumentsOpen]);
   useImperativeHandle(ref, () => ({
     scrollToControls: () => scrollRef.current?.scrollTo({ y: panelHeight.current, animated: !isMotionReduced }),
   }));
@@ -29,7 +36,8 @@ export function SideColumn({ ref }: { readonly ref: Ref<SideColumnHandle> }): Re
           style={[section, styles.panel]}
           onLayout={(event) => (panelHeight.current = event.nativeEvent.layout.height)}
         >
-          <ProbePanel />
+          {areInstrumentsOpen && <InstrumentTabs />}
+          {areInstrumentsOpen ? <InstrumentPanel /> : <ProbePanel />}
         </View>
         <View style={section}>
           <Controls />

@@ -1,5 +1,6 @@
 import { clampNumber } from '../../model/vector';
 import { useLayout } from '../../ui';
+import { useAreInstrumentsOpen } from '../instruments/instrumentStore';
 import { useControl } from './labContext';
 
 /** Points. */
@@ -67,5 +68,6 @@ export function useLabLayout(): LabLayout {
 export function useHasToolRail(): boolean {
   const { sideColumnWidth, panel } = useLabLayout();
   const hasProbes = useControl(({ probes }) => probes.length > 0);
-  return panel === PANEL_METRICS.compact && (hasProbes || sideColumnWidth > 0);
+  const areInstrumentsOpen = useAreInstrumentsOpen();
+  return panel === PANEL_METRICS.compact && (hasProbes || areInstrumentsOpen || sideColumnWidth > 0);
 }

@@ -17,6 +17,8 @@ export const common = {
   units: {
     acceleration: 'm/s²',
     degrees: 'degrees',
+    energy: 'J',
+    force: 'N',
     length: 'm',
     pressure: 'Pa',
     rate: 's⁻¹',

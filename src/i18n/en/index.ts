@@ -12,3 +12,4 @@ export { links } from './links';
 export { slice } from './slice';
 export { rewind } from './rewind';
 export { picture } from './picture';
+export { instruments } from './instruments';

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { formatFixed, formatSignificant } from '../../../i18n/format';
+import { LITRES_PER_CUBIC_METRE } from '../../../model/physics';
 import { colors, spacing, Text } from '../../../ui';
 import { useReadout } from '../labContext';
 import { Readout } from '../Readout';
 import { ReynoldsButton, ReynoldsNumber } from '../reynolds/ReynoldsButton';
 import { useReynoldsRegime } from '../reynolds/useReynolds';
 import { useLabLayout } from '../useLabLayout';
-
-const LITRES_PER_CUBIC_METRE = 1000;
 
 export function StatusStrip(): ReactElement {
   const { t } = useTranslation();

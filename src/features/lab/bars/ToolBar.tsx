@@ -9,16 +9,20 @@ import { useTranslation } from '../../../i18n';
 import { isFlooded } from '../../../model/sceneDefinition';
 import { useParam } from '../../../state/labStore';
 import { IconButton, SegmentedControl, spacing, useLayout } from '../../../ui';
+import { InstrumentsButton } from '../../instruments/InstrumentsButton';
 import { TOOLS } from '../../simulation/controllerTypes';
 import { useControl, useController } from '../labContext';
-import { useHasToolRail } from '../useLabLayout';
+import { useHasToolRail, useLabLayout } from '../useLabLayout';
 
 const TOOL_ICONS = { orbit: Rotate3d, stir: Shell, pour: Droplet } as const;
+/** In a narrower view, the row of tools has no room for their icons. In points. */
+const MIN_ICON_WIDTH = 360;
 
 export function ToolBar(): ReactElement {
   const { t } = useTranslation();
   const { scale, controlSize } = useLayout();
   const isRail = useHasToolRail();
+  const hasIcons = useLabLayout().viewWidth >= MIN_ICON_WIDTH || isRail;
   const { setTool, addProbe } = useController();
   const tool = useControl((controls) => controls.tool);
   const canPour = !isFlooded(SCENES[useParam('scene')]);
@@ -29,15 +33,18 @@ export function ToolBar(): ReactElement {
         options={TOOLS.map((value) => ({
           value,
           label: t(`lab.tools.${value}`),
-          icon: TOOL_ICONS[value],
+          icon: hasIcons ? TOOL_ICONS[value] : undefined,
           disabled: value === 'pour' && !canPour,
         }))}
         value={tool}
         onChange={setTool}
         isVertical={isRail}
-        style={!isRail && { minWidth: 244 * scale }}
+        style={!isRail && { minWidth: (hasIcons ? 236 : 192) * scale }}
       />
-      <IconButton label={t('lab.probe.add')} icon={Crosshair} onPress={addProbe} />
+      <View style={isRail ? styles.buttonColumn : styles.buttonRow}>
+        <IconButton label={t('lab.probe.add')} icon={Crosshair} onPress={addProbe} />
+        <InstrumentsButton />
+      </View>
     </View>
   );
 }
@@ -50,6 +57,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
+  buttonRow: { flexDirection: 'row', gap: spacing.sm },
+  buttonColumn: { gap: spacing.sm },
   // A negative top margin lays the rail over the tank's frame, whose sides are empty.
   rail: {
     width: '100%',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { useLabStore } from '../../../state/labStore';
 import { colors, MIN_TOUCH_SIZE, radii, spacing, Text } from '../../../ui';
+import { useAreInstrumentsOpen } from '../../instruments/instrumentStore';
 import type { SimulationControls, Tool } from '../../simulation/controllerTypes';
 import { useControl, useReadout } from '../labContext';
 import { useHasToolRail } from '../useLabLayout';
@@ -20,10 +21,11 @@ export function ToolHint(): ReactElement | null {
   const isRunning = useReadout(({ status }) => status === 'running');
   const hasHighlight = useLabStore(({ highlightedTerm }) => highlightedTerm !== null);
   const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
+  const areInstrumentsOpen = useAreInstrumentsOpen();
   const hasToolRail = useHasToolRail();
   // The tank is then so small that the hint would cover a probe's arrows.
   const isCrowded = useControl(({ probes }) => hasToolRail && probes.length > 0);
-  if (!hint || isCrowded || !isRunning || hasHighlight || isDrawerOpen) return null;
+  if (!hint || isCrowded || !isRunning || hasHighlight || isDrawerOpen || areInstrumentsOpen) return null;
   return (
     <Text variant="caption" maxFontScale={1.4} style={[styles.hint, hasToolRail && styles.besideRail]}>
       {t(`lab.hints.${hint}`)}

@@ -19,7 +19,8 @@ function listenForKeys(bindings: KeyBindings): () => void {
     if (!binding || event.ctrlKey || event.metaKey || event.altKey) return;
     if (target.matches('input:not([type=range])') || document.querySelector('[aria-modal=true]')) return;
     if (event.key.startsWith('Arrow') && target.matches(isTabNavigation ? 'input, [role=radio]' : 'input')) return;
-    if (event.key === ' ' && isTabNavigation && target.matches('button, [role=radio], [role=switch]')) return;
+    if (event.key === ' ' && isTabNavigation && target.matches('button, [role=radio], [role=switch], [role=tab]'))
+      return;
     event.preventDefault();
     event.stopPropagation();
     if (!isTabNavigation) target.blur();
