@@ -18,7 +18,7 @@ function readSliderValues(page) {
 async function readTappedPosition(page) {
   const { x, y, width, height } = await page.getByTestId('tank-frame').boundingBox();
   await page.mouse.click(x + 0.55 * width, y + 0.6 * height);
-  return page.getByTestId('probe-position').innerText();
+  return page.getByTestId('probe-position').filter({ hasText: /\d/ }).innerText();
 }
 
 test('acceptance check 8: save and reopen a setup', async ({ page }) => {
