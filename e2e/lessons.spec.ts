@@ -115,3 +115,17 @@ test('a lesson plays every step in one GL view, and its results survive a lost c
   await getButton(page, 'Back').click();
   await expect(getLessonCard(page, 'incompressible')).toContainText('Completed');
 });
+
+test('without WebGL a lesson can still be read, and shows no measurement', async ({ page, allowErrors }) => {
+  allowErrors(/Browser does not support WebGL|Invariant Violation/);
+  await page.evaluate(() => void (HTMLCanvasElement.prototype.getContext = () => null));
+  await getLessonCard(page, 'swirl').click();
+  await expect(page.getByText("This device can't run the simulation")).toBeVisible();
+  await submitPrediction(page, 2);
+  await continueToStep(page, 3);
+  await expect(page.getByTestId('lesson-value')).toHaveText(['–', '–']);
+  await continueToStep(page, 4);
+  await expect(page.getByTestId('verdict')).toContainText('was right');
+  await expect(page.getByText('Viscosity is friction inside the liquid')).toBeAttached();
+  await expect(page.getByTestId(/^result-/)).toHaveText(['…']);
+});

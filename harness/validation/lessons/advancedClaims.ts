@@ -57,7 +57,7 @@ export const checkBernoulliClaims: LessonClaims<'bernoulli'> = (results) => [
   checkRelativeError('Quoted theory', results.theoryDrop, BERNOULLI_DROP, 0.1, 'Pa'),
   checkRelativeError('Speed, outlet over inlet', results.outletSpeed / results.inletSpeed, 0.4978 / 0.2522, 5),
   checkRelativeError('Flow rate, outlet over inlet', results.outletFlow / results.inletFlow, 1, 5),
-  checkAtMost('Pressure change in the straight channel', results.straightChange, 5, 'Pa'),
+  checkAtMost('Pressure change in the straight channel', results.straightChange, 1, 'Pa'),
 ];
 
 export const checkSimilarityClaims: LessonClaims<'similarity'> = (results) => [

@@ -8,7 +8,7 @@ import {
 import type { LessonClaims } from './claimTypes';
 
 export const checkSwirlClaims: LessonClaims<'swirl'> = (results) => [
-  checkBetween('Energy left, thin', 100 * results.thinEnergy, 70, 100, '%'),
+  checkBetween('Energy left, thin', 100 * results.thinEnergy, 90, 100, '%'),
   checkAtMost('Energy left, thick', 100 * results.thickEnergy, 10, '%'),
   checkAtLeast('Final max speed, thin over thick', results.thinSpeed / results.thickSpeed, 3),
   checkRelativeError('Initial pressure, thick over thin', results.thickPressure / results.thinPressure, 1, 1),

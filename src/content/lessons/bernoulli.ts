@@ -61,7 +61,7 @@ export const BERNOULLI_LESSON = {
   sampleTimes: [STOP_TIME],
   probes: PROBES,
   view: {
-    camera: { yaw: 0, pitch: 0, zoom: 1.3 },
+    camera: { yaw: 0, pitch: 0, zoom: 1.15 },
     color: { field: 'dynamicPressure', min: -400, max: 400 },
     tracers: true,
     arrows: { keys: ['pressure'], scale: 1 },

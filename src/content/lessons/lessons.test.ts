@@ -74,3 +74,7 @@ test('the swirl lesson gives the same stir to viscosities of 1e-6 and 1e-2 m²/s
   expect(thin.parameters.viscosity).toBe(1e-6);
   expect(thick.parameters).toEqual({ ...thin.parameters, viscosity: 1e-2 });
 });
+
+test('the force arrow that the similarity lesson calls drag contains no buoyancy', () => {
+  for (const { parameters } of LESSONS.similarity.runs) expect(parameters.gravity).toEqual([0, 0, 0]);
+});

@@ -1,6 +1,6 @@
-import { DEFAULT_PHYSICS } from '../../model/physics';
 import { createRange, findZeroCrossings } from '../../model/series';
 import type { Vec3 } from '../../model/vector';
+import { WEIGHTLESS_PHYSICS } from './gravityRamp';
 import { createProfile, findSample, getLastSample, readVelocity } from './history';
 import type { Lesson, LessonRun, LessonSample } from './lessonTypes';
 import { computeDragCoefficient, estimateDragCoefficient, measureDrag } from './sphereDrag';
@@ -35,7 +35,8 @@ function createRun(speed: number): LessonRun {
     computeDragCoefficient(measureDrag(sample), speed, DIAMETER);
   return {
     definition: createTunnel([{ shape: 'sphere', center: CENTER, radius: DIAMETER / 2 }], speed),
-    parameters: { ...DEFAULT_PHYSICS, viscosity: computeViscosity(speed) },
+    // Gravity would leave the flow unchanged, but add buoyancy to the force arrow.
+    parameters: { ...WEIGHTLESS_PHYSICS, viscosity: computeViscosity(speed) },
     setting: [speed, 'speed'],
     markerIndices: [0],
     forceMarker: { origin: CENTER, lengthPerNewton: 0.007 },

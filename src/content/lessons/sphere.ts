@@ -59,7 +59,7 @@ export const SPHERE_LESSON = {
     camera: { yaw: 0, pitch: 0, zoom: 1.4 },
     color: { field: 'dynamicPressure', min: -120, max: 120 },
     tracers: true,
-    arrows: { keys: ['pressure'], scale: 2 },
+    arrows: { keys: ['pressure'], scale: 1 },
     probeField: 'dynamicPressure',
   },
   valueDimension: 'pressure',

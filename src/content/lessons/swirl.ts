@@ -40,12 +40,12 @@ export const SWIRL_LESSON = {
   view: {
     camera: { yaw: 0.35, pitch: 0.6, zoom: 1 },
     tracers: true,
-    arrows: { keys: ['stir', 'viscosity'], scale: 0.3 },
+    arrows: { keys: ['stir', 'viscosity'], scale: 0.25 },
     probeField: 'speed',
     slowSpeed: 0.5,
   },
   valueDimension: 'fraction',
-  graph: { x: { dimension: 'time', min: 0, max: STOP_TIME }, y: { dimension: 'energy', min: 0, max: 100 } },
+  graph: { x: { dimension: 'time', min: 0, max: STOP_TIME }, y: { dimension: 'energy', min: 0, max: 120 } },
   constants: {
     viscosityRatio: [THICK_VISCOSITY / THIN_VISCOSITY, 'number'],
     thinViscosity: [THIN_VISCOSITY, 'viscosity'],

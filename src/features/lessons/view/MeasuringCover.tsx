@@ -1,26 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { formatPercent } from '../../../i18n/format';
-import { colors, Text } from '../../../ui';
-import { useControl } from '../lessonContext';
+import { colors, ProgressBar, spacing, Text } from '../../../ui';
+import { useControl, useReadout } from '../lessonContext';
 import { useProgress } from './useProgress';
 
 /** Covers the stale picture while the comparison runs without being drawn. */
 export function MeasuringCover(): ReactElement | null {
   const { t } = useTranslation();
   const isHidden = useControl(({ experiment }) => experiment.isHidden);
-  const label = t('lessons.measuring', { progress: formatPercent(useProgress().share) });
-  if (!isHidden) return null;
+  const { share } = useProgress();
+  const isRunning = useReadout(({ status }) => status === 'running');
+  if (!isHidden || !isRunning) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover]}>
-      <Text variant="label" color={colors.muted} isNumeric>
-        {label}
+      <Text variant="label" color={colors.muted} maxFontScale={1.3}>
+        {t('lessons.measuring')}
       </Text>
+      <ProgressBar label={t('lessons.measuring')} fraction={share} style={styles.bar} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.background },
+  cover: { alignItems: 'center', justifyContent: 'center', gap: spacing.md, backgroundColor: colors.background },
+  bar: { width: 180 },
 });

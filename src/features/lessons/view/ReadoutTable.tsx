@@ -31,6 +31,7 @@ function ComparisonRow({ kind, label, texts }: ReadoutRow): ReactElement {
       <Cell
         variant={isWide ? 'label' : 'caption'}
         color={colors.muted}
+        numberOfLines={2}
         style={isWide ? styles.wideLabel : styles.label}
       >
         {label}

@@ -10,7 +10,7 @@ import { LessonMarker } from './LessonMarker';
 import { SceneLabels } from './SceneLabels';
 
 /** In a smaller frame, full-size markers and the labels of their arrows would hide the water. In points. */
-const MIN_LARGE_FRAME_SIZE = 198;
+const MIN_LARGE_FRAME_SIZE = 200;
 /** The length of the reference arrow as a share of the frame. */
 const REFERENCE_SHARE = 0.1;
 

@@ -31,7 +31,7 @@ export const buoyancy: LessonText = {
     captions: [
       'Without gravity there is no pressure, and nothing lifts the ball.',
       'Gravity fades in. Pressure grows faster under the ball than above it.',
-      'Added up over the whole surface, the difference is an upward force: the white arrow.',
+      'Added up all around, the difference is an upward force: the white arrow.',
     ],
   },
   compare: {

@@ -31,7 +31,7 @@ export const lessons = {
   verdict: { right: 'Your prediction was right', wrong: 'Your prediction was wrong' },
   evidence: 'What your run measured',
   marks: { correct: 'Correct answer', wrong: 'Ruled out', chosen: 'Your prediction' },
-  measuring: 'Measuring… {{progress}}',
+  measuring: 'Finishing the experiment…',
   unmeasured: 'The measurements appear here once the experiment has run.',
   limits: 'Limits of the model',
   explore: 'Try this in the Lab',

@@ -51,6 +51,6 @@ export const swirl: LessonText = {
     ],
   },
   limits:
-    'Real water would keep turning for minutes. The grid smooths away small eddies, which acts like extra viscosity. The thin liquid is set to {{thinViscosity}}, but judged by how fast it faded beside the thick one, it behaved like {{effectiveViscosity}}.',
+    'Real water would keep turning for minutes. The grid smooths away small eddies, which acts like extra viscosity. The thin liquid is set to {{thinViscosity}}, but judged by how fast it faded beside the thick one, it behaved like roughly {{effectiveViscosity}}.',
   labHint: 'Slide viscosity between water and honey, and stir with your finger. How long does each swirl last?',
 };
