@@ -1,5 +1,5 @@
 import { ExpoRoot } from 'expo-router';
-import { useEffect, type ComponentType, type PropsWithChildren } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import { translate } from './i18n';
 import { ServicesContext, type Services } from './services/services';
 import { UserDataContext } from './state/userDataContext';
@@ -14,13 +14,12 @@ export function createApp(services: Services): ComponentType {
   };
 }
 
-/** Provides the services and the user's data, and starts loading that data without blocking the first screen. */
+/** Provides the services and the user's data. */
 export function createProviders(services: Services): ComponentType<PropsWithChildren> {
   const userDataStore = createUserDataStore(services.storage, () =>
     showToast(translate('shell.writeFailure'), { kind: 'error' }),
   );
   return function Providers({ children }) {
-    useEffect(() => void userDataStore.getState().loadData(), []);
     return (
       <ServicesContext value={services}>
         <UserDataContext value={userDataStore}>{children}</UserDataContext>

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { setLocale } from '../../i18n';
 import { useSettings } from '../../state/settingsStore';
+import { useUserData } from '../../state/userDataContext';
 import { colors, ToastHost, useAppFonts } from '../../ui';
 import { UnloadGuard } from './UnloadGuard';
 
@@ -21,7 +22,12 @@ const TERM_PRESENTATION = Platform.OS === 'android' ? 'transparentModal' : 'card
 export function RootLayout(): ReactElement | null {
   const areFontsLoaded = useAppFonts();
   const { locale } = useSettings();
+  const loadData = useUserData((state) => state.loadData);
   useEffect(() => setLocale(locale), [locale]);
+  useEffect(() => {
+    // In a browser, downloading SQLite earlier would delay the fonts, and with them the first screen.
+    if (areFontsLoaded) void loadData();
+  }, [areFontsLoaded, loadData]);
   if (!areFontsLoaded) return null;
   return (
     <GestureHandlerRootView>
