@@ -114,7 +114,7 @@ void main() {
 
   vec4 capacity = fetchCapacity(base);
   vec4 gain = getDriftTime() * computeColumnSourceRate(base);
-  // Inside a solid the level continues horizontally, and an outflow cell copies the cell upstream.
+  // Inside a solid the level continues horizontally, and an outflow cell copies the cell upstream, or refills it.
   vec4 continuation = vec4(0.0);
   vec4 upstream = vec4(0.0);
   vec4 outflowCount = vec4(0.0);
@@ -137,7 +137,7 @@ void main() {
   )}
   vec4 next = fraction + gain / max(capacity, 1e-3);
   next = mix(next, clamp(fraction + continuation, 0.0, 1.0), lessThan(capacity, vec4(1e-3)));
-  next = mix(next, upstream / max(outflowCount, 1.0), bvec4(outflowCount));
+  next = mix(next, max(upstream / max(outflowCount, 1.0), pressureFlag), bvec4(outflowCount));
   fractionWords = floatBitsToUint(mix(next, vec4(0.0), lessThan(abs(next), vec4(SMALLEST_FRACTION))));
 }`;
 

@@ -48,6 +48,7 @@ void main() {
   vec3 isFixed = mix((1.0 - fetchOpenFaces(cell)) * solidMotion.w, 1.0 - outflowWalls[0], isWall);
   bvec3 isSolid = bvec3(isFixed * vec3(codes));
   velocity = mix(velocity, mix(solidMotion.xyz, getInflowSpeeds(0), isWall), isSolid);
+  velocity = mix(velocity, min(velocity, 0.0), bvec3(vec3(isWall) * outflowWalls[0]));
   codes = selectCodes(codes, ivec3(FACE_SOLID), isSolid);
 
   faces = encodeFaces(mix(velocity, uintBitsToFloat(projected.xyz), isLiquid), selectCodes(codes, projectedCodes, isLiquid));

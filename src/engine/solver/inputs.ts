@@ -91,7 +91,7 @@ export function loadInputs(context: SolverContext, inputs: Inputs): void {
   const { uniforms } = context;
   const { definition, parameters } = inputs;
   context.isPlainTank = isPlainTank(definition);
-  loadWalls(uniforms, applyStreamSpeed(inputs));
+  loadWalls(uniforms, applyStreamSpeed(inputs), parameters.pressureOn);
   loadSolidMotions(uniforms, definition.solids ?? []);
   loadCommands(uniforms, inputs);
   uniforms.gravityVector.setVector(parameters.gravity);

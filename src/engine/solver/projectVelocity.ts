@@ -36,7 +36,11 @@ out uvec4 faces;
 void main() {
   ivec3 cell = getTileCell();
   vec3 acceleration = appliedGravity + computePressureAcceleration(nextPressureField, nextLevelSetField, cell);
-  vec3 velocity = fetchVelocity(stageField, cell) + readTimeStep() * acceleration;
+  vec3 velocity = fetchVelocity(stageField, cell);
+  // Without pressure, liquid that joins a falling stream inherits its speed. Gravity then stops adding to it at the
+  // speed of a fall across the whole tank.
+  vec3 isBelowFallSpeed = step(velocity * sign(appliedGravity), sqrt(2.0 * abs(appliedGravity) * float(GRID_SIZE) * CELL_SIZE));
+  velocity += max(isBelowFallSpeed, pressureFlag) * readTimeStep() * acceleration;
 
   uvec3 lowerWords = fetchLowerWords(nextLevelSetField, cell);
   uint ownWord = fetchWord(nextLevelSetField, cell, GRID_SIZE);

@@ -72,6 +72,7 @@ vec4 computeGhostFactor(vec4 liquidLevel, vec4 airLevel, vec4 isHeightAxis) {
 // The divergence, in 1/s, that empties overfilled cells and closes voids inside the liquid.
 vec4 computeVolumeCorrection(vec4 fraction, uvec4 levelWords) {
   vec4 isSubmerged = vec4(notEqual(levelWords & SUBMERGED_FLAG, uvec4(0)));
-  return VOLUME_CORRECTION_RATE * clamp(fraction - 1.0, -0.4 * isSubmerged, vec4(0.4));
+  float largestExcess = floodedFlag > 0.0 ? 0.1 : 0.4; // A flooded scene's void can span the tank.
+  return VOLUME_CORRECTION_RATE * clamp(fraction - 1.0, -largestExcess * isSubmerged, vec4(largestExcess));
 }`,
 );

@@ -19,10 +19,11 @@ vec3 getInflowSpeeds(int wallIndex) {
   return inflowSpeeds[wallIndex] * (inflowPulse.y > 0.0 ? envelope : 1.0);
 }
 
-// The faces on the upper walls are not stored: this replaces the clamped fetch of a cell beyond them.
+// The faces on the upper walls are not stored: this replaces the clamped fetch of a cell beyond them. Liquid that
+// returns through an outflow starts from rest, or a backflow would sustain itself.
 vec3 applyUpperWalls(vec3 velocity, ivec3 cell) {
-  vec3 isPrescribed = vec3(greaterThanEqual(cell, ivec3(GRID_SIZE))) * (1.0 - periodicAxes - outflowWalls[1]);
-  return mix(velocity, -getInflowSpeeds(1), bvec3(isPrescribed));
+  vec3 isWall = vec3(greaterThanEqual(cell, ivec3(GRID_SIZE))) * (1.0 - periodicAxes);
+  return mix(velocity, outflowWalls[1] * max(velocity, 0.0) - getInflowSpeeds(1), bvec3(isWall));
 }
 
 // The sum of the values of the walls that a cell touches.
@@ -36,10 +37,12 @@ bool isOutflowCell(ivec3 cell) {
 }`,
 );
 
-export function loadWalls(uniforms: SolverUniforms, definition: SceneDefinition): void {
+export function loadWalls(uniforms: SolverUniforms, definition: SceneDefinition, pressureOn: boolean): void {
+  // Without pressure, a flooded scene collapses and has a free surface.
+  const staysFlooded = pressureOn && isFlooded(definition);
   const hasOutflow = Object.values(definition.walls ?? {}).some((wall) => wall.type === 'outflow');
-  uniforms.floodedFlag.setScalar(Number(isFlooded(definition)));
-  uniforms.sealedFlag.setScalar(Number(isFlooded(definition) && !hasOutflow));
+  uniforms.floodedFlag.setScalar(Number(staysFlooded));
+  uniforms.sealedFlag.setScalar(Number(staysFlooded && !hasOutflow));
   uniforms.inflowPulse.setVector([0, 0]);
   AXES.forEach((axis, axisIndex) => {
     (['Min', 'Max'] as const).forEach((end, wallIndex) => {
