@@ -31,3 +31,7 @@ export function computeMedian(values: readonly number[]): number {
   const sortedValues = [...values].sort((first, second) => first - second);
   return getElement(sortedValues, Math.floor(values.length / 2));
 }
+
+export function computeMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}

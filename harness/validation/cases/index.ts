@@ -10,6 +10,7 @@ import { LESSON_CASES } from './lessons';
 import { PARAMETER_CHANGE_CASES } from './parameterChange';
 import { POUR_CASES } from './pour';
 import { PRESSURE_OFF_CASES } from './pressureOff';
+import { RANDOM_COMMAND_CASES } from './randomCommands';
 import { REPEATABILITY_CASES } from './repeatability';
 import { ROBUSTNESS_CASES } from './robustness';
 import { ROTATING_SOLID_CASES } from './rotatingSolid';
@@ -46,6 +47,7 @@ export const VALIDATION_CASES: readonly ValidationCase[] = [
   ...STIR_CASES,
   ...ROBUSTNESS_CASES,
   ...PRESSURE_OFF_CASES,
+  ...RANDOM_COMMAND_CASES,
   ...REPEATABILITY_CASES,
   ...LESSON_CASES,
   ...TRY_IT_CASES,

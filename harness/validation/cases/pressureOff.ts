@@ -34,5 +34,6 @@ async function checkPressureOff(
 export const PRESSURE_OFF_CASES = defineCases('Pressure off', checkPressureOff, [
   { name: 'dam break, 1 s', scene: SLAB_SCENE, offTime: 1, recoveryTime: 3, isQuick: true },
   { name: 'column in a pool, 10 s', scene: 'dam', offTime: 10, recoveryTime: 5 },
+  { name: 'flow past a sphere, 1.5 s', scene: 'sphere', offTime: 1.5, recoveryTime: 4 },
   { name: '0.9 m pool, ν 1e-2, 10 s', scene: createPool(0.9), viscosity: 1e-2, offTime: 10, recoveryTime: 5 },
 ]);
