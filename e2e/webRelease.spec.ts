@@ -58,7 +58,7 @@ test.describe('in a directory that is named like a route', () => {
   });
 });
 
-test('without its host, the app opens deep links, simulates, saves and reloads', async ({ page, host }) => {
+test('without its host, the app opens deep links, simulates, saves, reloads and shares', async ({ page, host }) => {
   await installApp(page, host);
   host.close();
   await page.context().setOffline(true);
@@ -72,6 +72,9 @@ test('without its host, the app opens deep links, simulates, saves and reloads',
   await page.goto(`${host.url}/setups`);
   await page.reload();
   await expect(page.getByTestId('saved-setup')).toContainText('OfflineStill Tank');
+  await getButton(page, 'Share Offline').click();
+  await expect(page.getByTestId('shared-link')).toContainText(`${host.url}/lab?f=1&scene=still`);
+  await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
 });
 
 test('a new release replaces the cached one and keeps the stored data', async ({ page, host }) => {

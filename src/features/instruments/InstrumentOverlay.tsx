@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { projectPosition } from '../../model/camera';
 import { TANK_SIZE } from '../../model/physics';
 import { AXES } from '../../model/sceneDefinition';
@@ -17,17 +17,19 @@ const AXIS_ARROW_LENGTH = 0.25;
 
 function AxisArrows(): ReactElement[] {
   const projection = useProjection();
-  const fontSize = 16 * useLayout().scale;
+  const fontSize = 14 * useLayout().scale;
   const origin = projectPosition(projection, ZERO_VECTOR);
   return AXIS_INDICES.map((axis) => {
     const tip = projectPosition(projection, getLinePosition({ position: ZERO_VECTOR, axis }, AXIS_ARROW_LENGTH));
     const angle = Math.atan2(tip.y - origin.y, tip.x - origin.x);
+    const label = { x: tip.x + 0.65 * fontSize * Math.cos(angle), y: tip.y + 0.65 * fontSize * Math.sin(angle) };
     return (
       <G key={axis}>
-        <Arrow from={origin} to={tip} color={colors.text} strokeWidth={1.25} />
+        <Arrow from={origin} to={tip} color={colors.muted} strokeWidth={1.25} isOutlined />
+        <Circle cx={label.x} cy={label.y} r={0.55 * fontSize} fill={colors.overlay} />
         <SvgText
-          x={tip.x + 0.55 * fontSize * Math.cos(angle)}
-          y={tip.y + fontSize * (0.2 + 0.55 * Math.sin(angle))}
+          x={label.x}
+          y={label.y + 0.2 * fontSize}
           fill={colors.text}
           fontFamily={fonts.mathItalic}
           fontSize={fontSize}

@@ -48,9 +48,9 @@ const styles = StyleSheet.create({
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
   indicator: {
     position: 'absolute',
-    bottom: 4,
+    bottom: 7,
     width: 24,
-    height: 3,
+    height: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },

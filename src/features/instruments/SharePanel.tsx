@@ -33,7 +33,7 @@ export function SharePanel(): ReactElement {
         <Button icon={QrCodeIcon} label={t('links.share')} onPress={() => setIsSharing(true)} />
       </ActionRow>
       <ActionRow note={t('instruments.shareNotes.csv')}>
-        <ExportHistoryButton />
+        <ExportHistoryButton isCompact={false} />
       </ActionRow>
       <ActionRow note={t('instruments.shareNotes.picture')}>
         <ExportPictureButton />

@@ -16,7 +16,7 @@ import { useLabLayout } from './useLabLayout';
 /** Shares of the screen's height. */
 const MAX_PANEL_SHARE = 0.425;
 const MAX_DRAWER_SHARE = 0.47;
-const MAX_INSTRUMENT_SHARE = 0.375;
+const MAX_INSTRUMENT_SHARE = 0.39;
 const MAX_CONTENT_WIDTH = 620;
 
 interface BottomSheetProps {

@@ -17,9 +17,9 @@ export function ImportLinkDialog({ onClose }: { readonly onClose: () => void }):
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const result = useMemo(() => parsePastedLink(text), [text]);
 
-  function createName(link: LabLink): string {
+  function describeLink(key: 'found' | 'importedName', link: LabLink): string {
     const { scene, gravity } = completeParams(link.params);
-    return t('links.importedName', {
+    return t(`links.${key}`, {
       scene: t(`common.scenes.${scene}`),
       gravity: formatRound(Number(gravity.toFixed(2))),
     });
@@ -35,7 +35,8 @@ export function ImportLinkDialog({ onClose }: { readonly onClose: () => void }):
       cameraZoom: zoom,
     };
     onClose();
-    if (await saveSetup(createName(result.link), content)) showToast(t('links.imported'), { kind: 'success' });
+    if (await saveSetup(describeLink('importedName', result.link), content))
+      showToast(t('links.imported'), { kind: 'success' });
   }
 
   const actions = (
@@ -62,7 +63,7 @@ export function ImportLinkDialog({ onClose }: { readonly onClose: () => void }):
       />
       {'link' in result && (
         <Text role="status" variant="label" color={colors.success}>
-          {t('links.found', { name: createName(result.link) })}
+          {describeLink('found', result.link)}
         </Text>
       )}
       {'link' in result && result.link.invalidKeys.length > 0 && (

@@ -42,7 +42,15 @@ export function SetupsScreen(): ReactElement {
     <Screen
       title={t('setups.title')}
       isScrollable={false}
-      headerAction={<Button isCompact icon={Link} label={t('links.importLink')} onPress={() => setIsImporting(true)} />}
+      headerAction={
+        <Button
+          isCompact
+          icon={Link}
+          label={t('links.import')}
+          aria-label={t('links.importLink')}
+          onPress={() => setIsImporting(true)}
+        />
+      }
     >
       <FlatList
         testID="setup-list"

@@ -13,8 +13,8 @@ export const links = {
   import: 'Import',
   field: 'Link',
   placeholder: 'Paste a link, or a message that has one',
-  found: 'Found: {{name}}',
-  importedName: '{{scene}}, g = {{gravity}} m/s²',
+  found: '{{scene}}, g = {{gravity}} m/s²',
+  importedName: 'Imported, g = {{gravity}} m/s²',
   imported: 'Setup imported',
   errors: {
     truncated: 'This link is cut off before its end, so it wasn’t used. Copy the whole link and try again.',

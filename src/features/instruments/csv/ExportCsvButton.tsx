@@ -11,11 +11,12 @@ import { formatCsv, type Column } from './formatCsv';
 interface ExportCsvButtonProps {
   /** The last part of the file's name. */
   readonly kind: 'graph' | 'profile';
+  readonly isCompact?: boolean;
   /** Null while there is no data. */
   readonly createColumns: (() => Column[]) | null;
 }
 
-export function ExportCsvButton({ kind, createColumns }: ExportCsvButtonProps): ReactElement {
+export function ExportCsvButton({ kind, isCompact = true, createColumns }: ExportCsvButtonProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { sharing } = useServices();
   const scene = useParam('scene');
@@ -29,7 +30,7 @@ export function ExportCsvButton({ kind, createColumns }: ExportCsvButtonProps): 
 
   return (
     <Button
-      isCompact
+      isCompact={isCompact}
       icon={Download}
       label={t('instruments.exportCsv')}
       disabled={!createColumns}
@@ -38,8 +39,8 @@ export function ExportCsvButton({ kind, createColumns }: ExportCsvButtonProps): 
   );
 }
 
-export function ExportHistoryButton(): ReactElement {
+export function ExportHistoryButton({ isCompact }: Pick<ExportCsvButtonProps, 'isCompact'>): ReactElement {
   const hasSamples = useInstrumentStore(({ samples }) => samples.length > 0);
   const createColumns = (): Column[] => createHistoryColumns(useInstrumentStore.getState().samples);
-  return <ExportCsvButton kind="graph" createColumns={hasSamples ? createColumns : null} />;
+  return <ExportCsvButton kind="graph" isCompact={isCompact} createColumns={hasSamples ? createColumns : null} />;
 }

@@ -31,7 +31,14 @@ const expectValues = (...values) => values.map((value) => (Number.isNaN(value) ?
 
 test('the history has time first, empty cells for a missing probe, and the theory of each moment', () => {
   const probes = [{ id: 1, position: [0.1, 0.5, 0.5], reading: READING }];
-  const laterSample = { ...SAMPLE, time: 2, probes, parameters: DEFAULT_PHYSICS, gravity: [9.81, 0, 0] };
+  const laterSample = {
+    ...SAMPLE,
+    time: 2,
+    probes,
+    parameters: DEFAULT_PHYSICS,
+    gravity: [9.81, 0, 0],
+    solidForce: { ...SAMPLE.solidForce, pressure: [-70, 0, 0] },
+  };
   const columns = createHistoryColumns([SAMPLE, laterSample]);
   expect(formatCsv(columns, 'en-US')).toMatch(
     /^time \(s\),B x \(m\),B y \(m\),B z \(m\),B pressure \(Pa\),.*\r\n1,,,,,/,
@@ -39,7 +46,7 @@ test('the history has time first, empty cells for a missing probe, and the theor
   expect(indexColumns(columns)).toMatchObject({
     'B pressure theory (Pa)': [NaN, 4905],
     'B pressure term (m/s^2)': [NaN, 5],
-    'drag (N)': [27, 27],
+    'drag (N)': [27, 17],
     // C_D = 1.092 at Re = 100.
     'drag theory (N)': expectValues(26.8, NaN),
     'buoyancy theory (N)': expectValues(80.26, 80.26),

@@ -21,7 +21,7 @@ interface GraphCardProps {
 export function GraphCard({ quantityKey, xAxis, series, message }: GraphCardProps): ReactElement {
   const { t } = useTranslation();
   const { height, isWide } = useLayout();
-  const minHeight = clampNumber(Math.round((isWide ? 0.34 : 0.21) * height), 132, 420);
+  const minHeight = clampNumber(Math.round((isWide ? 0.34 : 0.21) * height), 146, 420);
   const yAxis = createValueAxis(quantityKey);
   const legend = [...new Set(series.map(({ label }) => label))].join(', ');
   return (

@@ -6,7 +6,7 @@ import { ExportHistoryButton } from '../csv/ExportCsvButton';
 import { useInstrumentStore, type QuantityKey } from '../instrumentStore';
 import { ProbeTable } from '../probes/ProbeTable';
 import { isProbeQuantityKey, PROBE_QUANTITY_KEYS } from '../recording/probeQuantities';
-import { VISIBLE_SAMPLE_COUNT } from '../recording/sampleLimits';
+import { selectVisibleSamples } from '../recording/sampleLimits';
 import { listTankQuantities } from '../recording/tankQuantities';
 import { UNITS } from '../recording/units';
 import { GraphCard } from './GraphCard';
@@ -16,7 +16,7 @@ import { SphereForces } from './SphereForces';
 
 function TimeGraph({ quantityKey }: { readonly quantityKey: QuantityKey }): ReactElement {
   const { t } = useTranslation();
-  const samples = useInstrumentStore((state) => state.samples).slice(-VISIBLE_SAMPLE_COUNT);
+  const samples = selectVisibleSamples(useInstrumentStore((state) => state.samples));
   const hasProbes = useControl(({ probes }) => probes.length > 0);
   const needsProbe = isProbeQuantityKey(quantityKey);
   return (

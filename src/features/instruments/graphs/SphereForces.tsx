@@ -1,34 +1,35 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { computeDragCoefficient, measureDrag } from '../../../content/lessons/sphereDrag';
+import { computeDragCoefficient } from '../../../content/lessons/sphereDrag';
 import { useTranslation } from '../../../i18n';
-import type { Measurements } from '../../../model/measurements';
 import { useParam } from '../../../state/labStore';
 import { colors, spacing, Text } from '../../../ui';
 import { ParamSlider } from '../../lab/controls/ParamSlider';
 import { formatMeasurement } from '../../lab/probes/probeText';
-import { Readout } from '../../lab/Readout';
 import { useReynoldsFactors } from '../../lab/reynolds/useReynolds';
 import { useLabLayout } from '../../lab/useLabLayout';
+import { useInstrumentStore } from '../instrumentStore';
+import type { Sample } from '../recording/sample';
+import { computeDrag } from '../recording/tankQuantities';
 
 interface ForceReadoutProps {
   readonly name: 'drag' | 'buoyancy' | 'dragCoefficient';
   readonly unit?: string;
-  readonly readValue: (measurements: Measurements) => number;
+  readonly readValue: (sample: Sample) => number;
 }
 
 function ForceReadout({ name, unit, readValue }: ForceReadoutProps): ReactElement {
   const { t } = useTranslation();
+  const sample = useInstrumentStore(({ samples }) => samples.at(-1));
   return (
     <View style={styles.readout}>
       <Text variant="caption" color={colors.muted}>
         {t(`instruments.series.${name}`)}
       </Text>
       <Text testID={`sphere-${name}`} variant="label" color={colors.muted}>
-        <Readout
-          variant="heading"
-          selectText={({ measurements: [latest] }) => formatMeasurement(latest ? readValue(latest) : NaN)}
-        />{' '}
+        <Text variant="heading" isNumeric>
+          {formatMeasurement(sample ? readValue(sample) : NaN)}
+        </Text>{' '}
         {unit}
       </Text>
     </View>
@@ -44,7 +45,7 @@ export function SphereForces(): ReactElement {
   return (
     <View style={styles.section}>
       <View style={styles.readouts}>
-        <ForceReadout name="drag" unit={t('common.units.force')} readValue={measureDrag} />
+        <ForceReadout name="drag" unit={t('common.units.force')} readValue={computeDrag} />
         <ForceReadout
           name="buoyancy"
           unit={t('common.units.force')}
@@ -52,7 +53,7 @@ export function SphereForces(): ReactElement {
         />
         <ForceReadout
           name="dragCoefficient"
-          readValue={(measurements) => computeDragCoefficient(measureDrag(measurements), streamSpeed, diameter)}
+          readValue={(sample) => computeDragCoefficient(computeDrag(sample), streamSpeed, diameter)}
         />
       </View>
       {needsSlider && <ParamSlider paramKey="streamSpeed" />}

@@ -68,7 +68,7 @@ export function createTankSeries(key: TankQuantityKey, samples: readonly Sample[
 /** One series for each probe of the latest sample. */
 export function createProbeSeries(key: ProbeQuantityKey, samples: readonly Sample[]): GraphSeries[] {
   const quantity = PROBE_QUANTITIES[key];
-  return (samples.at(-1)?.probes ?? []).flatMap(({ id }) => {
+  const series = (samples.at(-1)?.probes ?? []).flatMap(({ id }) => {
     const points = createTimePoints(samples, (sample) => readProbeValue(quantity, findProbe(sample, id)));
     const predictions = createTimePoints(samples, (sample) =>
       predictProbeValue(quantity, findProbe(sample, id), sample),
@@ -78,6 +78,7 @@ export function createProbeSeries(key: ProbeQuantityKey, samples: readonly Sampl
       ...createTheorySeries(getTheoryLabel(key), predictions),
     ];
   });
+  return [...series.filter(({ isDashed }) => !isDashed), ...series.filter(({ isDashed }) => isDashed)];
 }
 
 export function createProfileSeries(

@@ -6,7 +6,7 @@ import { createTankSeries } from '../graphs/graphSeries';
 import { setInstrumentsOpen, useInstrumentStore } from '../instrumentStore';
 import { connectProfile } from './connectProfile';
 import { connectRecorder } from './connectRecorder';
-import { MAX_SAMPLE_COUNT } from './sampleLimits';
+import { MAX_SAMPLE_COUNT, selectVisibleSamples, VISIBLE_SAMPLE_COUNT } from './sampleLimits';
 
 const POSITION = [0.2, 0.3, 0.4];
 const getSamples = () => useInstrumentStore.getState().samples;
@@ -78,6 +78,15 @@ test('keeps the latest MAX_SAMPLE_COUNT samples', () => {
   playFor(310);
   expect(getSamples()).toHaveLength(MAX_SAMPLE_COUNT);
   expect(getTimes().at(-1)).toBeCloseTo(310, 1);
+});
+
+test.each([0.001, 0.02, 0.1])('a graph of samples %f s apart is bounded, and covers the latest 20 s', (interval) => {
+  const samples = Array.from({ length: MAX_SAMPLE_COUNT }, (_, index) => ({ time: index * interval }));
+  const visibleSamples = selectVisibleSamples(samples);
+  expect(visibleSamples.length).toBeGreaterThan(VISIBLE_SAMPLE_COUNT / 2);
+  expect(visibleSamples.length).toBeLessThanOrEqual(VISIBLE_SAMPLE_COUNT + 1);
+  expect(visibleSamples[0].time).toBeCloseTo(Math.max(0, samples.at(-1).time - 20), 0);
+  expect(visibleSamples.at(-1)).toBe(samples.at(-1));
 });
 
 test('after any commands, times ascend and end at the shown moment', async () => {

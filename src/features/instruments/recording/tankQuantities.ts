@@ -1,6 +1,6 @@
 import { measureDrag } from '../../../content/lessons/sphereDrag';
 import { DENSITY, LITRES_PER_CUBIC_METRE, TANK_SIZE } from '../../../model/physics';
-import { computeDotProduct } from '../../../model/vector';
+import { computeDotProduct, normalizeVector } from '../../../model/vector';
 import type { Sample } from './sample';
 import { predictBuoyancy, predictDrag } from './theory';
 import type { UnitKey } from './units';
@@ -10,6 +10,11 @@ function computePotentialEnergy({ gravity, volume, centerOfMass }: Sample): numb
   if (!gravity) return NaN;
   const lowestLevel = gravity.reduce((sum, component) => sum + TANK_SIZE * Math.max(0, component), 0);
   return DENSITY * volume * (lowestLevel - computeDotProduct(gravity, centerOfMass));
+}
+
+/** Excludes the part of the buoyancy that acts along the stream in a tipped tank. In N. */
+export function computeDrag(sample: Sample): number {
+  return sample.gravity ? measureDrag(sample) + sample.solidForce.buoyancy * normalizeVector(sample.gravity)[0] : NaN;
 }
 
 interface TankSeries {
@@ -23,7 +28,7 @@ const series = {
   kinetic: { columnName: 'kinetic energy', readValue: ({ kineticEnergy }) => kineticEnergy },
   potential: { columnName: 'potential energy', readValue: computePotentialEnergy },
   total: { columnName: 'total energy', readValue: (sample) => sample.kineticEnergy + computePotentialEnergy(sample) },
-  drag: { columnName: 'drag', readValue: measureDrag },
+  drag: { columnName: 'drag', readValue: computeDrag },
   dragTheory: { columnName: 'drag theory', readValue: predictDrag, isTheory: true },
   buoyancy: { columnName: 'buoyancy', readValue: ({ solidForce }) => solidForce.buoyancy },
   buoyancyTheory: { columnName: 'buoyancy theory', readValue: predictBuoyancy, isTheory: true },
