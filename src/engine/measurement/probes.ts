@@ -30,12 +30,6 @@ float computeWeight(vec3 offset) {
   return weights.x * weights.y * weights.z + 1e-9;
 }
 
-// The faces that hold the liquid's velocity, those on the walls included.
-vec3 maskVelocityFaces(ivec3 cell) {
-  vec3 isWall = (1.0 - periodicAxes) * (vec3(equal(cell, ivec3(0))) + vec3(equal(cell, ivec3(GRID_SIZE))));
-  return maskFaces(fetchFaceCodes(velocityField, cell), FACE_EXTRAPOLATED) * max(fetchOpenFaces(cell), isWall);
-}
-
 // Subtracts the error that linear interpolation makes on a parabola, for a probe at offset from the cell's centre.
 vec3 fetchCurvedVelocity(ivec3 cell, vec3 offset) {
   vec3 center = fetchVelocity(velocityField, cell);
@@ -91,7 +85,7 @@ void main() {
       computeWeight(offset + 0.5 * vec3(STEP_Y)),
       computeWeight(offset + 0.5 * vec3(STEP_Z))
     );
-    weight *= slot == ${VELOCITY_SLOT} ? maskVelocityFaces(cell) : maskSolvedFaces(cell);
+    weight *= slot == ${VELOCITY_SLOT} ? maskFaces(fetchFaceCodes(velocityField, cell), FACE_EXTRAPOLATED) : maskSolvedFaces(cell);
     faceSum += weight * computeFaceValue(slot, cell, offset);
     faceWeight += weight;
 
