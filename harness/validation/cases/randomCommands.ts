@@ -51,7 +51,7 @@ async function checkRandomCommands(
   context: ValidationContext,
   { seed, intervalCount, intervalTime, rewinds }: Variant,
 ): Promise<Check[]> {
-  const actions = fc.sample(ACTIONS, { seed, numRuns: intervalCount });
+  const actions = await fc.sample(ACTIONS, { seed, numRuns: intervalCount });
   const duration = intervalCount * intervalTime;
   const pourTime = Math.min(intervalTime / 2, MAX_POUR_TIME / intervalCount);
   const commands = actions.flatMap(({ stir, swirl, pour, startShares }, index): TimedCommand[] => {
