@@ -72,8 +72,7 @@ void main() {
   normalWords |= encodeNormalComponent(scale * normalY, 1);
   normalWords |= encodeNormalComponent(scale * normalZ, 2);
 
-  vec4 level = max(abs(computeCutDistance(center[1], downDirection)) / dot(abs(downDirection), getHeightAxis()), 1e-6);
-  level *= 1.0 - 2.0 * step(0.5, center[1]);
+  vec4 level = computeCutDistance(center[1], downDirection) / dot(abs(downDirection), getHeightAxis()) + LEVEL_OFFSET;
   if (floodedFlag > 0.0) {
     bool isMiddleOutflow = isOutflowCell(base + STEP_Y);
     level = vec4(isOutflowCell(base), isMiddleOutflow, isMiddleOutflow, isOutflowCell(base + 3 * STEP_Y)) - 0.5;

@@ -13,6 +13,8 @@ const uint WET_FLAG = 1u; // The volume fraction is not 0, and is not mist.
 const uint SUBMERGED_FLAG = 2u; // Every cell of the 19-point stencil is liquid.
 const int ATTACHED_SHIFT = 30; // A cell of the 19-point stencil is liquid.
 const int MIST_SHIFT = 31; // A trace of liquid that is not attached, and can fall.
+// Cells, added to every level: a cell is liquid only when its centre is this deep, so θ needs no inexact lower bound.
+const float LEVEL_OFFSET = 1e-3;
 const float VOLUME_CORRECTION_RATE = 10.0; // 1/s
 
 uvec4 encodeNormalComponent(vec4 component, int axisIndex) {
@@ -55,8 +57,8 @@ vec4 computeAirWeight(vec4 liquidLevel, vec4 airLevel) {
 // 1/θ, where θ is the share of the way from a liquid cell's centre to an air cell's centre that lies in the liquid.
 // Exact for liquid at rest under any gravity vector.
 vec4 computeGhostFactor(vec4 liquidLevel, vec4 airLevel, vec4 isHeightAxis) {
-  vec4 depth = max(-liquidLevel, 1e-9);
-  vec4 height = max(airLevel, 0.0);
+  vec4 depth = max(-liquidLevel, 0.0) + LEVEL_OFFSET;
+  vec4 height = max(airLevel, 0.0) - LEVEL_OFFSET;
   // Along the height axis the two levels should differ by one cell. Across it, that holds only for a surface that is
   // steeper than a level one can be.
   vec3 sideSlopes = getLevelSlopes() - getHeightAxis();
@@ -65,8 +67,8 @@ vec4 computeGhostFactor(vec4 liquidLevel, vec4 airLevel, vec4 isHeightAxis) {
   vec4 mismatch = 1.0 - depth - height;
   mismatch = mix(steepness * max(mismatch, 0.0), mismatch, isHeightAxis);
   vec4 depthChange = mismatch * computeAirWeight(-depth, height);
-  vec4 factor = 1.0 + max(height + (mismatch - depthChange), 0.5 * height) / max(depth + depthChange, 0.5 * depth);
-  return mix(min(factor, 1e3), vec4(1.0), lessThan(airLevel, vec4(0.0)));
+  vec4 factor = 1.0 + max(height + (mismatch - depthChange), min(height, 0.5 * height)) / max(depth + depthChange, 0.5 * depth);
+  return mix(factor, vec4(1.0), lessThan(airLevel, vec4(0.0)));
 }
 
 // The divergence, in 1/s, that empties overfilled cells and closes voids inside the liquid.

@@ -70,6 +70,6 @@ void main() {
   vec4 isLiquid = vec4(ivec4(levelWords >> 31));
   vec4 isSeparating = vec4(canSeparate(base)) * step(guess, vec4(0.0)) * vec4(lessThan(residual, vec4(0.0)));
   residualWords = floatBitsToUint(isLiquid * (1.0 - isSeparating) * residual);
-  vec4 liquidShare = floodedFlag > 0.0 ? isLiquid : clamp(fraction, 0.0, 1.0);
+  vec4 liquidShare = floodedFlag > 0.0 ? isLiquid : clamp(fraction, 0.5 * isLiquid, max(isLiquid, 0.499));
   coefficientWords = encodeCoefficients(liquidShare, isLiquid * (dirichlet + 4.0 * isSeparating));
 }`;
