@@ -49,7 +49,7 @@ interface Variant {
 
 async function checkRandomCommands(
   context: ValidationContext,
-  { seed, intervalCount, intervalTime, rewinds }: Variant,
+  { seed, intervalCount, intervalTime, rewinds = false }: Variant,
 ): Promise<Check[]> {
   const actions = await fc.sample(ACTIONS, { seed, numRuns: intervalCount });
   const duration = intervalCount * intervalTime;
