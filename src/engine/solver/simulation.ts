@@ -3,7 +3,6 @@ import type { PhysicsParameters } from '../../model/physics';
 import { isFlooded, type PourInput, type SceneDefinition, type StirInput } from '../../model/sceneDefinition';
 import { ZERO_VECTOR, type Vec3 } from '../../model/vector';
 import { MeasurementChannels } from '../measurement/channels';
-import type { MeasurementPasses } from '../measurement/passes';
 import {
   MAX_STEPS_PER_FRAME,
   PROBE_CAPACITY,
@@ -12,34 +11,18 @@ import {
   type Snapshot,
 } from '../simulationTypes';
 import { ClockHistory } from './clockHistory';
-import type { SolverContext } from './context';
-import type { CopyState } from './copyState';
-import { applyStreamSpeed, computeAppliedGravity, loadInputs, type Inputs } from './inputs';
+import { computeAppliedGravity, type Inputs } from './inputs';
 import { createGeometry, type Geometry } from './scene/buildGeometry';
 import { applyEvents, findScriptPosition, type ScriptPosition } from './script';
-import { bindState, createState, listStateTargets, type State } from './state';
-import type { Stepper } from './step';
+import { createState, listStateTargets, type State } from './state';
 import { COLD_CYCLE_COUNT, computeGuessScale, countCycles, countDiffusionSweeps, type StepPlan } from './stepPlan';
+import type { BoundSimulation, Workspace } from './workspace';
 
-/** What the simulations of one solver share. */
-export interface Workspace {
-  readonly context: SolverContext;
-  readonly stepper: Stepper;
-  readonly copyState: CopyState;
-  readonly measurementPasses: MeasurementPasses;
-  /** Receives each trial step. Committing the step swaps it with the simulation's state. */
-  readonly next: State;
-  /** The inputs of the trial step in `next`, those of `currentFractionField`, and those in the uniforms. */
-  trialInputs: Inputs | null;
-  synchronizedInputs: Inputs | null;
-  loadedInputs: Inputs | null;
-}
-
-export class GpuSimulation implements Simulation {
+export class GpuSimulation implements Simulation, BoundSimulation {
   issuedStepCount = 0;
   resetCount = 0;
-  private readonly state: State;
-  private readonly geometry: Geometry;
+  readonly state: State;
+  readonly geometry: Geometry;
   private readonly channels: MeasurementChannels;
   private readonly history = new ClockHistory();
   private readonly plan: StepPlan = {
@@ -49,7 +32,7 @@ export class GpuSimulation implements Simulation {
     cycleCount: 0,
     guessScale: 0,
   };
-  private inputs: Inputs;
+  inputs: Inputs;
   private script: ScriptPosition;
   private appliedGravity = ZERO_VECTOR;
   /** The applied gravity of the last step, or null when that step solved no pressure. */
@@ -83,8 +66,6 @@ export class GpuSimulation implements Simulation {
   }
 
   reset(definition: SceneDefinition, parameters: PhysicsParameters): void {
-    const { workspace } = this;
-    const { uniforms } = workspace.context;
     this.resetCount++;
     this.issuedStepCount = 0;
     this.solvedGravity = null;
@@ -94,13 +75,7 @@ export class GpuSimulation implements Simulation {
 
     // The initial projection only makes the velocity divergence-free: no force or command acts in it.
     this.inputs = { definition, parameters: { ...parameters, pressureOn: true }, stir: null, pour: null, commands: [] };
-    this.bindUniforms();
-    uniforms.appliedGravity.setVector(ZERO_VECTOR);
-    uniforms.completedStepCount.setScalar(-1);
-    uniforms.resetFlag.setScalar(1);
-    workspace.stepper.computeInitialState(this.state, workspace.next, this.geometry, applyStreamSpeed(this.inputs));
-    uniforms.resetFlag.setScalar(0);
-    this.swapState(true);
+    this.workspace.initializeState(this);
 
     this.changeInputs({ parameters });
     this.script = findScriptPosition(definition, -Infinity);
@@ -137,7 +112,7 @@ export class GpuSimulation implements Simulation {
     this.runTrialStep();
     this.hasFreeVolume = this.plan.movesLiquid;
     this.solvedGravity = this.parameters.pressureOn ? this.appliedGravity : null;
-    this.swapState(this.plan.movesLiquid);
+    this.workspace.commitStep(this, this.plan.movesLiquid);
     this.issuedStepCount++;
   }
 
@@ -156,13 +131,8 @@ export class GpuSimulation implements Simulation {
   }
 
   bindFields(): void {
-    // The state at t = 0 has no pressure yet; the first step's stands in for it.
     if (this.issuedStepCount === 0) this.runTrialStep();
-    else this.bindUniforms();
-    const { motion } = this.issuedStepCount === 0 ? this.workspace.next : this.state;
-    this.workspace.context.uniforms.solvedPressureField.texture = motion.pressure.texture;
-    if (this.workspace.synchronizedInputs !== this.inputs) this.workspace.stepper.synchronizeFraction();
-    this.workspace.synchronizedInputs = this.inputs;
+    this.workspace.bindFields(this);
   }
 
   bindTerms(): void {
@@ -211,17 +181,6 @@ export class GpuSimulation implements Simulation {
     this.changeInputs({ parameters, commands: this.script.commands });
   }
 
-  private bindUniforms(): void {
-    const { workspace, inputs, geometry } = this;
-    const { uniforms } = workspace.context;
-    if (workspace.loadedInputs !== inputs) loadInputs(workspace.context, inputs);
-    workspace.loadedInputs = inputs;
-    bindState(uniforms, this.state);
-    uniforms.completedStepCount.setScalar(this.issuedStepCount);
-    uniforms.apertureField.texture = geometry.fine.texture;
-    uniforms.solidField.texture = geometry.fine.secondTexture;
-  }
-
   private planStep(): void {
     const { plan, history, issuedStepCount, solvedGravity } = this;
     const { parameters, stir, pour } = this.inputs;
@@ -236,28 +195,8 @@ export class GpuSimulation implements Simulation {
     plan.cycleCount = parameters.pressureOn ? cycleCount : 0;
   }
 
-  /** Computes the next step into the workspace, unless it is there already. Changes no state. */
   private runTrialStep(): void {
-    const { workspace, plan } = this;
-    const { uniforms } = workspace.context;
-    this.bindUniforms();
-    if (workspace.trialInputs === this.inputs) return;
     this.planStep();
-    uniforms.previousAppliedGravity.setVector(this.solvedGravity ?? ZERO_VECTOR);
-    uniforms.fusedDiffusionFlag.setScalar(Number(plan.sweepCount === 0));
-    workspace.stepper.computeStep(this.state, workspace.next, this.geometry, plan);
-    workspace.trialInputs = this.inputs;
-  }
-
-  private swapState(includesLiquid: boolean): void {
-    const { state, workspace } = this;
-    const { liquid, motion } = state;
-    state.motion = workspace.next.motion;
-    workspace.next.motion = motion;
-    workspace.trialInputs = null;
-    workspace.synchronizedInputs = null;
-    if (!includesLiquid) return;
-    state.liquid = workspace.next.liquid;
-    workspace.next.liquid = liquid;
+    this.workspace.runTrialStep(this, this.plan, this.solvedGravity ?? ZERO_VECTOR);
   }
 }
