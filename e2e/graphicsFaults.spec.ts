@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getButton, openLab, pauseSimulation, readNumber, selectLowQuality, waitForReadout } from './support/lab';
+import { openScriptedLab, readSimulationState, runRefreshes } from './support/simulation';
 
 const FAILURE_MESSAGE = "This device can't run the simulation";
 
@@ -42,6 +43,33 @@ test.describe('with a graphics stand-in', () => {
       expect(await readNumber(page, 'fluid-volume')).toBe(600);
     });
   }
+
+  test('a non-finite field resets the scene with a message, and shows no wrong number', async ({ page }) => {
+    await openScriptedLab(page, 'scene=still&gravity=3.71');
+    await page.keyboard.press('p');
+    await runRefreshes(page, 4, 8);
+    const before = await readSimulationState(page);
+    const published = await page.evaluateHandle(() => {
+      const measurements = [];
+      simulationController.subscribeToMeasurements(([first]) => measurements.push(first));
+      return measurements;
+    });
+    // One step under this gravity overflows the 32-bit fields on the GPU.
+    for (const gravity of [1e30, 3.71]) {
+      await page.evaluate((value) => simulationController.setParameters({ gravity: [value, -value, 0] }), gravity);
+      await runRefreshes(page, 1, 60);
+    }
+    await expect(page.getByRole('alert').filter({ hasText: 'became unstable' })).toBeVisible();
+    await runRefreshes(page, 3, 8);
+    const measurements = await published.jsonValue();
+    expect(measurements.map(({ time }) => time)).toContain(0);
+    expect(measurements.at(-1).time).toBeGreaterThan(0);
+    for (const { volume, maxSpeed } of measurements)
+      expect([volume, maxSpeed < 2]).toEqual([expect.closeTo(0.6), true]);
+    const { resetCount, probes } = before.controls;
+    expect((await readSimulationState(page)).controls).toMatchObject({ resetCount: resetCount + 1, probes });
+    await expect(page.getByTestId('probe-speed')).toContainText(/\d/);
+  });
 
   test("the Lab obeys expo-gl's rules with every overlay and tool", async ({ page }) => {
     const failures = [];

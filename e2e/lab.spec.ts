@@ -1,6 +1,7 @@
+import { DEFAULT_CAMERA } from '../src/model/camera';
 import { expect, test } from './support/fixtures';
 import { getButton, openLab, parseReadout, pauseSimulation, readNumber, waitForSimulatedTime } from './support/lab';
-import { projectToPage } from './support/simulation';
+import { projectIntoTankFrame } from './support/simulation';
 
 /** The shaft of an arrow in the water, in points. */
 async function readArrow(page, term) {
@@ -15,7 +16,7 @@ test('acceptance check 1: Still Tank balance', async ({ page }) => {
   await page.getByRole('radio', { name: 'Still Tank' }).click();
   await expect(page.getByTestId('fluid-volume')).toHaveText('600 L');
   await waitForSimulatedTime(page, 5);
-  const { x, y } = await projectToPage(page, [0.5, 0.3, 0.5]);
+  const { x, y } = await projectIntoTankFrame(page, DEFAULT_CAMERA, [0.5, 0.3, 0.5]);
   await page.mouse.click(x, y);
   await expect(page.getByTestId('term-gravity-magnitude')).toHaveText('9.81 m/s²');
   await pauseSimulation(page);

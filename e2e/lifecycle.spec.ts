@@ -2,6 +2,8 @@ import { expect, test } from './support/fixtures';
 import { getButton, openLab, pauseSimulation, readNumber, waitForReadout } from './support/lab';
 import { countGlCalls, countHapticTicks, readSimulationState, waitForAnimationFrames } from './support/simulation';
 
+test.use({ entryPoint: 'dev' });
+
 function setVisibility(page, state) {
   return page.evaluate((value) => {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });

@@ -12,22 +12,28 @@ import {
 test.use({ entryPoint: 'dev' });
 
 test('30, 60 and 120 Hz displays give the same simulated time, within one dt', async ({ page }) => {
-  // The swirl makes dt shorter than a frame, and changes it from step to step.
-  await openScriptedLab(page, 'scene=stir&stirStrength=0.6&tracers=false');
+  // dt shrinks within each frame until the column hits the far wall, and grows again afterwards.
+  await openScriptedLab(page, 'scene=dam');
   await pauseSimulation(page);
   const results = [];
   for (const refreshRate of [30, 60, 120]) {
     await getButton(page, 'Reset').click();
     await runRefreshes(page, 2, 60);
-    await getButton(page, 'Play').click();
-    await runRefreshes(page, 0.4 * refreshRate, refreshRate);
-    await pauseSimulation(page);
-    results.push(await readMeasurements(page));
+    const readings = [];
+    for (const duration of [0.3, 0.1]) {
+      await getButton(page, 'Play').click();
+      await runRefreshes(page, Math.round(duration * refreshRate), refreshRate);
+      await pauseSimulation(page);
+      readings.push(await readMeasurements(page));
+    }
+    results.push(readings);
   }
-  expect(results[0].timeStep).toBeLessThan(0.015);
-  expect(Math.abs(results[0].time - 0.4)).toBeLessThan(results[0].timeStep);
-  const stepCounts = results.map(({ stepCount }) => stepCount);
-  expect(Math.max(...stepCounts) - Math.min(...stepCounts)).toBeLessThanOrEqual(1);
+  results[0].forEach(({ time, timeStep }, index) => {
+    expect(timeStep).toBeLessThan(0.008);
+    expect(Math.abs(time - [0.3, 0.4][index])).toBeLessThan(1 / 60);
+    const times = results.map((readings) => readings[index].time);
+    expect(Math.max(...times) - Math.min(...times)).toBeLessThan(timeStep);
+  });
 });
 
 test('half speed halves the simulated time per frame when frames are slow', async ({ page }) => {

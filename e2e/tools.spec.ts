@@ -10,19 +10,12 @@ import {
   readSimulationState,
   runRefreshes,
   runUntilTime,
+  waitForFraming,
 } from './support/simulation';
 
 test.use({ entryPoint: 'dev', hasTouch: true, contextOptions: { reducedMotion: 'reduce' } });
 
 const readControls = async (page) => (await readSimulationState(page)).controls;
-
-/** Waits until the tank has moved into the space that the panels leave. */
-async function waitForFraming(page) {
-  await expect(async () => {
-    const { height } = await page.getByTestId('tank-frame').boundingBox();
-    expect((await readControls(page)).frames[0].height).toBeCloseTo(height, -0.5);
-  }).toPass({ timeout: 60_000 });
-}
 
 async function placeProbe(page, position, device = 'mouse') {
   const { x, y } = await projectToPage(page, position);

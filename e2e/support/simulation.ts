@@ -1,15 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import type { SimulationControls, SimulationReadouts } from '../../src/features/simulation/controllerTypes';
 import { getProjection } from '../../src/features/simulation/input/viewGeometry';
-import { projectPosition } from '../../src/model/camera';
+import { createProjection, projectPosition, type Camera } from '../../src/model/camera';
+import type { Vec3 } from '../../src/model/vector';
 import { selectLowQuality } from './lab';
 
-/** Reads the controller from the view's React props, for values that the screen shows only as a picture. */
-export function readSimulationState(page: Page): Promise<SimulationReadouts & { controls: SimulationControls }> {
-  return page.getByTestId('simulation-view').evaluate((element) => {
-    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-    while (!fiber.memoizedProps?.controller) fiber = fiber.return;
-    const { controls, readouts } = fiber.memoizedProps.controller;
+/** Reads the controller that the dev entry exposes, for values that the screen shows only as a picture. */
+export async function readSimulationState(page: Page): Promise<SimulationReadouts & { controls: SimulationControls }> {
+  await page.getByTestId('simulation-view').last().waitFor({ state: 'attached' });
+  return page.evaluate(() => {
+    const { controls, readouts } = simulationController;
     return { ...readouts.getState(), controls: controls.getState() };
   });
 }
@@ -19,8 +19,27 @@ export async function readMeasurements(page: Page) {
 }
 
 /** Where a position in m appears in the Lab, whose view starts at the page's corner. */
-export async function projectToPage(page: Page, position) {
+export async function projectToPage(page: Page, position: Vec3) {
   return projectPosition(getProjection((await readSimulationState(page)).controls), position);
+}
+
+async function readTankFrame(page: Page) {
+  const frame = await page.getByTestId('tank-frame').boundingBox();
+  if (!frame) throw new Error('tank-frame is not visible');
+  return frame;
+}
+
+/** As `projectToPage` for a known camera, on either entry point. */
+export async function projectIntoTankFrame(page: Page, camera: Camera, position: Vec3) {
+  return projectPosition(createProjection(camera, await readTankFrame(page)), position);
+}
+
+/** Waits until the tank has moved into the space that the panels leave. */
+export async function waitForFraming(page: Page) {
+  await expect(async () => {
+    const { height } = await readTankFrame(page);
+    expect((await readSimulationState(page)).controls.frames[0]?.height).toBeCloseTo(height, -0.5);
+  }).toPass({ timeout: 60_000 });
 }
 
 /** Runs `count` refreshes of the scripted display, and yields to the page after each. */
@@ -39,7 +58,13 @@ export function runRefreshes(page: Page, count: number, refreshRate: number) {
 
 /** Runs slow frames, which draw least per step, until the simulated time has reached `time` s. */
 export async function runUntilTime(page: Page, time: number) {
-  while ((await readMeasurements(page)).time < time) await runRefreshes(page, 1, 8);
+  while (((await readMeasurements(page))?.time ?? 0) < time) await runRefreshes(page, 1, 8);
+}
+
+/** Runs the frames that a paused view still requests. */
+export async function runUntilIdle(page: Page) {
+  do await runRefreshes(page, 1, 30);
+  while (await page.evaluate(() => scriptedClock.hasFrameRequest));
 }
 
 export async function runUntilLoaded(page: Page) {
@@ -62,11 +87,11 @@ export async function countGlCalls(page: Page, methods: string[]) {
     const counts = Object.fromEntries(names.map((name) => [name, 0]));
     Object.assign(window, { glCallCounts: counts });
     for (const name of names) {
-      const original = WebGL2RenderingContext.prototype[name];
-      WebGL2RenderingContext.prototype[name] = function (...args) {
-        counts[name]++;
+      const original = Reflect.get(WebGL2RenderingContext.prototype, name);
+      Reflect.set(WebGL2RenderingContext.prototype, name, function (this: unknown, ...args: unknown[]) {
+        counts[name] = (counts[name] ?? 0) + 1;
         return original.apply(this, args);
-      };
+      });
     }
   }, methods);
   return () => page.evaluate(() => Reflect.get(window, 'glCallCounts') as Record<string, number>);

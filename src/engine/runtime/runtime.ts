@@ -38,10 +38,7 @@ export class Runtime {
     this.playback = new Playback(host.input);
     this.pacer = new FramePacer(clock);
     this.presenter = new Presenter(engine, clock);
-    this.publisher = new ReadoutPublisher(this.runSet, clock, (readouts) => {
-      host.onReadouts(readouts);
-      this.rewinder?.publishStatus();
-    });
+    this.publisher = new ReadoutPublisher(this.runSet, clock, (readouts) => host.onReadouts(readouts));
   }
 
   /** Call when frames resume after a gap. A suspended view may also have lost its picture. */
@@ -185,7 +182,9 @@ export class Runtime {
     const { pickRequest } = this;
     this.pickRequest = undefined;
     pickRequest?.onResult(this.runSet.runs[0]?.view.collectPick()?.position ?? null);
+    const { measurements } = this.publisher.readouts;
     const isFinite = this.publisher.publishReadouts(controls, this.speedMonitor.realTimeFactor);
+    if (this.publisher.readouts.measurements !== measurements) this.rewinder?.publishStatus();
     if (!isFinite) this.host.onNonFiniteField();
     return isFinite;
   }

@@ -165,7 +165,7 @@ export interface RuntimeHost {
   getControls(): RuntimeControls;
   /** About 10 times per second while playing, and once after each change while paused. */
   onReadouts(readouts: Readouts): void;
-  /** With each `onReadouts` of a recorded experiment, and when a seek starts or ends. */
+  /** After each measurement of a recorded experiment, and in each frame of a seek. */
   onTimelineStatus(status: TimelineStatus): void;
   /** A replay has reached a step that ran under other settings. The host must set its controls to them. */
   onSettingsReplayed(settings: RecordedSettings): void;

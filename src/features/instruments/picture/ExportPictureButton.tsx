@@ -6,6 +6,7 @@ import { useServices } from '../../../services/services';
 import { useLabStore } from '../../../state/labStore';
 import { Button, showToast } from '../../../ui';
 import { useController, useReadout } from '../../lab/labContext';
+import { loadEncoding } from './loadEncoding';
 import { PictureSheet, type PictureSheetProps } from './PictureSheet';
 
 /** Pauses, and shares the tank with its probes, legends and status as a PNG file. */
@@ -20,7 +21,7 @@ export function ExportPictureButton(): ReactElement {
   async function exportPicture(): Promise<void> {
     const { frames, viewSize } = controls.getState();
     const bounds = { y: 0, height: viewSize.height, ...frames[0], x: 0, width: viewSize.width };
-    const [picture, { encodeDataUri, captureView }] = await Promise.all([capturePicture(bounds), import('./encoding')]);
+    const [picture, { encodeDataUri, captureView }] = await Promise.all([capturePicture(bounds), loadEncoding()]);
     const source = { uri: encodeDataUri(picture), width: picture.width, height: picture.height };
     const sheet = await new Promise<ViewInstance>((onReady, onError) =>
       setSheetProps({ source, bounds, onReady, onError }),

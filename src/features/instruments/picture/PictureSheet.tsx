@@ -22,11 +22,13 @@ export function PictureSheet({ source, bounds, onReady, onError }: PictureSheetP
   const imageStyle = { transformOrigin: 'top left', transform: [{ scale: width / source.width }] };
   return (
     <View aria-hidden style={styles.offscreen}>
-      <View ref={sheetRef} collapsable={false} style={[styles.sheet, { width }]}>
+      <View ref={sheetRef} collapsable={false} style={{ width }}>
+        <View style={styles.background} />
         <StatusStrip />
         <Legends />
         <View style={[styles.tank, { height }]}>
           <Image
+            testID="picture-water"
             source={source}
             fadeDuration={0}
             style={[styles.layer, imageStyle]}
@@ -44,7 +46,8 @@ export function PictureSheet({ source, bounds, onReady, onError }: PictureSheetP
 
 const styles = StyleSheet.create({
   offscreen: { position: 'absolute', left: -100_000, bottom: 0, pointerEvents: 'none' },
-  sheet: { backgroundColor: colors.background },
+  // Also fills the pixels that a capture adds when it rounds the size up.
+  background: { position: 'absolute', inset: -1, backgroundColor: colors.background },
   tank: { overflow: 'hidden' },
   layer: { position: 'absolute' },
 });

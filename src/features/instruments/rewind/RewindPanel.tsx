@@ -6,7 +6,8 @@ import { useStore } from 'zustand';
 import { useTranslation } from '../../../i18n';
 import { formatFixed, formatRound } from '../../../i18n/format';
 import { colors, IconButton, Slider, spacing, Text } from '../../../ui';
-import { useController, useReadout } from '../../lab/labContext';
+import { useControl, useController, useReadout } from '../../lab/labContext';
+import { ProbeHeader } from '../../lab/probes/ProbeHeader';
 import { useScrubTime } from './useScrubTime';
 
 /** The slider counts hundredths of a simulated second from the end of the recording. */
@@ -19,6 +20,7 @@ export function RewindPanel(): ReactElement {
   const { timeline, seekTime } = useController();
   const { startTime, endTime, isSeeking } = useStore(timeline);
   const isEmpty = useReadout(({ status }) => status !== 'running') || endTime === startTime;
+  const probeId = useControl(({ selectedProbeId }) => selectedProbeId);
   const time = useScrubTime();
   const offset = Math.round((time - endTime) * STEPS_PER_SECOND);
   const formatTime = (value: number): string => t('rewind.timeText', { time: formatFixed(value, 2) });
@@ -26,6 +28,7 @@ export function RewindPanel(): ReactElement {
   const nudge = { time: formatRound(NUDGE_TIME) };
   return (
     <View style={styles.panel}>
+      {probeId !== null && <ProbeHeader probeId={probeId} hasReading />}
       <View style={styles.row}>
         <Text testID="rewind-start" variant="caption" color={colors.muted} isNumeric>
           {formatTime(startTime)}
