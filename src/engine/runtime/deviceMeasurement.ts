@@ -32,7 +32,7 @@ export function holdsRealTime(gridSize: GridSize, stepTime: number): boolean {
   return stepTime <= computeStepTimeLimit(gridSize);
 }
 
-export function selectGridSize({ scene, empty }: StepTimes): GridSize {
+function selectGridSize({ scene, empty }: StepTimes): GridSize {
   const cellTime = Math.max(scene - empty, MIN_CELL_COST_SHARE * scene);
   const predictStepTime = (gridSize: GridSize): number => scene + cellTime * ((gridSize / COARSEST_GRID_SIZE) ** 3 - 1);
   return GRID_SIZES.findLast((gridSize) => holdsRealTime(gridSize, predictStepTime(gridSize))) ?? COARSEST_GRID_SIZE;

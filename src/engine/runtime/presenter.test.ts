@@ -105,3 +105,14 @@ test('a picture is refused when the engine is replaced first', async () => {
   await expect(picture).rejects.toThrow('received compiling');
   expect(controller.controls.getState().pictureRequest).toBeNull();
 });
+
+test('a resized view is drawn a second time, also at full quality', () => {
+  const { controller, clock, gpu } = createLoopFixture();
+  controller.setPlaying(true);
+  clock.advanceTime(20_000);
+  controller.setPlaying(false);
+  gpu.draws.length = 0;
+  controller.setViewSize({ width: 400, height: 300, pixelRatio: 2 });
+  clock.advanceTime(1000);
+  expect(gpu.draws.map(({ renderScale }) => renderScale)).toEqual([2, 2]);
+});

@@ -34,6 +34,7 @@ export type Overlay = Pick<DisplayOptions, 'stir' | 'pour'> & { readonly colorFi
 /** Draws the runs when the picture has changed: at the adaptive scale first, and at full quality once it is at rest. */
 export class Presenter {
   private drawnSettings: RuntimeControls | null = null;
+  private drawnViewSize: ViewSize | null = null;
   private drawnLegend: LegendRange | null = null;
   /** When the view was last drawn below full quality. Null once it has been refined. */
   private draftTime: number | null = null;
@@ -99,7 +100,9 @@ export class Presenter {
     });
     // Android swaps buffers on each endFrame, so a frame that draws nothing must not call it.
     this.engine.device.endFrame();
-    if (renderScale < MAX_RENDER_SCALE) this.draftTime = this.clock.getTime();
+    // A phone resizes its surface after it has reported the layout, so a new size is always drawn a second time.
+    if (renderScale < MAX_RENDER_SCALE || viewSize !== this.drawnViewSize) this.draftTime = this.clock.getTime();
+    this.drawnViewSize = viewSize;
     return true;
   }
 }

@@ -36,8 +36,9 @@ export class RunSet {
     });
     this.runs[0]?.restartRecording(experiment.isRecorded ?? false);
     this.setProbes(controls);
+    // A new engine restarts without a reset, and must not repeat the single steps of the previous one.
+    this.singleStepCount = this.resetCount === null ? controls.singleStepCount : 0;
     this.resetCount = resetCount;
-    this.singleStepCount = 0;
   }
 
   /** Returns whether a parameter has changed. */

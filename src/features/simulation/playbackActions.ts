@@ -32,7 +32,8 @@ export function createPlaybackActions(
     restartExperiment(getExperiment());
   };
 
-  readouts.subscribe(({ isFinished }, previous) => {
+  readouts.subscribe(({ isFinished, status }, previous) => {
+    if (status !== previous.status) controls.setState({ scrubTime: null });
     if (isFinished && !previous.isFinished) controls.setState({ isPlaying: false });
   });
 

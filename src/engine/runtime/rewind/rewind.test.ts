@@ -179,3 +179,13 @@ test('a continuous drag of the slider keeps showing results, and ends at its las
   runUntilIdle();
   expect(getTime()).toBeCloseTo(0.5, 1.8);
 });
+
+test('a new engine starts at t = 0, without the seek or the single steps of the previous one', () => {
+  const { controller, loop, seekTime, runUntilIdle, getTime, getTimeline } = createRecordedFixture();
+  for (let index = 0; index < 3; index++) controller.advanceStep();
+  runUntilIdle();
+  seekTime(0.01);
+  loop.loadGrid(48);
+  runUntilIdle();
+  expect([getTime(), getTimeline().endTime, controller.controls.getState().scrubTime]).toEqual([0, 0, null]);
+});
