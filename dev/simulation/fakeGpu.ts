@@ -1,8 +1,8 @@
 import type { Device } from '../../src/engine/gpu/device';
 import type { DrawOptions, RendererView } from '../../src/engine/renderer/rendererTypes';
 import type { Engine } from '../../src/engine/runtime/runtimeTypes';
-import { computeRayPosition, intersectTank, type Ray } from '../../src/model/camera';
 import { MAX_TIME_STEP, type GridSize, type PhysicsParameters } from '../../src/model/physics';
+import { computeRayPosition, intersectTank, type Ray } from '../../src/model/ray';
 import { FakeSimulation } from './fakeSimulation';
 import type { ScriptedClock } from './scriptedClock';
 

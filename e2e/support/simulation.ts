@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { SimulationControls, SimulationReadouts } from '../../src/features/simulation/controllerTypes';
 import { getProjection } from '../../src/features/simulation/input/viewGeometry';
-import { createProjection, projectPosition, type Camera } from '../../src/model/camera';
+import type { Camera } from '../../src/model/camera';
+import { createProjection, projectPosition } from '../../src/model/projection';
 import type { Vec3 } from '../../src/model/vector';
 import { selectLowQuality } from './lab';
 

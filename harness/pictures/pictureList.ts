@@ -1,8 +1,8 @@
 import { LESSONS } from '../../src/content/lessons';
 import type { RunIndex } from '../../src/content/lessons/lessonTypes';
 import { SCENES } from '../../src/content/scenes';
-import type { ViewRectangle } from '../../src/model/camera';
 import type { LessonId } from '../../src/model/lessonId';
+import type { ViewRectangle } from '../../src/model/projection';
 import type { Picture, PictureGroup } from './pictureTypes';
 
 function createCenteredFrame(share: number): ViewRectangle {

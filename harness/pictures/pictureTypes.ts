@@ -1,5 +1,6 @@
 import type { DisplayOptions } from '../../src/engine/renderer/rendererTypes';
-import type { Camera, ViewRectangle } from '../../src/model/camera';
+import type { Camera } from '../../src/model/camera';
+import type { ViewRectangle } from '../../src/model/projection';
 import type { SceneSetup } from '../renderer/sceneRun';
 
 export interface Picture {

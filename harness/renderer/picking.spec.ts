@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { SCENES } from '../../src/content/scenes';
-import { computeViewRay, createProjection } from '../../src/model/camera';
+import { computeViewRay, createProjection } from '../../src/model/projection';
 import { createRange } from '../../src/model/series';
 import { computeLength, subtractVectors } from '../../src/model/vector';
 import { test } from './fixtures';

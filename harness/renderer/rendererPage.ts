@@ -4,7 +4,9 @@ import type { RenderTarget } from '../../src/engine/gpu/target';
 import { createUniforms } from '../../src/engine/gpu/uniforms';
 import { TRACER_COUNT, TRAIL_POINT_COUNT } from '../../src/engine/renderer/overlays/tracers';
 import { PROBE_CAPACITY } from '../../src/engine/simulationTypes';
-import { createProjection, projectPosition, type Camera, type Ray } from '../../src/model/camera';
+import type { Camera } from '../../src/model/camera';
+import { createProjection, projectPosition } from '../../src/model/projection';
+import type { Ray } from '../../src/model/ray';
 import type { Vec3 } from '../../src/model/vector';
 import { SceneRun, type SceneSetup } from './sceneRun';
 

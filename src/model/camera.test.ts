@@ -2,19 +2,16 @@ import * as fc from 'fast-check';
 import {
   clampCamera,
   computeCameraBasis,
-  computeRayPosition,
-  computeViewRay,
-  createProjection,
   DEFAULT_CAMERA,
-  intersectTank,
   MAX_PITCH,
   MAX_ZOOM,
   MIN_PITCH,
   MIN_ZOOM,
   orbitCamera,
-  projectPosition,
   zoomCamera,
 } from './camera';
+import { computeViewRay, createProjection, projectPosition } from './projection';
+import { computeRayPosition, intersectTank } from './ray';
 import { computeCrossProduct, computeLength, subtractVectors } from './vector';
 
 const OPTIONS = { seed: 1, numRuns: 200 };

@@ -1,4 +1,4 @@
-import { computeRayPosition, type Ray } from './camera';
+import { computeRayPosition, type Ray } from './ray';
 import type { Axis } from './sceneDefinition';
 import { computeDotProduct, type Vec3 } from './vector';
 

@@ -14,6 +14,10 @@ export function scaleVector(vector: Vec3, factor: number): Vec3 {
   return [vector[0] * factor, vector[1] * factor, vector[2] * factor];
 }
 
+export function combineVectors(a: Vec3, weightA: number, b: Vec3, weightB: number): Vec3 {
+  return addVectors(scaleVector(a, weightA), scaleVector(b, weightB));
+}
+
 export function computeDotProduct(a: Vec3, b: Vec3): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-import type { ViewPoint } from '../model/camera';
+import type { ViewPoint } from '../model/projection';
 import { colors } from './theme';
 
 interface ArrowProps {

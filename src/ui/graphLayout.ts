@@ -1,7 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { formatFixed } from '../i18n/format';
-import type { ViewRectangle } from '../model/camera';
 import type { ValueRange } from '../model/measurements';
+import type { ViewRectangle } from '../model/projection';
 import type { Point } from '../model/series';
 import { clampNumber } from '../model/vector';
 

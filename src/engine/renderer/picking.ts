@@ -1,5 +1,5 @@
-import { computeRayPosition, intersectTank, type Ray } from '../../model/camera';
 import { TANK_SIZE } from '../../model/physics';
+import { computeRayPosition, intersectTank, type Ray } from '../../model/ray';
 import { computeSliceDistance, projectOntoSlice, type Slice } from '../../model/slice';
 import type { ReadbackChannel } from '../gpu/readback';
 import { createUniforms } from '../gpu/uniforms';

@@ -1,5 +1,7 @@
-import type { Camera, Ray, ViewRectangle } from '../../model/camera';
+import type { Camera } from '../../model/camera';
 import type { ScalarField, TermKey, ValueRange } from '../../model/measurements';
+import type { ViewRectangle } from '../../model/projection';
+import type { Ray } from '../../model/ray';
 import type { PourInput, StirInput } from '../../model/sceneDefinition';
 import type { Slice } from '../../model/slice';
 import type { Vec3 } from '../../model/vector';

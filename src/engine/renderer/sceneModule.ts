@@ -1,6 +1,6 @@
-import type { Projection, ViewRectangle } from '../../model/camera';
 import type { PhysicsParameters } from '../../model/physics';
 import { findPourEntry, getDownDirection } from '../../model/pour';
+import type { Projection, ViewRectangle } from '../../model/projection';
 import { getSliceNormal, type Slice } from '../../model/slice';
 import { computeLength, ZERO_VECTOR } from '../../model/vector';
 import type { Device } from '../gpu/device';

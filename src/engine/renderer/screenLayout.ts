@@ -1,5 +1,5 @@
-import { createProjection, projectPosition, type Projection, type ViewRectangle } from '../../model/camera';
 import { TANK_SIZE } from '../../model/physics';
+import { createProjection, projectPosition, type Projection, type ViewRectangle } from '../../model/projection';
 import { clampNumber, type Vec3 } from '../../model/vector';
 import type { DrawOptions } from './rendererTypes';
 

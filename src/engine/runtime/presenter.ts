@@ -1,5 +1,5 @@
-import type { ViewRectangle } from '../../model/camera';
 import type { LegendRange } from '../../model/colorMaps';
+import type { ViewRectangle } from '../../model/projection';
 import type { Clock } from '../../services/clock';
 import { MAX_RENDER_SCALE, type DisplayOptions, type DrawOptions, type Picture } from '../renderer/rendererTypes';
 import type { Run } from './run';

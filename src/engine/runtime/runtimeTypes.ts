@@ -1,7 +1,9 @@
-import type { Camera, Ray, ViewRectangle } from '../../model/camera';
+import type { Camera } from '../../model/camera';
 import type { LegendRange } from '../../model/colorMaps';
 import type { Measurements, ScalarField, TermKey, ValueRange } from '../../model/measurements';
 import type { PhysicsParameters } from '../../model/physics';
+import type { ViewRectangle } from '../../model/projection';
+import type { Ray } from '../../model/ray';
 import type { PourInput, SceneDefinition, StirInput } from '../../model/sceneDefinition';
 import type { Slice } from '../../model/slice';
 import type { Vec3 } from '../../model/vector';

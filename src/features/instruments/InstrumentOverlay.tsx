@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
-import { projectPosition } from '../../model/camera';
 import { TANK_SIZE } from '../../model/physics';
+import { projectPosition } from '../../model/projection';
 import { AXES } from '../../model/sceneDefinition';
 import { ZERO_VECTOR } from '../../model/vector';
 import { Arrow, colors, fonts, useLayout } from '../../ui';

@@ -1,5 +1,5 @@
 import type { Picture } from '../../engine/renderer/rendererTypes';
-import type { ViewRectangle } from '../../model/camera';
+import type { ViewRectangle } from '../../model/projection';
 import type { SimulationController } from './controllerTypes';
 
 export function capturePicture(

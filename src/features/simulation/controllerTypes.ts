@@ -10,9 +10,10 @@ import type {
   TimelineStatus,
   ViewSize,
 } from '../../engine/runtime/runtimeTypes';
-import type { Camera, ViewRectangle } from '../../model/camera';
+import type { Camera } from '../../model/camera';
 import type { Measurements } from '../../model/measurements';
 import type { GridSize, PhysicsParameters } from '../../model/physics';
+import type { ViewRectangle } from '../../model/projection';
 import type { Vec3 } from '../../model/vector';
 import type { InputState } from './input/inputState';
 import type { PointerHandler } from './input/pointerHandler';

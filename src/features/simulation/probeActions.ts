@@ -1,5 +1,6 @@
-import { computeViewRay, projectPosition, type Projection, type Ray } from '../../model/camera';
 import { TANK_CENTER } from '../../model/physics';
+import { computeViewRay, projectPosition, type Projection } from '../../model/projection';
+import type { Ray } from '../../model/ray';
 import { projectOntoSlice } from '../../model/slice';
 import type { Vec3 } from '../../model/vector';
 import { MAX_PROBE_COUNT, type Feedback, type SimulationController, type SimulationControls } from './controllerTypes';

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ViewSize } from '../../engine/runtime/runtimeTypes';
-import { clampCamera, type ViewRectangle } from '../../model/camera';
+import { clampCamera } from '../../model/camera';
+import type { ViewRectangle } from '../../model/projection';
 import { toRadians } from '../../model/rotation';
 import type { SimulationController, SimulationControls } from './controllerTypes';
 

@@ -1,4 +1,4 @@
-/** The camera of src/model/camera.ts, from the scene module's uniforms. */
+/** The camera of src/model/projection.ts, from the scene module's uniforms. */
 export const PROJECTION_GLSL = /* glsl */ `
 const vec4 CULLED_POSITION = vec4(2, 2, 2, 1);
 

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type ViewInstance } from 'react-native';
-import type { ViewRectangle } from '../../../model/camera';
+import type { ViewRectangle } from '../../../model/projection';
 import { colors } from '../../../ui';
 import { Legends } from '../../lab/bars/Legends';
 import { StatusStrip } from '../../lab/bars/StatusStrip';

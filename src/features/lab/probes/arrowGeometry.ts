@@ -1,6 +1,6 @@
 import { ACCELERATION_NOISE_FLOOR, FORCE_KEYS, getAcceleration, type ArrowKey } from '../../../model/balance';
-import type { Projection, ViewPoint } from '../../../model/camera';
 import type { ProbeReading } from '../../../model/measurements';
+import type { Projection, ViewPoint } from '../../../model/projection';
 import { computeDotProduct, computeLength, scaleVector, subtractVectors, type Vec3 } from '../../../model/vector';
 
 export const ARROW_KEYS: readonly ArrowKey[] = ['dudt', ...FORCE_KEYS];

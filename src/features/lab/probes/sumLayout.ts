@@ -1,5 +1,5 @@
 import type { ArrowKey } from '../../../model/balance';
-import type { ViewPoint } from '../../../model/camera';
+import type { ViewPoint } from '../../../model/projection';
 import { MIN_ARROW_SCALE, offsetPoint, ORIGIN, type TermArrow } from './arrowGeometry';
 
 /** Gravity first, so that pressure visibly undoes it. */

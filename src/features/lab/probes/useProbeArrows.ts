@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Probe } from '../../../engine/runtime/runtimeTypes';
-import { createProjection, type Projection, type ViewRectangle } from '../../../model/camera';
+import { createProjection, type Projection, type ViewRectangle } from '../../../model/projection';
 import { useControl, useReadout } from '../labContext';
 import { projectTerms, type TermArrow } from './arrowGeometry';
 import { selectReading } from './probeSelectors';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { ForceMarker } from '../../../content/lessons/lessonTypes';
-import { createProjection, projectPosition, type ViewRectangle } from '../../../model/camera';
+import { createProjection, projectPosition, type ViewRectangle } from '../../../model/projection';
 import { addVectors, computeLength, scaleVector } from '../../../model/vector';
 import { Arrow, colors, radii, spacing, Text, useLayout } from '../../../ui';
 import { useControl, useReadout } from '../lessonContext';

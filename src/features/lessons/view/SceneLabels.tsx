@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createProjection, projectPosition, type ViewRectangle } from '../../../model/camera';
+import { createProjection, projectPosition, type ViewRectangle } from '../../../model/projection';
 import { colors, radii, spacing, Text } from '../../../ui';
 import { useControl, useLesson } from '../lessonContext';
 

@@ -1,6 +1,6 @@
 import type { LiveInput, PickRequest } from '../../../engine/runtime/runtimeTypes';
-import { computeViewRay, type ViewPoint } from '../../../model/camera';
 import { POUR_RADIUS } from '../../../model/physics';
+import { computeViewRay, type ViewPoint } from '../../../model/projection';
 import type { PourInput, StirInput } from '../../../model/sceneDefinition';
 import type { Vec3 } from '../../../model/vector';
 import type { Clock } from '../../../services/clock';

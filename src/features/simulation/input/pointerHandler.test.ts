@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { createLoopFixture, STILL_RUN } from '../../../../dev/simulation/loopFixture';
 import { SPHERE_SCENE } from '../../../content/scenes/sphere';
-import { projectPosition } from '../../../model/camera';
 import { STIR_RADIUS, TANK_CENTER } from '../../../model/physics';
+import { projectPosition } from '../../../model/projection';
 import { addVectors, computeDotProduct, computeLength, normalizeVector, scaleVector } from '../../../model/vector';
 import { getProjection } from './viewGeometry';
 

@@ -1,4 +1,5 @@
-import { computeViewRay, orbitCamera, zoomCamera, type ViewPoint } from '../../../model/camera';
+import { orbitCamera, zoomCamera } from '../../../model/camera';
+import { computeViewRay, type ViewPoint } from '../../../model/projection';
 import { rotateAboutZ } from '../../../model/rotation';
 import { isFlooded } from '../../../model/sceneDefinition';
 import type { Vec3 } from '../../../model/vector';

@@ -1,5 +1,5 @@
 import type { Probe } from '../../../engine/runtime/runtimeTypes';
-import { computeViewRay, projectPosition, type ViewPoint } from '../../../model/camera';
+import { computeViewRay, projectPosition, type ViewPoint } from '../../../model/projection';
 import { intersectSlice } from '../../../model/slice';
 import type { Vec3 } from '../../../model/vector';
 import type { SimulationController } from '../controllerTypes';

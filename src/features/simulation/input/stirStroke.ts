@@ -1,4 +1,4 @@
-import type { Projection, ViewPoint } from '../../../model/camera';
+import type { Projection, ViewPoint } from '../../../model/projection';
 import type { StirInput } from '../../../model/sceneDefinition';
 import { scaleVector, subtractVectors, type Vec3 } from '../../../model/vector';
 import { findTankPosition, unprojectPoint } from './viewGeometry';

@@ -1,6 +1,6 @@
 import { createLoopFixture } from '../../../../dev/simulation/loopFixture';
-import { projectPosition } from '../../../model/camera';
 import { TANK_CENTER } from '../../../model/physics';
+import { projectPosition } from '../../../model/projection';
 import { addVectors, computeLength, scaleVector } from '../../../model/vector';
 import { TiltFilter } from './tiltFilter';
 import { getProjection } from './viewGeometry';

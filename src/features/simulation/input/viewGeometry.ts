@@ -1,14 +1,13 @@
 import type { ViewSettings } from '../../../engine/runtime/runtimeTypes';
+import { TANK_SIZE, TANK_CENTER } from '../../../model/physics';
 import {
-  computeRayPosition,
   computeViewRay,
   createProjection,
-  intersectTank,
   projectPosition,
   type Projection,
   type ViewPoint,
-} from '../../../model/camera';
-import { TANK_SIZE, TANK_CENTER } from '../../../model/physics';
+} from '../../../model/projection';
+import { computeRayPosition, intersectTank } from '../../../model/ray';
 import { clampNumber, computeDotProduct, type Vec3 } from '../../../model/vector';
 
 /** The projection of the first run, on which all tools act. */
