@@ -50,6 +50,12 @@ describe('a release build', () => {
     const orientations = Object.entries(release.infoPlist).filter(([key]) => key.includes('InterfaceOrientations'));
     expect(orientations.join()).toContain('Portrait');
     expect(orientations.join()).not.toContain('Landscape');
+    expect(release.infoPlist['UISupportedInterfaceOrientations~ipad']).toEqual(['UIInterfaceOrientationPortrait']);
+  });
+
+  test('keeps a left-to-right layout in a right-to-left locale', () => {
+    expect(release.manifest.application[0].$['android:supportsRtl']).toBe('false');
+    expect(release.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
   });
 
   test('has identifiers, icons and a splash screen', () => {

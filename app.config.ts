@@ -14,7 +14,7 @@ const config: ExpoConfig = {
   version,
   icon: './assets/icon.png',
   scheme: 'fluidlab',
-  // Tilt maps the sensor's axes to the screen's without a rotation.
+  // The screen must not turn while the user tilts the water.
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
@@ -23,6 +23,8 @@ const config: ExpoConfig = {
     supportsTablet: true,
     // An iPad ignores the orientation lock of an app that allows Split View.
     requireFullScreen: true,
+    // `orientation` also allows upside down, where Tilt would pull the water upward.
+    infoPlist: { 'UISupportedInterfaceOrientations~ipad': ['UIInterfaceOrientationPortrait'] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -42,6 +44,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { asyncRoutes: false, sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR }],
+    // A right-to-left layout swaps `left` and `right`, which would mirror the probe markers over the water.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     ['expo-sensors', { motionPermission: 'Fluid Lab uses motion to tilt the water when you tilt your phone.' }],
   ],

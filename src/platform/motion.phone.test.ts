@@ -46,6 +46,18 @@ test.each(POSES)('DeviceMotion gives gravity $pose, without shaking or incomplet
   expect(samples).toEqual([matchVector(gravity)]);
 });
 
+test.each([
+  { orientation: 90, gravity: [-9.81, 0, 0] },
+  { orientation: 180, gravity: [0, 9.81, 0] },
+  { orientation: -90, gravity: [9.81, 0, 0] },
+])('orientation $orientation rotates gravity to screen axes on Android only', async ({ orientation, gravity }) => {
+  installSensors(DeviceMotion);
+  const samples = await collectSamples(DeviceMotion, [
+    { accelerationIncludingGravity: toReading(gravity), acceleration: toReading([0, 0, 0]), orientation },
+  ]);
+  expect(samples).toEqual([matchVector(Platform.OS === 'android' ? [0, -9.81, 0] : gravity)]);
+});
+
 test.each(POSES)('the accelerometer gives gravity $pose on a device without DeviceMotion', async (pose) => {
   installSensors(Accelerometer);
   expect(await collectSamples(Accelerometer, [toReading(pose[Platform.OS])])).toEqual([matchVector(pose.gravity)]);

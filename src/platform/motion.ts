@@ -1,6 +1,7 @@
 import { Accelerometer, DeviceMotion, type DeviceMotionMeasurement } from 'expo-sensors';
 import { Platform } from 'react-native';
 import { EARTH_GRAVITY } from '../model/physics';
+import { rotateAboutZ, toRadians } from '../model/rotation';
 import { scaleVector } from '../model/vector';
 import type { GravityListener, Motion } from '../services/motion';
 
@@ -14,9 +15,13 @@ interface Subscription {
 function subscribeToDeviceMotion(listener: GravityListener): Subscription {
   DeviceMotion.setUpdateInterval(UPDATE_INTERVAL);
   return DeviceMotion.addListener((measurement: Partial<DeviceMotionMeasurement>) => {
-    const { accelerationIncludingGravity: total, acceleration: linear } = measurement;
+    const { accelerationIncludingGravity: total, acceleration: linear, orientation = 0 } = measurement;
     // Android's first events can lack either field.
-    if (total && linear) listener([total.x - linear.x, total.y - linear.y, total.z - linear.z]);
+    if (!total || !linear) return;
+    // On Android `orientation` is the display's rotation in degrees, which is not 0 on a tablet that is built for
+    // landscape or that ignores the portrait lock. On iOS it is the device's pose, which does not turn the screen.
+    const screenAngle = Platform.OS === 'android' ? toRadians(orientation) : 0;
+    listener(rotateAboutZ([total.x - linear.x, total.y - linear.y, total.z - linear.z], screenAngle));
   });
 }
 
@@ -27,7 +32,7 @@ function subscribeToAccelerometer(listener: GravityListener): Subscription {
   return Accelerometer.addListener(({ x, y, z }) => listener(scaleVector([x, y, z], factor)));
 }
 
-/** The app is locked to portrait, so device axes are screen axes. Android has no DeviceMotion without a gyroscope. */
+/** Android has no DeviceMotion without a gyroscope. */
 export const motion: Motion = {
   checkAvailability: async () => (await DeviceMotion.isAvailableAsync()) || Accelerometer.isAvailableAsync(),
   // Listening needs no permission, and requestPermissionsAsync would prompt for fitness data.
