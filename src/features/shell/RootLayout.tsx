@@ -7,6 +7,7 @@ import { setLocale } from '../../i18n';
 import { useSettings } from '../../state/settingsStore';
 import { useUserData } from '../../state/userDataContext';
 import { colors, ToastHost, useAppFonts } from '../../ui';
+import { loadDeferredScreens } from './deferredScreens';
 import { UnloadGuard } from './UnloadGuard';
 
 export { CrashScreen as ErrorBoundary } from './CrashScreen';
@@ -25,8 +26,10 @@ export function RootLayout(): ReactElement | null {
   const loadData = useUserData((state) => state.loadData);
   useEffect(() => setLocale(locale), [locale]);
   useEffect(() => {
-    // In a browser, downloading SQLite earlier would delay the fonts, and with them the first screen.
-    if (areFontsLoaded) void loadData();
+    // In a browser, downloading SQLite or the engine earlier would delay the fonts, and with them the first screen.
+    if (!areFontsLoaded) return;
+    void loadData();
+    void loadDeferredScreens();
   }, [areFontsLoaded, loadData]);
   if (!areFontsLoaded) return null;
   return (
@@ -37,6 +40,8 @@ export function RootLayout(): ReactElement | null {
           <Stack.Screen name="index" />
           {/* On iOS the back swipe would capture drags that orbit and stir. */}
           <Stack.Screen name="lab" dangerouslySingular options={{ gestureEnabled: false }} />
+          {/* From iOS 26 that swipe starts anywhere on the screen by default. */}
+          <Stack.Screen name="lessons/[id]" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="terms/[key]" options={{ presentation: TERM_PRESENTATION }} />
         </Stack>
         <ToastHost />
