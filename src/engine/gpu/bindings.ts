@@ -7,7 +7,7 @@ export type BlendMode = 'none' | 'premultiplied';
 export class Bindings {
   private program: WebGLProgram | null = null;
   private blendMode: BlendMode = 'none';
-  private readonly textures: (Texture | undefined)[] = [];
+  private readonly textures: (Texture | null | undefined)[] = [];
 
   constructor(readonly gl: WebGL2RenderingContext) {
     gl.disable(gl.BLEND);
@@ -21,11 +21,12 @@ export class Bindings {
     this.gl.useProgram(program);
   }
 
-  bindTexture(unit: number, texture: Texture): void {
+  /** `texture` may be null: a driver can report a sampler as active although `main` never reads it. */
+  bindTexture(unit: number, texture: Texture | null): void {
     if (this.textures[unit] === texture) return;
     this.textures[unit] = texture;
     this.gl.activeTexture(this.gl.TEXTURE0 + unit);
-    this.gl.bindTexture(this.gl.TEXTURE_2D, texture.handle);
+    this.gl.bindTexture(this.gl.TEXTURE_2D, texture?.handle ?? null);
   }
 
   /** Never skipped: an iOS resize replaces the view's framebuffer and resets the viewport. */

@@ -24,11 +24,6 @@ interface ValueBinding {
   uploadedVersion: number;
 }
 
-interface SamplerBinding {
-  readonly uniform: SamplerUniform;
-  readonly name: string;
-}
-
 function uploadValues(gl: WebGL2RenderingContext, { uniform, location }: ValueBinding): void {
   if (uniform.componentCount === 1) gl.uniform1fv(location, uniform.values);
   else if (uniform.componentCount === 2) gl.uniform2fv(location, uniform.values);
@@ -40,7 +35,7 @@ function uploadValues(gl: WebGL2RenderingContext, { uniform, location }: ValueBi
 export class Pass {
   private program: WebGLProgram | null = null;
   private readonly values: ValueBinding[] = [];
-  private readonly samplers: SamplerBinding[] = [];
+  private readonly samplers: SamplerUniform[] = [];
 
   constructor(
     private readonly bindings: Bindings,
@@ -59,7 +54,7 @@ export class Pass {
     for (const [name, uniform] of Object.entries(uniforms)) {
       const location = vertex.includes(name) || fragment.includes(name) ? gl.getUniformLocation(program, name) : null;
       if (location === null) continue;
-      if (uniform instanceof SamplerUniform) gl.uniform1i(location, this.samplers.push({ uniform, name }) - 1);
+      if (uniform instanceof SamplerUniform) gl.uniform1i(location, this.samplers.push(uniform) - 1);
       else this.values.push({ uniform, location, uploadedVersion: -1 });
     }
     this.program = program;
@@ -77,9 +72,7 @@ export class Pass {
       uploadValues(gl, value);
     }
     for (let unit = 0, sampler = samplers[0]; sampler; sampler = samplers[++unit]) {
-      const { texture } = sampler.uniform;
-      if (!texture) throw new Error(`sampler ${sampler.name} of pass ${definition.name} has no texture`);
-      bindings.bindTexture(unit, texture);
+      bindings.bindTexture(unit, sampler.texture);
     }
     bindings.setBlendMode(definition.blendMode ?? 'none');
     bindings.bindRegion(region);
