@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setDrawerOpen, useLabStore } from '../../state/labStore';
-import { colors, radii, spacing, useLayout } from '../../ui';
+import { colors, FormScrollView, radii, spacing, useLayout } from '../../ui';
 import { InstrumentPanel } from '../instruments/InstrumentPanel';
 import { useInstrumentStore } from '../instruments/instrumentStore';
 import { InstrumentTabs } from '../instruments/InstrumentTabs';
@@ -49,24 +49,22 @@ export function BottomSheet({ screenHeight }: BottomSheetProps): ReactElement {
       {!isDrawerOpen && <ToolBar />}
       <View style={[styles.sheet, { paddingBottom: bottom }]}>
         {isDrawerOpen && (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             style={[styles.scrollArea, { maxHeight: MAX_DRAWER_SHARE * screenHeight }]}
             contentContainerStyle={styles.content}
           >
             <Controls />
-          </ScrollView>
+          </FormScrollView>
         )}
         {!isDrawerOpen && instrumentTab && (
           <>
-            <ScrollView
+            <FormScrollView
               key={instrumentTab}
-              keyboardShouldPersistTaps="handled"
               style={[styles.scrollArea, { maxHeight: MAX_INSTRUMENT_SHARE * screenHeight }]}
               contentContainerStyle={styles.content}
             >
               <InstrumentPanel />
-            </ScrollView>
+            </FormScrollView>
             <InstrumentTabs style={[styles.content, styles.tabs]} />
           </>
         )}

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, type ComponentRef, type ReactElement, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../ui';
@@ -30,8 +30,8 @@ export function SideColumn({ ref }: { readonly ref: Ref<SideColumnHandle> }): Re
     scrollToControls: () => scrollRef.current?.scrollTo({ y: panelHeight.current, animated: !isMotionReduced }),
   }));
   return (
-    <View style={[styles.column, { width, paddingTop: top, paddingBottom: bottom }]}>
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+    <KeyboardAvoidingView behavior="padding" style={[styles.column, { width, paddingTop: top }]}>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: bottom }}>
         <View
           style={[section, styles.panel]}
           onLayout={(event) => (panelHeight.current = event.nativeEvent.layout.height)}
@@ -43,12 +43,11 @@ export function SideColumn({ ref }: { readonly ref: Ref<SideColumnHandle> }): Re
           <Controls />
         </View>
       </ScrollView>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   column: { borderLeftWidth: 1, borderColor: colors.border },
-
   panel: { borderBottomWidth: 1, borderColor: colors.border },
 });

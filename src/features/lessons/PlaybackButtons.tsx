@@ -5,8 +5,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n';
-import { formatRound } from '../../i18n/format';
-import { Button, IconButton, useLayout } from '../../ui';
+import { IconButton, SpeedButton, useLayout } from '../../ui';
 import { useControl, useLesson, useReadout } from './lessonContext';
 
 /** A narrower window has no room for Step beside Continue. In points. */
@@ -14,12 +13,11 @@ const MIN_STEP_BUTTON_WIDTH = 350;
 
 export function PlaybackButtons(): ReactElement {
   const { t } = useTranslation();
-  const { width, controlSize } = useLayout();
+  const { width } = useLayout();
   const { controller, lesson } = useLesson();
   const isPlaying = useControl((controls) => controls.isPlaying);
   const speed = useControl((controls) => controls.speed);
   const isFinished = useReadout((readouts) => readouts.isFinished);
-  const speedText = `${formatRound(speed)}×`;
   const replayExperiment = (): void => {
     controller.resetExperiment();
     controller.setPlaying(true);
@@ -27,13 +25,9 @@ export function PlaybackButtons(): ReactElement {
   return (
     <View style={styles.buttons}>
       <IconButton label={t('lessons.replay')} icon={RotateCcw} onPress={replayExperiment} />
-      <Button
-        label={speedText}
-        aria-label={t('lab.playback.speed', { speed: speedText })}
-        variant={speed === 1 ? 'secondary' : 'selected'}
-        isCompact
+      <SpeedButton
+        speed={speed}
         onPress={() => controller.setSpeed(speed === 1 ? (lesson.view.slowSpeed ?? 0.5) : 1)}
-        style={{ width: controlSize, paddingHorizontal: 0 }}
       />
       <IconButton
         label={t(isPlaying ? 'lab.playback.pause' : 'lab.playback.play')}

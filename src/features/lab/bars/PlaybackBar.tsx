@@ -6,9 +6,8 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { formatRound } from '../../../i18n/format';
 import { updateParams, useParam } from '../../../state/labStore';
-import { Button, IconButton, radii, spacing, useLayout } from '../../../ui';
+import { IconButton, radii, spacing, SpeedButton, useLayout } from '../../../ui';
 import { useControl, useController } from '../labContext';
 
 interface PlaybackBarProps {
@@ -24,19 +23,11 @@ export function PlaybackBar({ isDrawerOpen, onPressControls, style }: PlaybackBa
   const { resetExperiment, setPlaying, advanceStep } = useController();
   const isPlaying = useControl((controls) => controls.isPlaying);
   const speed = useParam('speed');
-  const speedText = `${formatRound(speed)}×`;
   return (
     <View style={[styles.bar, style]}>
       <IconButton label={t('lab.playback.reset')} icon={RotateCcw} onPress={resetExperiment} />
       <View style={styles.bar}>
-        <Button
-          label={speedText}
-          aria-label={t('lab.playback.speed', { speed: speedText })}
-          variant={speed === 1 ? 'secondary' : 'selected'}
-          isCompact
-          onPress={() => updateParams({ speed: speed === 1 ? 0.5 : 1 })}
-          style={{ width: controlSize, paddingHorizontal: 0 }}
-        />
+        <SpeedButton speed={speed} onPress={() => updateParams({ speed: speed === 1 ? 0.5 : 1 })} />
         <IconButton
           label={t(isPlaying ? 'lab.playback.pause' : 'lab.playback.play')}
           icon={isPlaying ? Pause : Play}

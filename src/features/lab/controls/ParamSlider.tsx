@@ -1,23 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { PARAM_RANGES, type RangedParamKey } from '../../../model/simParams';
 import { updateParams, useParam } from '../../../state/labStore';
-import { colors, radii, Slider, spacing, Text, useLayout, useNumberInput, useTextStyle } from '../../../ui';
+import { colors, CompactInput, Slider, spacing, Text, typography, useLayout, useNumberInput } from '../../../ui';
 import { SLIDER_SCALES } from './sliderScales';
 
 const MAX_INPUT_FONT_SCALE = 1.5;
-const INPUT_FONT_SIZE = 16;
 
 /** A slider whose value can also be typed. */
 export function ParamSlider({ paramKey }: { readonly paramKey: RangedParamKey }): ReactElement {
   const { t } = useTranslation();
-  const { controlSize, scale, fontScale } = useLayout();
-  const { lineHeight, ...inputStyle } = useTextStyle({
-    isBold: true,
-    isNumeric: true,
-    maxFontScale: MAX_INPUT_FONT_SCALE,
-  });
+  const { scale, fontScale } = useLayout();
   const value = useParam(paramKey);
   const { unit, step, computePosition, computeValue, formatValue, inputWidth } = SLIDER_SCALES[paramKey];
   const { min, max } = PARAM_RANGES[paramKey];
@@ -40,23 +34,13 @@ export function ParamSlider({ paramKey }: { readonly paramKey: RangedParamKey })
           {name}
           {unit && <Text variant="label" color={colors.muted}>{`  ${unitText}`}</Text>}
         </Text>
-        <View>
-          <View style={styles.inputBox} />
-          <TextInput
-            aria-label={t('lab.controls.value', { name })}
-            {...inputProps}
-            keyboardAppearance="dark"
-            maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
-            style={[
-              inputStyle,
-              styles.input,
-              {
-                height: controlSize,
-                width: inputWidth * INPUT_FONT_SIZE * scale * Math.min(fontScale, MAX_INPUT_FONT_SCALE),
-              },
-            ]}
-          />
-        </View>
+        <CompactInput
+          aria-label={t('lab.controls.value', { name })}
+          {...inputProps}
+          isBold
+          maxFontScale={MAX_INPUT_FONT_SCALE}
+          style={{ width: inputWidth * typography.body.fontSize * scale * Math.min(fontScale, MAX_INPUT_FONT_SCALE) }}
+        />
       </View>
       {message !== undefined && (
         <Text role="alert" variant="caption" color={colors.warning}>
@@ -81,18 +65,5 @@ export function ParamSlider({ paramKey }: { readonly paramKey: RangedParamKey })
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  // The box is drawn smaller than the input, whose height is the touch target.
-  inputBox: {
-    position: 'absolute',
-    top: 6,
-    bottom: 6,
-    left: 0,
-    right: 0,
-    borderRadius: radii.sm,
-    borderWidth: 1,
-    borderColor: colors.track,
-    backgroundColor: colors.card,
-  },
-  input: { position: 'relative', padding: 0, borderRadius: radii.sm, textAlign: 'center' },
   slider: { marginVertical: -6 },
 });
