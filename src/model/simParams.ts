@@ -5,7 +5,6 @@ import { SCENE_IDS } from './sceneId';
 import { clampNumber } from './vector';
 
 export const COLOR_MODES = ['none', 'speed', 'pressure', 'vorticity'] as const;
-export type ColorMode = (typeof COLOR_MODES)[number];
 export const TERM_FIELDS = ['none', ...TERM_KEYS] as const;
 
 export const PARAM_RANGES = {
@@ -17,7 +16,7 @@ export const PARAM_RANGES = {
 } as const satisfies Record<string, ValueRange>;
 export type RangedParamKey = keyof typeof PARAM_RANGES;
 
-export function clampParam(key: RangedParamKey, value: number): number {
+function clampParam(key: RangedParamKey, value: number): number {
   return clampNumber(value, PARAM_RANGES[key].min, PARAM_RANGES[key].max);
 }
 

@@ -29,13 +29,13 @@ function subscribeToOrientation(listener: (gravity: Vec3 | null) => void): () =>
 /** Resolves to whether the first event holds a reading, or to `timeoutResult` when none arrives in `timeout` ms. */
 function waitForReading(timeout: number, timeoutResult: boolean): Promise<boolean> {
   return new Promise((resolve) => {
-    const finish = (hasReading: boolean): void => {
+    const finishWaiting = (hasReading: boolean): void => {
       clearTimeout(timer);
       unsubscribe();
       resolve(hasReading);
     };
-    const timer = setTimeout(() => finish(timeoutResult), timeout);
-    const unsubscribe = subscribeToOrientation((gravity) => finish(gravity !== null));
+    const timer = setTimeout(() => finishWaiting(timeoutResult), timeout);
+    const unsubscribe = subscribeToOrientation((gravity) => finishWaiting(gravity !== null));
   });
 }
 

@@ -17,7 +17,7 @@ const TIMESTAMP = '2027-01-07T12:00:00.000Z';
 const finishLesson = (progress) => completeLesson(goToStep(choosePrediction(progress, 0, true), 3), TIMESTAMP);
 const getNames = (app) => app.state.current.setups.map(({ name }) => name).sort();
 
-/** One launch of the app. `run` calls the hooks' actions and waits until their writes have settled. */
+/** One launch of the app. `runActions` calls the hooks' actions and waits until their writes have settled. */
 async function launchApp(openDatabase) {
   const onWriteFailure = jest.fn();
   const store = createUserDataStore(createSqliteStorage(openDatabase), onWriteFailure);
@@ -38,13 +38,13 @@ async function launchApp(openDatabase) {
       ),
     },
   );
-  const run = (callActions) =>
+  const runActions = (callActions) =>
     act(async () => {
       callActions(result.current.actions);
       await jest.advanceTimersByTimeAsync(STORAGE_TIMEOUT_MS);
     });
-  await run(store.getState().loadData);
-  return { state: result, run, onWriteFailure };
+  await runActions(store.getState().loadData);
+  return { state: result, runActions, onWriteFailure };
 }
 
 beforeEach(() => {
@@ -65,9 +65,9 @@ test("a first launch has the default settings with the device's locale, no setup
 test('setups are listed newest first, may share a name, and keep their position when renamed', async () => {
   const { openDatabase } = createMemoryDatabase();
   const app = await launchApp(openDatabase);
-  for (const name of ['Same', 'Same', 'Last']) await app.run(({ saveSetup }) => saveSetup(name, CONTENT));
+  for (const name of ['Same', 'Same', 'Last']) await app.runActions(({ saveSetup }) => saveSetup(name, CONTENT));
   const [last, , first] = app.state.current.setups;
-  await app.run(({ renameSetup, deleteSetup }) => [renameSetup(first.id, 'First'), deleteSetup(last.id)]);
+  await app.runActions(({ renameSetup, deleteSetup }) => [renameSetup(first.id, 'First'), deleteSetup(last.id)]);
   const { setups } = (await launchApp(openDatabase)).state.current;
   expect(setups).toMatchObject([{ name: 'Same' }, { name: 'First', createdAt: first.createdAt }]);
   expect(setups[1].updatedAt > first.updatedAt).toBe(true);
@@ -76,9 +76,12 @@ test('setups are listed newest first, may share a name, and keep their position 
 test('resetProgress clears the lessons only', async () => {
   const { openDatabase } = createMemoryDatabase();
   const app = await launchApp(openDatabase);
-  await app.run(({ saveSetup, updateSettings }) => [saveSetup('Kept', CONTENT), updateSettings({ haptics: false })]);
-  await app.run(({ updateProgress }) => updateProgress('swirl', finishLesson));
-  await app.run(({ resetProgress }) => resetProgress());
+  await app.runActions(({ saveSetup, updateSettings }) => [
+    saveSetup('Kept', CONTENT),
+    updateSettings({ haptics: false }),
+  ]);
+  await app.runActions(({ updateProgress }) => updateProgress('swirl', finishLesson));
+  await app.runActions(({ resetProgress }) => resetProgress());
   expect((await launchApp(openDatabase)).state.current).toMatchObject({
     settings: { haptics: false },
     setups: [{ name: 'Kept' }],
@@ -90,13 +93,13 @@ test('writes to a full database are reported, stay in memory, and are stored by 
   const { sqlite, openDatabase } = createMemoryDatabase();
   const app = await launchApp(openDatabase);
   sqlite.exec('pragma max_page_count = 1');
-  await app.run(({ saveSetup }) => Array.from({ length: 30 }, () => saveSetup('Unsaved', CONTENT)));
+  await app.runActions(({ saveSetup }) => Array.from({ length: 30 }, () => saveSetup('Unsaved', CONTENT)));
   expect(app.onWriteFailure).toHaveBeenCalled();
   expect(app.state.current.status).toBe('writeFailed');
   expect(getNames(app)).toHaveLength(30);
 
   sqlite.exec('pragma max_page_count = 1000');
-  await app.run(({ updateSettings }) => updateSettings({ haptics: false }));
+  await app.runActions(({ updateSettings }) => updateSettings({ haptics: false }));
   expect(app.state.current.status).toBe('ready');
   expect(getNames(await launchApp(openDatabase))).toHaveLength(30);
 });
@@ -107,26 +110,26 @@ test.each([
 ])('when the first open %s, the stored rows later merge with the changes in memory', async (_name, selectResult) => {
   const { openDatabase } = createMemoryDatabase();
   const firstApp = await launchApp(openDatabase);
-  await firstApp.run(({ saveSetup, updateSettings }) => [
+  await firstApp.runActions(({ saveSetup, updateSettings }) => [
     saveSetup('Stored', CONTENT),
     updateSettings({ quality: 'high' }),
   ]);
-  await firstApp.run(({ updateProgress }) => updateProgress('swirl', finishLesson));
+  await firstApp.runActions(({ updateProgress }) => updateProgress('swirl', finishLesson));
 
   let isLocked = true;
   const open = Promise.withResolvers();
   const app = await launchApp(() => selectResult(isLocked, open.promise));
-  await app.run(({ setMeasuredQuality }) => setMeasuredQuality('low'));
+  await app.runActions(({ setMeasuredQuality }) => setMeasuredQuality('low'));
   expect(app.state.current).toMatchObject({ status: 'unavailable', settings: { quality: 'low' } });
   expect(app.onWriteFailure).not.toHaveBeenCalled();
-  await app.run(({ saveSetup }) => saveSetup('In memory', CONTENT));
-  await app.run(({ updateProgress }) =>
+  await app.runActions(({ saveSetup }) => saveSetup('In memory', CONTENT));
+  await app.runActions(({ updateProgress }) =>
     updateProgress('swirl', (progress) => goToStep(choosePrediction(progress, 2, false), 1)),
   );
   expect(app.onWriteFailure).toHaveBeenCalledTimes(2);
 
   isLocked = false;
-  await app.run(({ updateSettings }) => [open.resolve(openDatabase()), updateSettings({ haptics: false })]);
+  await app.runActions(({ updateSettings }) => [open.resolve(openDatabase()), updateSettings({ haptics: false })]);
   for (const launchedApp of [app, await launchApp(openDatabase)]) {
     expect(getNames(launchedApp)).toEqual(['In memory', 'Stored']);
     expect(launchedApp.state.current).toMatchObject({
@@ -146,7 +149,7 @@ test('with a database from a newer version, changes stay in memory', async () =>
   const { sqlite, openDatabase } = createMemoryDatabase();
   sqlite.exec('pragma user_version = 999');
   const app = await launchApp(openDatabase);
-  await app.run(({ saveSetup }) => saveSetup('In memory', CONTENT));
+  await app.runActions(({ saveSetup }) => saveSetup('In memory', CONTENT));
   expect(app.state.current).toMatchObject({ status: 'newerVersion', setups: [{ name: 'In memory' }] });
   expect(app.onWriteFailure).toHaveBeenCalledTimes(1);
   expect(sqlite.prepare('select name from sqlite_schema').all()).toHaveLength(0);

@@ -8,9 +8,9 @@ const NO_BREAK_SPACE = '\u00A0';
 /** `factor` converts from SI to the unit that is shown. */
 const DISPLAY_UNITS = {
   acceleration: { factor: 1, key: 'common.units.acceleration' },
-  energy: { factor: 1, key: 'lessons.units.energy' },
+  energy: { factor: 1, key: 'common.units.energy' },
   flowRate: { factor: 1000, key: 'lessons.units.flowRate' },
-  force: { factor: 1, key: 'lessons.units.force' },
+  force: { factor: 1, key: 'common.units.force' },
   fraction: { factor: 100, key: 'lessons.units.percent' },
   length: { factor: 100, key: 'lessons.units.centimeters' },
   number: { factor: 1, key: null },

@@ -35,6 +35,6 @@ export const lessons = {
   unmeasured: 'The measurements appear here once the experiment has run.',
   limits: 'Limits of the model',
   explore: 'Try this in the Lab',
-  units: { centimeters: 'cm', energy: 'J', flowRate: 'L/s', force: 'N', percent: '%' },
+  units: { centimeters: 'cm', flowRate: 'L/s', percent: '%' },
   pages: { swirl, hydrostatic, sphere, incompressible, sloshing, buoyancy, noSlip, bernoulli, similarity },
 } as const;
