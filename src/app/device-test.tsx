@@ -1,1 +1,1 @@
-export { DeviceTestScreen as default } from '../features/deviceTest/DeviceTestScreen';
+export { DeviceTestScreen as default } from '../features/shell/deferredScreens';

@@ -1,1 +1,1 @@
-export { LabScreen as default } from '../features/lab/LabScreen';
+export { LabScreen as default } from '../features/shell/deferredScreens';

@@ -1,1 +1,1 @@
-export { LessonScreen as default } from '../../features/lessons/LessonScreen';
+export { LessonScreen as default } from '../../features/shell/deferredScreens';

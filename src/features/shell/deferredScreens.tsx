@@ -1,0 +1,6 @@
+export * from './simulationScreens';
+
+/** A phone's bundle holds every screen. */
+export function loadDeferredScreens(): Promise<void> {
+  return Promise.resolve();
+}
