@@ -15,7 +15,15 @@ import { computeAppliedGravity, type Inputs } from './inputs';
 import { createGeometry, type Geometry } from './scene/buildGeometry';
 import { applyEvents, findScriptPosition, type ScriptPosition } from './script';
 import { createState, listStateTargets, type State } from './state';
-import { COLD_CYCLE_COUNT, computeGuessScale, countCycles, countDiffusionSweeps, type StepPlan } from './stepPlan';
+import {
+  chooseCycleCounts,
+  COLD_CYCLE_COUNT,
+  computeGuessScale,
+  countDiffusionSweeps,
+  isLongStep,
+  type CycleCounts,
+  type StepPlan,
+} from './stepPlan';
 import type { BoundSimulation, Workspace } from './workspace';
 
 export class GpuSimulation implements Simulation, BoundSimulation {
@@ -38,6 +46,7 @@ export class GpuSimulation implements Simulation, BoundSimulation {
   /** The applied gravity of the last step, or null when that step solved no pressure. */
   private solvedGravity: Vec3 | null = null;
   private hasFreeVolume = true;
+  private cycleCounts: CycleCounts = { shortStep: 0, longStep: 0 };
   private probes: readonly Vec3[] = [];
 
   constructor(
@@ -70,6 +79,7 @@ export class GpuSimulation implements Simulation, BoundSimulation {
     this.issuedStepCount = 0;
     this.solvedGravity = null;
     this.hasFreeVolume = !isFlooded(definition);
+    this.cycleCounts = chooseCycleCounts(definition);
     this.history.copyFrom(new ClockHistory());
     this.channels.cancelRequest();
 
@@ -191,7 +201,9 @@ export class GpuSimulation implements Simulation, BoundSimulation {
       stir !== null || pour !== null || history.getLatestTime(issuedStepCount + 2) > this.script.firstStartTime;
     plan.sweepCount = countDiffusionSweeps(parameters.viscosity, timeStep, gridSize);
     plan.guessScale = solvedGravity ? computeGuessScale(solvedGravity, this.appliedGravity) : 0;
-    const cycleCount = plan.guessScale === 0 ? COLD_CYCLE_COUNT : countCycles(parameters.gravity, timeStep, gridSize);
+    const warmCycleCount =
+      this.cycleCounts[isLongStep(parameters.gravity, timeStep, gridSize) ? 'longStep' : 'shortStep'];
+    const cycleCount = plan.guessScale === 0 ? COLD_CYCLE_COUNT : warmCycleCount;
     plan.cycleCount = parameters.pressureOn ? cycleCount : 0;
   }
 

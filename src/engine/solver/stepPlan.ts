@@ -1,5 +1,7 @@
 import { EARTH_GRAVITY, TANK_SIZE, type GridSize } from '../../model/physics';
+import { isFlooded, type SceneDefinition } from '../../model/sceneDefinition';
 import { computeDotProduct, computeLength, type Vec3 } from '../../model/vector';
+import { isPlainTank } from './scene/plainTank';
 
 /** What JavaScript decides for one step. */
 export interface StepPlan {
@@ -25,10 +27,24 @@ const MIN_GRAVITY_ALIGNMENT = 0.9;
 /** Scaling the guess also scales its dynamic part, which a larger ratio would turn into a kick. */
 const MAX_GUESS_SCALE = 2;
 
+export interface CycleCounts {
+  readonly shortStep: number;
+  readonly longStep: number;
+}
+
+/**
+ * Around solids a cycle can over-correct, which an even count cancels. The guess is then only partly extrapolated, so
+ * a free surface needs more cycles to keep its waves from growing.
+ */
+export function chooseCycleCounts(definition: SceneDefinition): CycleCounts {
+  if (isPlainTank(definition)) return { shortStep: 1, longStep: 2 };
+  return { shortStep: 2, longStep: isFlooded(definition) ? 2 : 4 };
+}
+
 /** Weak gravity counts as Earth's: the long steps of a slow flow need the second cycle for its dynamic pressure. */
-export function countCycles(gravity: Vec3, timeStep: number, gridSize: GridSize): number {
+export function isLongStep(gravity: Vec3, timeStep: number, gridSize: GridSize): boolean {
   const fall = (Math.max(computeLength(gravity), EARTH_GRAVITY) * timeStep ** 2 * gridSize) / TANK_SIZE;
-  return fall > MAX_SINGLE_CYCLE_FALL ? 2 : 1;
+  return fall > MAX_SINGLE_CYCLE_FALL;
 }
 
 /** Chebyshev sweeps that bring the error of the implicit diffusion below DIFFUSION_TOLERANCE of its increment. */

@@ -28,7 +28,7 @@ void main() {
     vec4 weights[6];
     errors[index] = vec4(0.0);
     inverseDiagonals[index] = buildStencil(getBase(index), weights);
-    residualSum += dot(fetchColumnValues(levelResiduals, getBase(index), SIZE), vec4(1.0));
+    residualSum += dot(fetchSweepResidual(getBase(index)), vec4(1.0));
   }
   // Without a surface or an outflow the system is singular, and has a solution only for a residual of mean 0.
   float meanResidual = sealedFlag * residualSum / float(SIZE * COLUMN_COUNT);
@@ -37,7 +37,7 @@ void main() {
     int index = update % COLUMN_COUNT;
     ivec3 base = getBase(index);
     vec4 inverseDiagonal = inverseDiagonals[index];
-    vec4 lateral = fetchColumnValues(levelResiduals, base, SIZE) - meanResidual * step(inverseDiagonal, vec4(1.0));
+    vec4 lateral = fetchSweepResidual(base) - meanResidual * step(inverseDiagonal, vec4(1.0));
     lateral += fetchLinkWeights(base, 0) * errors[getIndex(base - STEP_X)];
     lateral += fetchLinkWeights(base, 1) * errors[getIndex(base + STEP_X)];
     lateral += fetchLinkWeights(base, 4) * errors[getIndex(base - STEP_Z)];

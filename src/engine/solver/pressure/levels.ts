@@ -65,6 +65,14 @@ vec4 fetchLinkWeights(ivec3 base, int side) {
   return max(decodeApertures(fetchColumn(levelApertures, base, LEVEL_SIZE), side), 1e-3);
 }
 
+// A coarse cell that is nearly closed would answer its residual with a large error, which prolongation then spreads to
+// open neighbours. It takes a share in proportion to its apertures.
+vec4 fetchSweepResidual(ivec3 base) {
+  vec4 openness = vec4(0.0);
+  for (int side = 0; side < 6; side++) openness += fetchLinkWeights(base, side) / 3.0;
+  return fetchColumnValues(levelResiduals, base, LEVEL_SIZE) * (IS_FINE_LEVEL ? vec4(1.0) : min(openness, 1.0));
+}
+
 // The part of the diagonal that ties a cell to p = 0. On a coarse level, surface hidden inside the cell counts too.
 vec4 computeDirichlet(ivec3 base) {
   uvec4 own = fetchColumn(levelCoefficients, base, LEVEL_SIZE);

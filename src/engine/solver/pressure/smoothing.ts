@@ -16,7 +16,7 @@ ivec3 getLevelBase() {
 vec4 relaxError(ivec3 base, vec4 error, vec4 sideErrors[6], float sweepWeight) {
   vec4 weights[6];
   vec4 inverseDiagonal = buildStencil(base, weights);
-  vec4 sum = fetchColumnValues(levelResiduals, base, LEVEL_SIZE);
+  vec4 sum = fetchSweepResidual(base);
   for (int side = 0; side < 6; side++) sum += weights[side] * sideErrors[side];
   vec4 solved = sum * inverseDiagonal;
   return mix(error + sweepWeight * (solved - error), solved, lessThan(inverseDiagonal, vec4(0.1)));

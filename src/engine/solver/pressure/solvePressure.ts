@@ -19,6 +19,11 @@ import {
  * half. After two cycles no mode is over-corrected, and the guess is extrapolated in time: one that lags makes waves grow.
  */
 const SINGLE_CYCLE_GAIN = 0.6;
+/**
+ * Solids can leave pockets that converge slowly, and extrapolating a half or more of the last change makes the error in
+ * them grow. A plain tank has none, and extrapolates all of it.
+ */
+const SAFE_TREND_SHARE = 0.4;
 const MAX_SMALL_LEVEL_SIZE = 12;
 
 interface Level {
@@ -112,6 +117,7 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
   }
 
   return (geometry, previous, output, cycleCount, guessScale) => {
+    const trendShare = context.isPlainTank ? 1 : SAFE_TREND_SHARE;
     uniforms.pressureGuess.texture = previous.secondTexture;
     uniforms.guessTrend.setScalar(guessScale, 1);
     for (let cycle = 0; cycle < cycleCount; cycle++) {
@@ -119,7 +125,7 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
       uniforms.guessScale.setScalar(cycle === 0 ? guessScale : 1);
       uniforms.firstCycleFlag.setScalar(Number(cycle === 0));
       uniforms.guessGain.setScalar(cycleCount === 1 ? SINGLE_CYCLE_GAIN : 1);
-      uniforms.guessTrend.setScalar(Number(cycle > 0 && cycle === cycleCount - 1 && guessScale > 0));
+      uniforms.guessTrend.setScalar(cycle > 0 && cycle === cycleCount - 1 && guessScale > 0 ? trendShare : 0);
       drawResidual(fine.system);
       if (fine.coarser) solveCoarser(fine, fine.coarser, geometry);
       drawFineError(fine.firstSweep);
