@@ -1,5 +1,13 @@
 import type { ProbeReading } from './measurements';
-import { addVectors, computeDotProduct, computeLength, normalizeVector, subtractVectors, type Vec3 } from './vector';
+import {
+  addVectors,
+  computeDotProduct,
+  computeLength,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+  type Vec3,
+} from './vector';
 
 /** The terms on the right side of the equation. Their sum is ∂u/∂t. */
 export const FORCE_KEYS = ['advection', 'pressure', 'viscosity', 'gravity', 'stir'] as const;
@@ -12,6 +20,7 @@ export const ACCELERATION_NOISE_FLOOR = 0.005;
 const SPEED_NOISE_FLOOR = 0.005;
 /** Shares of |g|. */
 const HYDROSTATIC_TOLERANCE = 0.02;
+const NEARLY_HYDROSTATIC_TOLERANCE = 0.1;
 const FREE_FALL_TOLERANCE = 0.1;
 /** A term below this share of the largest one is not named. */
 const NEGLIGIBLE_SHARE = 0.3;
@@ -22,6 +31,7 @@ export interface Balance {
   readonly kind:
     | 'none'
     | 'hydrostatic'
+    | 'nearlyHydrostatic'
     | 'freeFall'
     | 'stirred'
     | 'steady'
@@ -29,7 +39,7 @@ export interface Balance {
     | 'decelerating'
     | 'turning'
     | 'largest';
-  /** The leading term comes first. In a `steady` balance the others oppose it. */
+  /** In a `steady` balance the first term opposes the others. Otherwise the terms act as their sum. */
   readonly terms: readonly ForceKey[];
 }
 
@@ -55,6 +65,26 @@ function findMaximum(forces: readonly Force[], getScore: (vector: Vec3) => numbe
   return forces.reduce((best, force) => (getScore(force.vector) > getScore(best.vector) ? force : best));
 }
 
+/** The effect of ∂u/∂t on the velocity, and the direction in which a term must act to have that effect. */
+function classifyChange({ velocity, speed, terms: { dudt } }: ProbeReading): {
+  kind: Balance['kind'];
+  direction: Vec3;
+} {
+  if (speed < SPEED_NOISE_FLOOR) return { kind: 'accelerating', direction: dudt };
+  const cosine = computeCosine(dudt, velocity);
+  const tangential = scaleVector(normalizeVector(velocity), cosine * computeLength(dudt));
+  if (Math.abs(cosine) < ALIGNED_COSINE) return { kind: 'turning', direction: subtractVectors(dudt, tangential) };
+  return { kind: cosine > 0 ? 'accelerating' : 'decelerating', direction: tangential };
+}
+
+/** Pressure and gravity, without the one whose share of their sum along `direction` is negligible. */
+function findExcessTerms({ terms }: ProbeReading, direction: Vec3): ForceKey[] {
+  const excess = computeDotProduct(addVectors(terms.pressure, terms.gravity), direction);
+  return (['pressure', 'gravity'] as const).filter(
+    (key) => Math.abs(computeDotProduct(terms[key], direction)) > NEGLIGIBLE_SHARE * excess,
+  );
+}
+
 /** Names the terms that decide the motion at a probe. */
 export function classifyBalance(reading: ProbeReading): Balance {
   const { dudt, advection, pressure, viscosity, gravity } = reading.terms;
@@ -62,10 +92,9 @@ export function classifyBalance(reading: ProbeReading): Balance {
   const hasGravity = gravityMagnitude >= ACCELERATION_NOISE_FLOOR;
   // Pressure and gravity mostly cancel and would hide every other term, so they compete as their sum.
   const excess = addVectors(pressure, gravity);
-  const getExcessKey = (direction: Vec3): ForceKey =>
-    computeDotProduct(gravity, direction) > computeDotProduct(pressure, direction) ? 'gravity' : 'pressure';
+  const excessKey = gravityMagnitude > computeLength(pressure) ? 'gravity' : 'pressure';
   const forces: Force[] = [
-    { key: getExcessKey(excess), vector: excess },
+    { key: excessKey, vector: excess },
     { key: 'advection', vector: advection },
     { key: 'viscosity', vector: viscosity },
     { key: 'stir', vector: reading.stir },
@@ -86,18 +115,17 @@ export function classifyBalance(reading: ProbeReading): Balance {
     return { kind: 'freeFall', terms: ['gravity'] };
   }
   if (computeLength(dudt) > NEGLIGIBLE_SHARE * magnitude) {
-    const leading = findMaximum(forces, (vector) => computeDotProduct(vector, dudt));
-    const terms = [leading.vector === excess ? getExcessKey(dudt) : leading.key];
-    const cosine = reading.speed < SPEED_NOISE_FLOOR ? 1 : computeCosine(dudt, reading.velocity);
-    if (Math.abs(cosine) < ALIGNED_COSINE) return { kind: 'turning', terms };
-    return { kind: cosine > 0 ? 'accelerating' : 'decelerating', terms };
+    const { kind, direction } = classifyChange(reading);
+    const leading = findMaximum(forces, (vector) => computeDotProduct(vector, direction));
+    const terms = leading.vector === excess ? findExcessTerms(reading, direction) : [leading.key];
+    const isNearlyHydrostatic = terms.length > 1 && magnitude < NEARLY_HYDROSTATIC_TOLERANCE * gravityMagnitude;
+    return { kind: isNearlyHydrostatic ? 'nearlyHydrostatic' : kind, terms };
   }
   const opposing = forces.filter(
     ({ vector }) => computeDotProduct(vector, largest.vector) < -NEGLIGIBLE_SHARE * magnitude ** 2,
   );
   const terms = [largest, ...opposing].map(({ key }) => key);
   if (opposing.length === 0) return { kind: 'largest', terms };
-  const excessKey = getExcessKey(excess);
   if (!terms.includes(excessKey)) return { kind: 'steady', terms };
   const partnerKey = excessKey === 'pressure' ? 'gravity' : 'pressure';
   const partners: ForceKey[] =

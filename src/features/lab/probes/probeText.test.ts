@@ -25,9 +25,18 @@ test.each([
   ['Viscosity slows the flow here.', { viscosity: [-0.6, 0, 0] }],
   ['Pressure turns the flow here.', { pressure: [0, 9.81, 3] }],
   ['Pressure speeds up the flow here.', { velocity: ZERO, pressure: [6, 9.81, 0] }],
-  ['Gravity speeds up the flow here.', { velocity: [0, -1, 0], pressure: [0, 4, 0] }],
-  ['Pressure slows the flow here.', { velocity: [0, -1, 0], pressure: [0, 30, 0] }],
-  ['Gravity speeds up the flow here.', { velocity: [0, -1, 0], pressure: [5, 7, 0], advection: [-4.5, 0, 0] }],
+  ['Gravity speeds up the flow here.', { velocity: [0, -1, 0], pressure: [0, 2, 0] }],
+  ['Pressure slows the flow here.', { velocity: [0, -1, 0], pressure: [0, 50, 0] }],
+  ['Pressure plus gravity slows the flow here.', { velocity: [0, -1, 0], pressure: [0, 14, 0] }],
+  ['Pressure nearly balances gravity (3.2% off).', { velocity: [0.2, -0.1, 0], pressure: [0.3, 9.71, 0] }],
+  // Gravity is the larger term, but has no component along a horizontal flow.
+  ['Pressure slows the flow here.', { pressure: [-5, 7, 0] }],
+  // Pressure is the largest part of ∂u/∂t, but is perpendicular to the flow.
+  ['Advection speeds up the flow here.', { pressure: [0, 9.81, 3], advection: [2.5, 0, 0] }],
+  [
+    'Pressure plus gravity speeds up the flow here.',
+    { velocity: [0, -1, 0], pressure: [5, 7, 0], advection: [-4.5, 0, 0] },
+  ],
   ['Gravity balances pressure and advection.', { pressure: [0, 8, 0], advection: [0, 1.81, 0] }],
   ['Gravity is the largest term.', { pressure: ZERO, dudt: ZERO }],
 ])('%s', (expected, changes) => {

@@ -21,10 +21,12 @@ function formatList(items: readonly string[]): string {
 
 export function describeBalance(reading: ProbeReading): string {
   const { kind, terms } = classifyBalance(reading);
-  const [subject, ...objects] = terms;
+  const subject = terms[0] ? translate(`common.terms.${terms[0]}`) : '';
+  const objects = terms.slice(1).map((key) => translate(`lab.balance.objects.${key}`));
   return translate(`lab.balance.${kind}`, {
-    subject: subject ? translate(`common.terms.${subject}`) : '',
-    objects: formatList(objects.map((key) => translate(`lab.balance.objects.${key}`))),
+    subject,
+    objects: formatList(objects),
+    sum: [subject, ...objects].join(translate('lab.balance.plus')),
     residual: formatPercent(computeHydrostaticResidual(reading), 1),
   });
 }
