@@ -64,7 +64,7 @@ export const BERNOULLI_LESSON = {
     camera: { yaw: 0, pitch: 0, zoom: 1.15 },
     color: { field: 'dynamicPressure', min: -400, max: 400 },
     tracers: true,
-    arrows: { keys: ['pressure'], scale: 1 },
+    arrows: { keys: ['pressure'], scale: 0.7 },
     probeField: 'speed',
     slowSpeed: 0.5,
   },

@@ -8,6 +8,7 @@ import { InstrumentOverlay } from '../instruments/InstrumentOverlay';
 import { connectRecorder } from '../instruments/recording/connectRecorder';
 import { SimulationView } from '../simulation/SimulationView';
 import { useSimulationController } from '../simulation/useSimulationController';
+import { ExperimentNote } from './bars/ExperimentNote';
 import { Legends } from './bars/Legends';
 import { PlaybackBar } from './bars/PlaybackBar';
 import { StatusStrip } from './bars/StatusStrip';
@@ -59,6 +60,7 @@ export function LabScreen(): ReactElement {
               <TopBar />
               <StatusStrip />
               <Legends />
+              <ExperimentNote />
               <TankFrame />
               {hasSideColumn ? (
                 <View style={[styles.wideFooter, { paddingBottom: insets.bottom + spacing.xs }]}>

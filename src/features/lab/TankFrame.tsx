@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { ViewRectangle } from '../../model/camera';
-import { MIN_TOUCH_SIZE, spacing, useToastAnchor } from '../../ui';
+import type { ViewRectangle } from '../../model/projection';
+import { spacing, useToastAnchor } from '../../ui';
 import { RealTimeFactor } from './bars/StatusStrip';
 import { ToolHint } from './bars/ToolHint';
 import { useController } from './labContext';
-import { HighlightButton } from './probes/HighlightButton';
-import { useHasToolRail, useLabLayout } from './useLabLayout';
+import { useLabLayout, useRailWidth } from './useLabLayout';
 
 const REFRAME_DURATION_MS = 250;
 
@@ -27,7 +26,7 @@ export function TankFrame(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [targetFrame, setTargetFrame] = useState<ViewRectangle | null>(null);
   const currentFrame = useRef<ViewRectangle | null>(null);
-  const railWidth = useHasToolRail() ? MIN_TOUCH_SIZE + spacing.xs : 0;
+  const railWidth = useRailWidth();
   useToastAnchor('top', (targetFrame?.y ?? 0) + spacing.xl, useLabLayout().sideColumnWidth + railWidth);
 
   useEffect(() => {
@@ -63,7 +62,6 @@ export function TankFrame(): ReactElement {
         <RealTimeFactor />
         <ToolHint />
       </View>
-      <HighlightButton left={railWidth + spacing.xs} />
     </View>
   );
 }

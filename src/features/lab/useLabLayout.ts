@@ -1,5 +1,5 @@
 import { clampNumber } from '../../model/vector';
-import { useLayout } from '../../ui';
+import { MIN_TOUCH_SIZE, spacing, useLayout } from '../../ui';
 import { useAreInstrumentsOpen } from '../instruments/instrumentStore';
 import { useControl } from './labContext';
 
@@ -16,6 +16,7 @@ const PANEL_METRICS = {
   compact: {
     sheetHeight: 240,
     tableHeight: 96,
+    minRowHeight: 0,
     gap: 2,
     equationSize: 17,
     rowVariant: 'caption',
@@ -24,14 +25,17 @@ const PANEL_METRICS = {
   regular: {
     sheetHeight: 286,
     tableHeight: 120,
+    minRowHeight: 0,
     gap: 5,
     equationSize: 19,
     rowVariant: 'caption',
     sentenceVariant: 'label',
   },
   spacious: {
-    sheetHeight: 340,
-    tableHeight: 140,
+    sheetHeight: 440,
+    // Five touch targets and the stir row.
+    tableHeight: 5 * MIN_TOUCH_SIZE + 20,
+    minRowHeight: MIN_TOUCH_SIZE,
     gap: 10,
     equationSize: 24,
     rowVariant: 'label',
@@ -44,6 +48,7 @@ interface LabLayout {
   readonly sideColumnWidth: number;
   readonly viewWidth: number;
   readonly panelWidth: number;
+  readonly isShort: boolean;
   readonly panel: (typeof PANEL_METRICS)[keyof typeof PANEL_METRICS];
 }
 
@@ -60,14 +65,20 @@ export function useLabLayout(): LabLayout {
     sideColumnWidth,
     viewWidth: width - sideColumnWidth,
     panelWidth,
+    isShort,
     panel: isShort ? PANEL_METRICS.compact : tallMetrics,
   };
 }
 
 /** True when height is scarce: the tools then stand beside the tank instead of below it. */
 export function useHasToolRail(): boolean {
-  const { sideColumnWidth, panel } = useLabLayout();
+  const { sideColumnWidth, isShort } = useLabLayout();
   const hasProbes = useControl(({ probes }) => probes.length > 0);
   const areInstrumentsOpen = useAreInstrumentsOpen();
-  return panel === PANEL_METRICS.compact && (hasProbes || areInstrumentsOpen || sideColumnWidth > 0);
+  return isShort && (hasProbes || areInstrumentsOpen || sideColumnWidth > 0);
+}
+
+/** The width in points that the tools cover at each side of the tank's frame. */
+export function useRailWidth(): number {
+  return useHasToolRail() ? MIN_TOUCH_SIZE + spacing.xs : 0;
 }

@@ -51,5 +51,5 @@ export function ParamChips<Key extends keyof SimParams>({
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   chip: { flexGrow: 1 },
-  third: { minWidth: '30%' },
+  third: { minWidth: '26%' },
 });

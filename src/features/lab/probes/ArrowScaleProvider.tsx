@@ -22,14 +22,17 @@ export function useHighlightedArrow(): TermKey | null {
 /** Provides one scale for the arrows and bars of all probes. It fits the highlighted term, or else the largest. */
 export function ArrowScaleProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const highlightedKey = useHighlightedArrow();
-  const [previousScale, setPreviousScale] = useState(MIN_ARROW_SCALE);
+  const [previous, setPrevious] = useState({ scale: MIN_ARROW_SCALE, highlightedKey });
   const keys = highlightedKey ? [highlightedKey] : ARROW_KEYS;
   const scale = useReadout((readouts) => {
     const magnitudes = selectVisibleReadings(readouts).flatMap((reading) =>
       keys.map((key) => computeLength(getAcceleration(reading, key))),
     );
-    return magnitudes.length > 0 ? updateArrowScale(previousScale, Math.max(...magnitudes)) : previousScale;
+    // The hysteresis restarts with each run and each highlight, so that a preset always opens at the same scale.
+    const isRestart = !readouts.measurements[0]?.stepCount || highlightedKey !== previous.highlightedKey;
+    const startScale = isRestart ? MIN_ARROW_SCALE : previous.scale;
+    return magnitudes.length > 0 ? updateArrowScale(startScale, Math.max(...magnitudes)) : startScale;
   });
-  if (scale !== previousScale) setPreviousScale(scale);
+  if (scale !== previous.scale || highlightedKey !== previous.highlightedKey) setPrevious({ scale, highlightedKey });
   return <ArrowScaleContext value={scale}>{children}</ArrowScaleContext>;
 }

@@ -3,13 +3,18 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { useTranslation } from '../../../i18n';
 import type { ArrowKey } from '../../../model/balance';
-import type { ViewPoint } from '../../../model/camera';
-import { Arrow, colors, MathText, radii, termColors, Text, useLayout } from '../../../ui';
+import type { ViewPoint, ViewRectangle } from '../../../model/projection';
+import { clampNumber } from '../../../model/vector';
+import { applyOpacity, Arrow, colors, MathText, radii, termColors, Text, useLayout } from '../../../ui';
 import { MAX_SCALE_SHARE, type TermArrow } from './arrowGeometry';
 import { ARROW_LABELS, layOutMarker } from './markerLayout';
 
 interface MarkerViewProps {
   readonly point: ViewPoint;
+  /** The visible part of the parent. */
+  readonly frame: ViewRectangle;
+  /** The centres of all markers in the frame, which labels avoid. */
+  readonly markerPoints: readonly ViewPoint[];
   readonly letter: string;
   readonly arrows: readonly TermArrow[];
   /** An arrow of `arrowScale` m/s² is `referenceLength` points long. */
@@ -26,6 +31,8 @@ interface MarkerViewProps {
 /** A lettered disc with one labelled arrow per term, positioned absolutely in its parent. */
 export function MarkerView({
   point: { x, y },
+  frame,
+  markerPoints,
   letter,
   arrows: termArrows,
   arrowScale,
@@ -42,7 +49,9 @@ export function MarkerView({
     markerRadius: radius * scale,
     unitLength: referenceLength / arrowScale,
     maxLength: 1.1 * MAX_SCALE_SHARE * referenceLength,
-    fontSize: 14 * scale,
+    fontSize: clampNumber(0.18 * referenceLength, 13 * scale, 16 * scale),
+    bounds: { ...frame, x: frame.x - x, y: frame.y - y },
+    markerPoints: markerPoints.map((point) => ({ x: point.x - x, y: point.y - y })),
   };
   const arrows = layOutMarker(termArrows, metrics);
   const extent = metrics.markerRadius + metrics.maxLength + 10;
@@ -63,7 +72,7 @@ export function MarkerView({
               from={from}
               to={to}
               color={termColors[key]}
-              strokeWidth={scale * (key === highlightedKey ? 5 : 3) * (isSecondary ? 0.55 : 1)}
+              strokeWidth={metrics.fontSize * (key === highlightedKey ? 0.38 : 0.24) * (isSecondary ? 0.55 : 1)}
               opacity={highlightedKey && key !== highlightedKey ? 0.75 : 1}
               isTruncated={isTruncated}
               isOutlined
@@ -106,7 +115,7 @@ export function MarkerView({
 
 const styles = StyleSheet.create({
   centered: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  label: { zIndex: 2, borderRadius: radii.pill, backgroundColor: colors.overlay },
+  label: { zIndex: 2, borderRadius: radii.pill, backgroundColor: applyOpacity(colors.background, 0.9) },
   marker: {
     zIndex: 3,
     borderRadius: radii.pill,

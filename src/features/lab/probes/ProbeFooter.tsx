@@ -65,7 +65,7 @@ export function ProbeFooter({
             />
           </View>
         )}
-        <Text testID="probe-position" variant="caption" color={isCorrecting ? colors.warning : colors.muted} isNumeric>
+        <Text testID="probe-position" variant="caption" color={colors.muted} isNumeric>
           {hasReading ? note : ' '}
         </Text>
       </View>

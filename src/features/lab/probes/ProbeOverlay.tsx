@@ -4,10 +4,11 @@ import Svg from 'react-native-svg';
 import type { Probe } from '../../../engine/runtime/runtimeTypes';
 import { useTranslation } from '../../../i18n';
 import { formatRound } from '../../../i18n/format';
-import { projectPosition } from '../../../model/camera';
+import { projectPosition } from '../../../model/projection';
 import { clampNumber } from '../../../model/vector';
 import { Arrow, colors, spacing, Text } from '../../../ui';
 import { useControl, useReadout } from '../labContext';
+import { useRailWidth } from '../useLabLayout';
 import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
 import { MarkerView } from './MarkerView';
 import { getProbeLetter, selectVisibleReadings } from './probeSelectors';
@@ -20,9 +21,15 @@ interface ProbeMarkerProps {
 
 function ProbeMarker({ probe, referenceLength }: ProbeMarkerProps): ReactElement {
   const isSelected = useControl(({ selectedProbeId }) => selectedProbeId === probe.id);
+  const probes = useControl((controls) => controls.probes);
+  const projection = useProjection();
+  const frame = useFrame();
+  const railWidth = useRailWidth();
   return (
     <MarkerView
-      point={projectPosition(useProjection(), probe.position)}
+      point={projectPosition(projection, probe.position)}
+      markerPoints={probes.map(({ position }) => projectPosition(projection, position))}
+      frame={{ ...frame, x: frame.x + railWidth, width: frame.width - 2 * railWidth }}
       letter={getProbeLetter(probe.id)}
       arrows={useProbeArrows(probe)}
       arrowScale={useArrowScale()}

@@ -7,7 +7,7 @@ import { useTranslation } from '../../../i18n';
 import { classifyBalance } from '../../../model/balance';
 import type { TermKey } from '../../../model/measurements';
 import type { TermPageKey } from '../../../model/termPageKey';
-import { colors, Equation, radii, spacing, Text, useLayout } from '../../../ui';
+import { colors, Equation, radii, spacing, Text } from '../../../ui';
 import { useControl, useReadout } from '../labContext';
 import { useLabLayout } from '../useLabLayout';
 import { useHighlightedArrow } from './ArrowScaleProvider';
@@ -42,7 +42,6 @@ function LiveEquation({ probe }: { readonly probe: Probe }): ReactElement {
 function ProbeValues({ probe }: { readonly probe: Probe }): ReactElement {
   const { t } = useTranslation();
   const medium = useReadout((readouts) => selectMedium(readouts, probe.id));
-  const { scale } = useLayout();
   const { panel } = useLabLayout();
   const hasReading = medium === 'liquid';
   return (
@@ -52,7 +51,7 @@ function ProbeValues({ probe }: { readonly probe: Probe }): ReactElement {
       {hasReading ? (
         <TermTable probe={probe} onPressTerm={openTermPage} />
       ) : (
-        <View style={[styles.notice, { minHeight: panel.tableHeight * scale }]}>
+        <View style={[styles.notice, { minHeight: panel.tableHeight }]}>
           <Text variant="label" color={colors.muted} style={styles.centered}>
             {t(`lab.probe.${medium}`)}
           </Text>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useTranslation } from '../../../i18n';
-import { Arrow, colors, radii, spacing, termColors, Text } from '../../../ui';
+import { Arrow, colors, radii, termColors, Text } from '../../../ui';
 import { offsetPoint, type TermArrow } from './arrowGeometry';
 import { layOutSum } from './sumLayout';
 
@@ -10,7 +10,7 @@ import { layOutSum } from './sumLayout';
 const SIDE_OFFSET = 1.8;
 
 /** Points that the title takes from the drawing. */
-const TITLE_HEIGHT = 10;
+const TITLE_HEIGHT = 12;
 
 interface SumDiagramProps {
   readonly arrows: readonly TermArrow[];
@@ -20,14 +20,15 @@ interface SumDiagramProps {
 
 export function SumDiagram({ arrows, width, height }: SumDiagramProps): ReactElement {
   const { t } = useTranslation();
-  const strokeWidth = height / 54;
+  const strokeWidth = Math.min(height / 54, 3.4);
+  const margin = 12 + 6 * strokeWidth;
   return (
     <View accessible role="img" aria-label={t('lab.probe.sum')} style={styles.diagram}>
       <Text variant="caption" color={colors.muted} maxFontScale={1.2} style={styles.title}>
         {t('lab.probe.sumTitle')}
       </Text>
       <Svg width={width} height={height} viewBox={`${-width / 2} ${-(height + TITLE_HEIGHT) / 2} ${width} ${height}`}>
-        {layOutSum(arrows, width - spacing.xl, height - spacing.xl - TITLE_HEIGHT).map(({ key, from, to }) => {
+        {layOutSum(arrows, width - margin, height - margin - TITLE_HEIGHT).map(({ key, from, to }) => {
           const normal = { x: from.y - to.y, y: to.x - from.x };
           const factor = key === 'dudt' ? 0 : (SIDE_OFFSET * strokeWidth) / Math.hypot(normal.x, normal.y);
           return (

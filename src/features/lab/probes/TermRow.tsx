@@ -39,7 +39,11 @@ export function TermRow({ arrowKey, arrow, onPress }: TermRowProps): ReactElemen
       role="listitem"
       tabIndex={-1}
       onPress={onPress}
-      style={[styles.row, isHighlighted && { backgroundColor: applyOpacity(color, 0.15) }]}
+      style={[
+        styles.row,
+        onPress && { minHeight: panel.minRowHeight },
+        isHighlighted && { backgroundColor: applyOpacity(color, 0.15) },
+      ]}
     >
       <Text {...textProps} color={color} isBold style={{ width: 6.5 * fontSize }}>
         {t(`common.terms.${arrowKey}`)}

@@ -16,11 +16,11 @@ interface TermTableProps {
 
 /** The head-to-tail sum beside one row per term. */
 export function TermTable({ probe, onPressTerm }: TermTableProps): ReactElement {
-  const { scale, fontScale } = useLayout();
+  const { fontScale } = useLayout();
   const { panel, panelWidth } = useLabLayout();
   const arrows = useProbeArrows(probe);
   const keys = arrows.some(({ key }) => key === 'stir') ? ARROW_KEYS : TERM_KEYS;
-  const height = panel.tableHeight * scale;
+  const height = panel.tableHeight;
   const isStacked = fontScale > 1.15;
   return (
     <View style={isStacked ? styles.stacked : [styles.table, { gap: panel.gap }]}>

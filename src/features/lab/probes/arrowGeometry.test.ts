@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createProjection, projectPosition } from '../../../model/camera';
+import { createProjection, projectPosition } from '../../../model/projection';
 import { addVectors, scaleVector } from '../../../model/vector';
 import { MIN_ARROW_SCALE, projectTerms, updateArrowScale } from './arrowGeometry';
 import { layOutMarker } from './markerLayout';
@@ -68,6 +68,15 @@ test('the arrow scale reaches a fixed point in one update', async () => {
   );
 });
 
+const METRICS = {
+  markerRadius: 12,
+  unitLength: 10,
+  maxLength: 90,
+  fontSize: 14,
+  markerPoints: [{ x: 0, y: 0 }],
+  bounds: { x: -200, y: -200, width: 400, height: 400 },
+};
+
 test('marker arrows share one scale, and a longer one than the limit is marked as truncated', () => {
   const arrows = [
     { key: 'gravity', vector: { x: 0, y: 50 } },
@@ -75,7 +84,7 @@ test('marker arrows share one scale, and a longer one than the limit is marked a
     { key: 'advection', vector: { x: -2, y: 0 } },
     { key: 'viscosity', vector: { x: 0.01, y: 0 } },
   ];
-  const layout = layOutMarker(arrows, { markerRadius: 12, unitLength: 10, maxLength: 60, fontSize: 14 });
+  const layout = layOutMarker(arrows, { ...METRICS, maxLength: 60 });
   expect(
     layout.map(({ key, from, to, isTruncated }) => [
       key,
@@ -94,6 +103,18 @@ test('the label of a short arrow lies beside a longer parallel arrow', () => {
     { key: 'gravity', vector: { x: 0, y: 6 } },
     { key: 'dudt', vector: { x: 0, y: 2 } },
   ];
-  const { label } = layOutMarker(arrows, { markerRadius: 12, unitLength: 10, maxLength: 90, fontSize: 14 })[1];
+  const { label } = layOutMarker(arrows, METRICS)[1];
   expect(Math.abs(label.x + label.width / 2)).toBeGreaterThan(label.width / 2);
+});
+
+test('a label stays inside the bounds when its arrow points at their edge', () => {
+  const bounds = { ...METRICS.bounds, x: -50 };
+  const [{ label }] = layOutMarker([{ key: 'advection', vector: { x: -3, y: 0 } }], { ...METRICS, bounds });
+  expect(label.x).toBeGreaterThanOrEqual(bounds.x);
+});
+
+test('a label does not lie under the marker that its arrow points at', () => {
+  const markerPoints = [...METRICS.markerPoints, { x: 80, y: 0 }];
+  const [{ label }] = layOutMarker([{ key: 'pressure', vector: { x: 2, y: 0 } }], { ...METRICS, markerPoints });
+  expect(label.x + label.width).toBeLessThanOrEqual(80 - METRICS.markerRadius);
 });

@@ -1,5 +1,5 @@
 import type { ArrowKey } from '../../../model/balance';
-import type { ViewPoint, ViewRectangle } from '../../../model/camera';
+import type { ViewPoint, ViewRectangle } from '../../../model/projection';
 import { offsetPoint, ORIGIN, type TermArrow } from './arrowGeometry';
 import type { Segment } from './sumLayout';
 
@@ -16,11 +16,13 @@ export const ARROW_LABELS: Readonly<Record<ArrowKey, { readonly text: string; re
 const MIN_ARROW_LENGTH = 4;
 const LABEL_GAP = 4;
 /** Angles from an arrow's direction at which its label is tried, in rad. */
-const LABEL_ANGLES = [0, 0.8, -0.8, 1.6, -1.6, 2.2, -2.2];
+const LABEL_ANGLES = [0, 0.4, 0.8, 1.2, 1.6, 2, 2.4, 2.8].flatMap((angle) => [angle, -angle]);
 /** The overlap in square points that justifies turning a label by 1 rad. */
 const ANGLE_COST = 20;
-/** Shares of an arrow's reach at which a square stands in for its shaft. */
-const SHAFT_SAMPLES = [0.4, 0.55, 0.7, 0.85, 1];
+/** The cost of a clipped square point, relative to an overlapping one. */
+const CLIPPING_COST = 10;
+/** The size in points of the adjacent squares that stand in for a shaft. */
+const SHAFT_WIDTH = 2 * LABEL_GAP;
 
 export interface MarkerArrow extends Segment {
   readonly isTruncated: boolean;
@@ -34,6 +36,10 @@ interface MarkerMetrics {
   readonly unitLength: number;
   readonly maxLength: number;
   readonly fontSize: number;
+  /** The visible area, relative to the marker. */
+  readonly bounds: ViewRectangle;
+  /** The centres of all markers, relative to this one and including it. */
+  readonly markerPoints: readonly ViewPoint[];
 }
 
 function computeOverlapArea(a: ViewRectangle, b: ViewRectangle): number {
@@ -46,8 +52,19 @@ function createRectangle(center: ViewPoint, width: number, height = width): View
   return { x: center.x - width / 2, y: center.y - height / 2, width, height };
 }
 
-/** The candidate around the arrow's head that covers the least of `obstacles`. */
-function positionLabel({ key, to }: Segment, fontSize: number, obstacles: readonly ViewRectangle[]): ViewRectangle {
+function sampleShaft({ to }: Segment): ViewRectangle[] {
+  const length = Math.ceil(Math.hypot(to.x, to.y) / SHAFT_WIDTH);
+  return Array.from({ length }, (_, index) =>
+    createRectangle(offsetPoint(ORIGIN, to, 1 - index / length), SHAFT_WIDTH),
+  );
+}
+
+/** The candidate around the arrow's head with the least area over `obstacles` or outside `bounds`. */
+function positionLabel(
+  { key, to }: Segment,
+  { fontSize, bounds }: MarkerMetrics,
+  obstacles: readonly ViewRectangle[],
+): ViewRectangle {
   const [width, height] = [ARROW_LABELS[key].width * fontSize, 1.4 * fontSize];
   const candidates = LABEL_ANGLES.map((offset) => {
     const angle = Math.atan2(to.y, to.x) + offset;
@@ -57,18 +74,16 @@ function positionLabel({ key, to }: Segment, fontSize: number, obstacles: readon
       label,
       cost: obstacles.reduce(
         (area, obstacle) => area + computeOverlapArea(label, obstacle),
-        ANGLE_COST * Math.abs(offset),
+        ANGLE_COST * Math.abs(offset) + CLIPPING_COST * (width * height - computeOverlapArea(label, bounds)),
       ),
     };
   });
   return candidates.reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).label;
 }
 
-/** Arrows from the rim of a marker at (0, 0), longest first. Each label avoids the marker, arrows and other labels. */
-export function layOutMarker(
-  arrows: readonly TermArrow[],
-  { markerRadius, unitLength, maxLength, fontSize }: MarkerMetrics,
-): MarkerArrow[] {
+/** Arrows from the rim of a marker at (0, 0), longest first. Each label avoids markers, arrows and other labels. */
+export function layOutMarker(arrows: readonly TermArrow[], metrics: MarkerMetrics): MarkerArrow[] {
+  const { markerRadius, unitLength, maxLength } = metrics;
   const segments = arrows
     .map(({ key, vector }) => ({ key, vector, length: unitLength * Math.hypot(vector.x, vector.y) }))
     .filter(({ length }) => length >= MIN_ARROW_LENGTH)
@@ -83,13 +98,11 @@ export function layOutMarker(
       };
     });
   const obstacles = [
-    createRectangle(ORIGIN, 2 * markerRadius),
-    ...segments.flatMap(({ to }) =>
-      SHAFT_SAMPLES.map((share) => createRectangle(offsetPoint(ORIGIN, to, share), 2 * LABEL_GAP)),
-    ),
+    ...metrics.markerPoints.map((point) => createRectangle(point, 2 * markerRadius)),
+    ...segments.flatMap(sampleShaft),
   ];
   return segments.map((segment) => {
-    const label = positionLabel(segment, fontSize, obstacles);
+    const label = positionLabel(segment, metrics, obstacles);
     obstacles.push(label);
     return { ...segment, label };
   });

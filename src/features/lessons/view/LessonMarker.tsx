@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { LessonView } from '../../../content/lessons/lessonTypes';
-import { createProjection, projectPosition, type ViewRectangle } from '../../../model/camera';
 import type { ProbeReading } from '../../../model/measurements';
+import { createProjection, projectPosition, type ViewRectangle } from '../../../model/projection';
 import { getElement } from '../../../model/series';
 import { addVectors } from '../../../model/vector';
 import { projectTerms } from '../../lab/probes/arrowGeometry';
@@ -11,6 +11,7 @@ import { useControl, useLesson, useReadout } from '../lessonContext';
 
 interface LessonMarkerProps extends Pick<LessonView, 'arrows'> {
   readonly probeIndex: number;
+  readonly markerIndices: readonly number[];
   readonly frameIndex: number;
   readonly frame: ViewRectangle;
   /** In points. */
@@ -23,7 +24,14 @@ function removeHydrostaticTerm({ terms, ...reading }: ProbeReading): ProbeReadin
   return { ...reading, terms: { ...terms, pressure: addVectors(terms.pressure, terms.gravity) } };
 }
 
-export function LessonMarker({ probeIndex, frameIndex, frame, arrows, ...sizes }: LessonMarkerProps): ReactElement {
+export function LessonMarker({
+  probeIndex,
+  markerIndices,
+  frameIndex,
+  frame,
+  arrows,
+  ...sizes
+}: LessonMarkerProps): ReactElement {
   const { probes, view } = useLesson().lesson;
   const camera = useControl((controls) => controls.camera);
   const measured = useReadout(({ measurements }) => arrows && measurements[frameIndex]?.probes[probeIndex]);
@@ -34,6 +42,8 @@ export function LessonMarker({ probeIndex, frameIndex, frame, arrows, ...sizes }
   return (
     <MarkerView
       point={projectPosition(projection, position)}
+      frame={frame}
+      markerPoints={markerIndices.map((index) => projectPosition(projection, getElement(probes, index)))}
       letter={getProbeLetter(probeIndex)}
       arrows={termArrows.filter(({ key }) => arrows?.keys.includes(key))}
       arrowScale={arrows?.scale ?? 1}

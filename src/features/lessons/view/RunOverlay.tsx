@@ -42,6 +42,7 @@ export function RunOverlay({ runIndex, frameIndex, hasArrows }: RunOverlayProps)
         <LessonMarker
           key={probeIndex}
           probeIndex={probeIndex}
+          markerIndices={markerIndices}
           frameIndex={frameIndex}
           frame={localFrame}
           arrows={arrows}
@@ -62,7 +63,7 @@ export function RunOverlay({ runIndex, frameIndex, hasArrows }: RunOverlayProps)
         </View>
       )}
       {arrows && frameIndex === runIndices.length - 1 && (
-        <View style={[styles.label, styles.reference]}>
+        <View style={[styles.label, styles.reference, runIndices.length > 1 ? styles.bottom : styles.top]}>
           <Svg width={referenceLength + 2} height={10}>
             <Arrow from={{ x: 1, y: 5 }} to={{ x: referenceLength + 1, y: 5 }} color={colors.muted} strokeWidth={1.5} />
           </Svg>
@@ -88,5 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  reference: { position: 'absolute', right: 0, bottom: 2 },
+  reference: { position: 'absolute', right: 0 },
+  top: { top: 2 },
+  bottom: { bottom: 2 },
 });
