@@ -31,7 +31,7 @@ export function Captions(): ReactElement {
   const { lesson, text } = useLesson();
   const { captionTimes } = lesson.watch;
   const currentIndex = useCaptionIndex();
-  const variant = isWide ? 'body' : 'label';
+  const variant = isWide ? 'title' : 'label';
   return (
     <View aria-live="polite" style={styles.captions}>
       {CAPTION_INDICES.map((index) => {
@@ -44,7 +44,7 @@ export function Captions(): ReactElement {
               isBold={isCurrent}
               isNumeric
               color={isCurrent ? colors.accent : colors.muted}
-              style={{ minWidth: (isWide ? 52 : 44) * scale * fontScale }}
+              style={{ minWidth: (isWide ? 66 : 44) * scale * fontScale }}
             >
               {formatQuantity([captionTimes[index], 'time'], true)}
             </Text>
@@ -52,6 +52,7 @@ export function Captions(): ReactElement {
               testID={isCurrent ? 'current-caption' : undefined}
               template={text.watch.captions[index]}
               variant={variant}
+              isBold={false}
               color={isCurrent ? colors.text : colors.muted}
               style={[styles.text, isPending && styles.pending]}
             />

@@ -16,7 +16,7 @@ export function PredictionOptions({ choiceIndex, onChoose }: PredictionOptionsPr
     <View role="radiogroup" aria-label={predict.title} style={styles.group}>
       {options.map(({ text }, optionIndex) => (
         <RadioCard key={text} isSelected={optionIndex === choiceIndex} onPress={() => onChoose(optionIndex)}>
-          <TemplateText template={text} variant={isWide ? 'body' : 'label'} />
+          <TemplateText template={text} variant={isWide ? 'title' : 'label'} isBold={false} />
         </RadioCard>
       ))}
     </View>

@@ -15,7 +15,7 @@ export function StepHeading({ step }: { readonly step: Exclude<StepKey, 'explain
   if (step === 'watch' && !isWide && height / fontScale < MIN_CAPTION_LIST_WINDOW_HEIGHT) return <CurrentCaption />;
   return (
     <View aria-live="polite" style={styles.heading}>
-      <Text role="heading" aria-level={2} variant={isWide ? 'title' : 'heading'}>
+      <Text role="heading" aria-level={2} variant={isWide ? 'display' : 'heading'}>
         {text[step].title}
       </Text>
       {step !== 'watch' && (

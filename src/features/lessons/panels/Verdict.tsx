@@ -21,7 +21,7 @@ export function Verdict({ choiceIndex }: { readonly choiceIndex: number | null }
         <Text role="heading" aria-level={2} variant="heading" color={color}>
           {t(isCorrect ? 'lessons.verdict.right' : 'lessons.verdict.wrong')}
         </Text>
-        <TemplateText template={option.text} variant="label" />
+        <TemplateText template={`${t('lessons.verdict.choice')} “${option.text}”`} variant="label" />
       </View>
     </View>
   );

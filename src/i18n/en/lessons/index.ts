@@ -28,7 +28,7 @@ export const lessons = {
     dynamicPressure: 'Pressure at\u00A0{{letter}}',
   },
   probeMedia: { air: 'In air', solid: 'In solid' },
-  verdict: { right: 'Your prediction was right', wrong: 'Your prediction was wrong' },
+  verdict: { right: 'Your prediction was right', wrong: 'Your prediction was wrong', choice: 'You chose:' },
   evidence: 'What your run measured',
   marks: { correct: 'Correct answer', wrong: 'Ruled out', chosen: 'Your prediction' },
   measuring: 'Finishing the experiment…',
