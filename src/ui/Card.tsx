@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing } from './theme';
+import { applyOpacity, colors, radii, spacing } from './theme';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -12,14 +12,32 @@ interface CardProps {
   readonly testID?: string;
 }
 
-export function Card({ onPress, style, ...props }: CardProps): ReactElement {
-  return onPress ? (
-    <Touchable onPress={onPress} style={[styles.card, style]} {...props} />
-  ) : (
-    <View style={[styles.card, style]} {...props} />
+export function Card({ children, style, ...props }: CardProps): ReactElement {
+  if (!props.onPress)
+    return (
+      <View style={[styles.card, style]} {...props}>
+        {children}
+      </View>
+    );
+  if (props['aria-label'] === undefined)
+    return (
+      <Touchable style={[styles.card, styles.button, style]} {...props}>
+        {children}
+      </Touchable>
+    );
+  // The text is not the button's content: it would count as a label that differs from the name.
+  return (
+    <View style={[styles.card, style]}>
+      {children}
+      <Touchable style={[StyleSheet.absoluteFill, styles.overlay]} activeStyle={styles.activeOverlay} {...props} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.card, overflow: 'hidden' },
+  // A picture would cover a focus ring inside the card.
+  button: { outlineOffset: 0 },
+  overlay: { borderRadius: radii.lg },
+  activeOverlay: { backgroundColor: applyOpacity(colors.accent, 0.12) },
 });

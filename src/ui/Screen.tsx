@@ -67,7 +67,11 @@ export function Screen({
         {headerAction}
       </View>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content]}>
+        <ScrollView
+          tabIndex={isRoot ? undefined : 0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content]}
+        >
           {children}
         </ScrollView>
       ) : (

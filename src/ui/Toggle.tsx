@@ -12,11 +12,20 @@ interface ToggleProps {
   readonly onChange: (value: boolean) => void;
   readonly disabled?: boolean;
   readonly variant?: TextVariant;
+  readonly isBold?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** A labelled switch. The whole row is its touch target. */
-export function Toggle({ label, description, value, onChange, disabled, variant, style }: ToggleProps): ReactElement {
+export function Toggle({
+  label,
+  description,
+  value,
+  onChange,
+  disabled,
+  style,
+  ...textProps
+}: ToggleProps): ReactElement {
   const { controlSize } = useLayout();
   return (
     <Touchable
@@ -29,9 +38,9 @@ export function Toggle({ label, description, value, onChange, disabled, variant,
       style={[styles.row, { minHeight: controlSize }, style]}
     >
       <View style={styles.labels}>
-        <Text variant={variant}>{label}</Text>
+        <Text {...textProps}>{label}</Text>
         {description !== undefined && (
-          <Text variant="caption" color={colors.muted}>
+          <Text variant="label" color={colors.muted}>
             {description}
           </Text>
         )}

@@ -16,6 +16,8 @@ export function Touchable({ style, activeStyle, role = 'button', onPress, ...pro
       role={role}
       onPress={() => onPress?.()}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+        // A scroll view would clip a focus ring outside the control.
+        { outlineOffset: -2 },
         style,
         (hovered || pressed) && activeStyle,
         hovered && { opacity: 0.88 },

@@ -36,6 +36,7 @@ export function SettingsScreen(): ReactElement {
             <Toggle
               key={key}
               label={t(`settings.${key}.name`)}
+              isBold
               description={t(`settings.${key}.description`)}
               value={settings[key]}
               onChange={(value) => updateSettings({ [key]: value })}
