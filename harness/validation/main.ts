@@ -4,6 +4,7 @@ import { runCommand, runInBrowser } from '../browser/runCommand';
 import { createCaseRunner, type CaseRunner } from '../simulate/caseRunner';
 import { VALIDATION_CASES } from './cases';
 import { formatCheck } from './checkText';
+import { NAVIGATION_CASE } from './navigationCase';
 import { formatResultTable, type CheckResult } from './table';
 import { createValidationContext, type ValidationCase, type ValidationContext } from './validationCase';
 
@@ -31,7 +32,7 @@ runCommand(async () => {
     options: { ...FILTER_OPTIONS, quick: { type: 'boolean' }, 'print-input': { type: 'boolean' } },
   });
   const gridSizes = parseGridSizes(options.grid);
-  const runs = filterByName(VALIDATION_CASES, options.case)
+  const runs = filterByName([...VALIDATION_CASES, NAVIGATION_CASE], options.case)
     .filter(({ isQuick }) => isQuick || !options.quick)
     .flatMap((validationCase) => gridSizes.map((gridSize) => ({ validationCase, gridSize })))
     .filter(({ validationCase, gridSize }) => validationCase.gridSizes?.includes(gridSize) ?? true);
