@@ -2,44 +2,64 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { TANK_SIZE } from '../../model/physics';
-import { projectPosition } from '../../model/projection';
+import { formatRound } from '../../i18n/format';
+import { projectPosition, type ViewPoint } from '../../model/projection';
 import { AXES } from '../../model/sceneDefinition';
 import { ZERO_VECTOR } from '../../model/vector';
-import { Arrow, colors, fonts, useLayout } from '../../ui';
+import { Arrow, colors, getFontFamily, useLayout } from '../../ui';
 import { useProjection } from '../lab/probes/useProbeArrows';
 import { useProfileLine } from './graphs/useProfile';
 import { useInstrumentStore } from './instrumentStore';
 import { getLinePosition } from './recording/connectProfile';
 import { AXIS_INDICES } from './recording/sample';
 
-/** m. */
-const AXIS_ARROW_LENGTH = 0.25;
+/** In m along each edge from the origin. At the far ends, the arrows stay clear of the probes. */
+const ARROW_START = 0.68;
+const ARROW_END = 0.88;
 
-function AxisArrows(): ReactElement[] {
+function AxisLabel({ point, text }: { readonly point: ViewPoint; readonly text: string }): ReactElement {
+  const fontSize = 12 * useLayout().scale;
+  return (
+    <>
+      <Circle cx={point.x} cy={point.y} r={0.7 * fontSize} fill={colors.overlay} />
+      <SvgText
+        x={point.x}
+        y={point.y + 0.3 * fontSize}
+        fill={colors.text}
+        fontFamily={getFontFamily(false)}
+        fontSize={fontSize}
+        textAnchor="middle"
+      >
+        {text}
+      </SvgText>
+    </>
+  );
+}
+
+function AxisMarkers(): ReactElement {
   const projection = useProjection();
-  const fontSize = 14 * useLayout().scale;
-  const origin = projectPosition(projection, ZERO_VECTOR);
-  return AXIS_INDICES.map((axis) => {
-    const tip = projectPosition(projection, getLinePosition({ position: ZERO_VECTOR, axis }, AXIS_ARROW_LENGTH));
-    const angle = Math.atan2(tip.y - origin.y, tip.x - origin.x);
-    const label = { x: tip.x + 0.65 * fontSize * Math.cos(angle), y: tip.y + 0.65 * fontSize * Math.sin(angle) };
+  const arrows = AXIS_INDICES.map((axis) => {
+    const projectCoordinate = (coordinate: number): ViewPoint =>
+      projectPosition(projection, getLinePosition({ position: ZERO_VECTOR, axis }, coordinate));
     return (
       <G key={axis}>
-        <Arrow from={origin} to={tip} color={colors.muted} strokeWidth={1.25} isOutlined />
-        <Circle cx={label.x} cy={label.y} r={0.55 * fontSize} fill={colors.overlay} />
-        <SvgText
-          x={label.x}
-          y={label.y + 0.2 * fontSize}
-          fill={colors.text}
-          fontFamily={fonts.mathItalic}
-          fontSize={fontSize}
-          textAnchor="middle"
-        >
-          {AXES[axis]}
-        </SvgText>
+        <Arrow
+          from={projectCoordinate(ARROW_START)}
+          to={projectCoordinate(ARROW_END)}
+          color={colors.muted}
+          strokeWidth={1.25}
+          isOutlined
+        />
+        <AxisLabel point={projectCoordinate(TANK_SIZE)} text={AXES[axis]} />
       </G>
     );
   });
+  return (
+    <>
+      {arrows}
+      <AxisLabel point={projectPosition(projection, ZERO_VECTOR)} text={formatRound(0)} />
+    </>
+  );
 }
 
 function ProfileLinePath(): ReactElement {
@@ -63,7 +83,7 @@ export function InstrumentOverlay(): ReactElement | null {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
-        <AxisArrows />
+        <AxisMarkers />
         {tab === 'profile' && <ProfileLinePath />}
       </Svg>
     </View>
