@@ -1,4 +1,5 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { createMemoryDatabase } from '../dev/memoryDatabase';
 import { ROUTE_PATHS } from '../scripts/routePaths';
 import { createProviders } from './createApp';
@@ -50,3 +51,17 @@ test('a setting that is changed from Home reaches the database', async () => {
   await fireEvent.press(await screen.findByRole('switch', { name: 'Haptics' }));
   expect((await storage.loadData()).settings).toEqual({ haptics: false });
 });
+
+if (Platform.OS === 'android') {
+  test('Back closes the drawer, then the instruments, and only then the Lab', async () => {
+    await renderRoute('/');
+    for (const name of ['Open the Lab', 'Instruments', 'Controls']) {
+      await fireEvent.press(await screen.findByRole('button', { name }));
+    }
+    for (const name of ['Save setup', 'Export CSV', 'Controls']) {
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+      await act(() => DeviceEventEmitter.emit('hardwareBackPress', {}));
+      expect(screen.queryByRole('button', { name })).toBeNull();
+    }
+  });
+}

@@ -11,6 +11,7 @@ import { ToolBar } from './bars/ToolBar';
 import { Controls } from './controls/Controls';
 import { useControl, useController } from './labContext';
 import { ProbePanel } from './probes/ProbePanel';
+import { useBackToCloseSheet } from './useBackToCloseSheet';
 import { useLabLayout } from './useLabLayout';
 
 /** Shares of the screen's height. */
@@ -37,6 +38,7 @@ export function BottomSheet({ screenHeight }: BottomSheetProps): ReactElement {
   const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
   const instrumentTab = useInstrumentStore(({ isOpen, tab }) => (isOpen ? tab : null));
   const hasProbes = useControl(({ probes }) => probes.length > 0);
+  useBackToCloseSheet();
   useEffect(
     () =>
       controls.subscribe(({ probes }, previous) => {
