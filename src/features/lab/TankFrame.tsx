@@ -9,6 +9,8 @@ import { useController } from './labContext';
 import { useLabLayout, useRailWidth } from './useLabLayout';
 
 const REFRAME_DURATION_MS = 250;
+/** In a lower frame, a toast below the real-time factor would cover the buttons beside the tank. In points. */
+const MIN_TOAST_MARGIN_HEIGHT = 190;
 
 function interpolateRectangle(from: ViewRectangle, to: ViewRectangle, progress: number): ViewRectangle {
   const interpolateKey = (key: keyof ViewRectangle): number => from[key] + progress * (to[key] - from[key]);
@@ -27,7 +29,8 @@ export function TankFrame(): ReactElement {
   const [targetFrame, setTargetFrame] = useState<ViewRectangle | null>(null);
   const currentFrame = useRef<ViewRectangle | null>(null);
   const railWidth = useRailWidth();
-  useToastAnchor('top', (targetFrame?.y ?? 0) + spacing.xl, useLabLayout().sideColumnWidth + railWidth);
+  const toastMargin = (targetFrame?.height ?? 0) < MIN_TOAST_MARGIN_HEIGHT ? 0 : spacing.xl;
+  useToastAnchor('top', (targetFrame?.y ?? 0) + toastMargin, useLabLayout().sideColumnWidth + railWidth);
 
   useEffect(() => {
     if (!targetFrame) return;

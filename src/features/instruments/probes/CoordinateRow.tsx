@@ -29,6 +29,12 @@ export function CoordinateRow({ probe, coordinates, selector, action, ...handler
   const { texts, error, setText } = coordinates;
   return (
     <View>
+      {/* Below the last row, a message would lie outside the sheet's visible part. */}
+      {error && (
+        <Text role="alert" variant="caption" color={colors.danger}>
+          {t(`instruments.probes.${error.cause}`, { axis: AXES[error.axis], example: formatFixed(0.25, 2) })}
+        </Text>
+      )}
       <View style={styles.row}>
         <View style={{ width: controlSize }}>{selector}</View>
         {AXIS_INDICES.map((axis) => (
@@ -49,11 +55,6 @@ export function CoordinateRow({ probe, coordinates, selector, action, ...handler
         ))}
         {action}
       </View>
-      {error && (
-        <Text role="alert" variant="caption" color={colors.danger}>
-          {t(`instruments.probes.${error.cause}`, { axis: AXES[error.axis], example: formatFixed(0.25, 2) })}
-        </Text>
-      )}
     </View>
   );
 }
