@@ -5,6 +5,7 @@ import { computeLength, scaleVector, type Vec3 } from '../../model/vector';
 import type { RendererView } from '../renderer/rendererTypes';
 import type { Simulation } from '../simulationTypes';
 import { findParameterChanges } from './parameterChanges';
+import type { StepInput } from './rewind/recording';
 import { Timeline } from './rewind/timeline';
 import type { Engine, Experiment, RecordedSettings, RunDefinition } from './runtimeTypes';
 
@@ -24,12 +25,15 @@ export class Run {
   settings: RecordedSettings;
   /** As last set from outside. `simulation.parameters` also holds the changes made by the scene's events. */
   private parameters: PhysicsParameters;
+  /** Reused, so that a step allocates nothing. The recording copies it. */
+  private readonly input: { -readonly [Key in keyof StepInput]: StepInput[Key] };
 
   constructor({ solver, renderer }: Engine, { definition, parameters }: RunDefinition) {
     this.simulation = solver.createSimulation(definition, parameters);
     this.view = renderer.createView(this.simulation);
     this.parameters = parameters;
     this.settings = { parameters, roll: 0 };
+    this.input = { parameters, stir: null, pour: null, settings: this.settings };
   }
 
   reset({ definition, parameters }: RunDefinition): void {
@@ -54,12 +58,16 @@ export class Run {
 
   /** Replays the recorded step after a rewind, unless there is live input. */
   advanceStep(stir: StirInput | null = null, pour: PourInput | null = null): void {
-    const { simulation, timeline, settings } = this;
+    const { simulation, timeline, input } = this;
     if (timeline?.canReplay && !stir && !pour) return timeline.replayStep();
     this.stopReplay();
     simulation.setStir(stir);
     simulation.setPour(pour);
-    timeline?.recordStep({ parameters: simulation.parameters, stir, pour, settings });
+    input.parameters = simulation.parameters;
+    input.stir = stir;
+    input.pour = pour;
+    input.settings = this.settings;
+    timeline?.recordStep(input);
     simulation.advanceStep();
   }
 
