@@ -26,10 +26,13 @@ export function RootLayout(): ReactElement | null {
   const loadData = useUserData((state) => state.loadData);
   useEffect(() => setLocale(locale), [locale]);
   useEffect(() => {
-    // In a browser, downloading SQLite or the engine earlier would delay the fonts, and with them the first screen.
     if (!areFontsLoaded) return;
-    void loadData();
-    void loadDeferredScreens();
+    // In a browser both are large downloads, which must follow the fonts and the first screen's render.
+    const timer = setTimeout(() => {
+      void loadData();
+      void loadDeferredScreens();
+    });
+    return () => clearTimeout(timer);
   }, [areFontsLoaded, loadData]);
   if (!areFontsLoaded) return null;
   return (
