@@ -12,6 +12,7 @@ export { Menu } from './Menu';
 export { NumberField } from './NumberField';
 export { ProgressBar } from './ProgressBar';
 export { RadioCard } from './RadioCard';
+export { ReferenceArrow } from './ReferenceArrow';
 export { BackButton, navigateBack, Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
 export { Slider } from './Slider';

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 import type { Probe } from '../../../engine/runtime/runtimeTypes';
 import { useTranslation } from '../../../i18n';
 import { formatRound } from '../../../i18n/format';
 import { projectPosition } from '../../../model/projection';
 import { clampNumber } from '../../../model/vector';
-import { Arrow, colors, spacing, Text } from '../../../ui';
+import { colors, ReferenceArrow, spacing, Text } from '../../../ui';
 import { useControl, useReadout } from '../labContext';
 import { useRailWidth } from '../useLabLayout';
 import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
@@ -57,9 +56,7 @@ export function ProbeOverlay(): ReactElement | null {
           <Text testID="arrow-scale" variant="caption" color={colors.muted} isNumeric maxFontScale={1.2}>
             {formatRound(arrowScale)} {t('common.units.acceleration')}
           </Text>
-          <Svg width={referenceLength + 2} height={10}>
-            <Arrow from={{ x: 1, y: 5 }} to={{ x: referenceLength + 1, y: 5 }} color={colors.muted} strokeWidth={1.5} />
-          </Svg>
+          <ReferenceArrow length={referenceLength} />
         </View>
       )}
       {probes.map((probe) => (

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 import type { RunIndex } from '../../../content/lessons/lessonTypes';
-import { Arrow, colors, radii, spacing, Text, useLayout } from '../../../ui';
+import { colors, radii, ReferenceArrow, spacing, Text, useLayout } from '../../../ui';
 import { RUN_COLORS, useControl, useLesson } from '../lessonContext';
 import { formatQuantity } from '../quantityText';
 import { ForceArrow } from './ForceArrow';
@@ -64,9 +63,7 @@ export function RunOverlay({ runIndex, frameIndex, hasArrows }: RunOverlayProps)
       )}
       {arrows && frameIndex === runIndices.length - 1 && (
         <View style={[styles.label, styles.reference, runIndices.length > 1 ? styles.bottom : styles.top]}>
-          <Svg width={referenceLength + 2} height={10}>
-            <Arrow from={{ x: 1, y: 5 }} to={{ x: referenceLength + 1, y: 5 }} color={colors.muted} strokeWidth={1.5} />
-          </Svg>
+          <ReferenceArrow length={referenceLength} />
           <Text variant="caption" color={colors.muted} maxFontScale={1.2}>
             {formatQuantity([arrows.scale, 'acceleration'], true)}
           </Text>
