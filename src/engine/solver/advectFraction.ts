@@ -91,8 +91,10 @@ vec4 computeFlux(ivec3 base, int axisIndex, mat2x4 lower, mat2x4 upper, uvec4 lo
   vec4 planar = sign(courant) * computeSlabVolume(fraction, decodeNormals(words), axisIndex, displacement);
   vec4 mixedness = decodeFlags(words, ATTACHED_SHIFT) * min(fraction, 1.0 - fraction);
   vec4 flux = mix(fraction * courant, planar, greaterThan(mixedness, vec4(SMALLEST_FRACTION)));
-  vec4 conjugateShare = decodeFlags(lowerWords & upperWords, ATTACHED_SHIFT) * computeConjugateShare(velocity);
-  flux = mix(flux, courant * computeConjugateArea(lower[1], upper[1], axisIndex), conjugateShare);
+  if (getLargestLevel() > 0.5) {
+    vec4 conjugateShare = decodeFlags(lowerWords & upperWords, ATTACHED_SHIFT) * computeConjugateShare(velocity);
+    flux = mix(flux, courant * computeConjugateArea(lower[1], upper[1], axisIndex), conjugateShare);
+  }
 
   // Mist falls one whole cell per step. Carried by the flow it would diffuse through the air, and no tile could be skipped.
   bool isFallingForward = downDirection[axisIndex] > 0.0;

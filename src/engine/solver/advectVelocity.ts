@@ -10,10 +10,35 @@ export const ADVECTION_GLSL = guardGlsl(
   /* glsl */ `
 ${FACES_GLSL}
 
+// What estimateIncrement returned for the cell being advected.
+vec3 localIncrement = vec3(0.0);
+
+// The half increment of each face, and 1 where it has one.
+mat2x3 fetchIncrement(ivec3 cell) {
+  uvec4 faces = fetchCell(velocityField, cell);
+  return mat2x3(decodeHalfIncrement(faces), maskFaces(decodeFaceCodes(faces), FACE_INTERIOR));
+}
+
+// Only interior faces store a half increment. The others borrow its falling part, or a body in free fall would be
+// sheared. Borrowing the rest would slow a spreading front, whose velocity is extrapolated as a constant.
+vec3 estimateIncrement(ivec3 cell) {
+  mat2x3 own = fetchIncrement(cell);
+  mat2x3 sum = mat2x3(0.0);
+  ${repeatForAxes(
+    (_, step) => `sum += fetchIncrement(cell - ${step}) + fetchIncrement(cell + ${step});
+  sum += 0.001 * (fetchIncrement(cell - 2 * ${step}) + fetchIncrement(cell + 2 * ${step}));`,
+  )}
+  vec3 fall = readTimeStep() * appliedGravity;
+  return clamp(mix(sum[0] / max(sum[1], 0.001), own[0], bvec3(own[1])), min(fall, 0.0), max(fall, 0.0));
+}
+
 // Faces whose code is below minCodes hold no usable velocity, and take the fallback.
 vec3 fetchMidpointVelocity(ivec3 cell, ivec3 minCodes, vec3 fallback) {
   uvec4 faces = fetchCell(velocityField, cell);
-  vec3 velocity = mix(fallback, uintBitsToFloat(faces.xyz), greaterThanEqual(decodeFaceCodes(faces), minCodes));
+  ivec3 codes = decodeFaceCodes(faces);
+  // FACE_SOLID ^ 1 is FACE_LIQUID, so this selects every status but FACE_SOLID.
+  vec3 borrowed = mix(vec3(0.0), localIncrement, lessThan(codes ^ 1, ivec3(FACE_LIQUID)));
+  vec3 velocity = mix(fallback, uintBitsToFloat(faces.xyz) + borrowed, greaterThanEqual(codes, minCodes));
   return applyUpperWalls(velocity, cell);
 }
 
@@ -40,8 +65,8 @@ mat4x3 fetchCorners(ivec3 cell, ivec3 a, ivec3 b, ivec3 minCodes, vec3 center, m
 // The second difference of three liquid faces in a row, scaled for one step, when one of them is on the surface.
 vec3 weighRipple(vec3 second, ivec3 codesA, ivec3 codesB, ivec3 codesC) {
   vec3 isOnSurface = vec3(equal(min(codesA, min(codesB, codesC)), ivec3(FACE_LIQUID)));
-  vec3 speed = 0.101 * sqrt(length(gravityVector) * CELL_SIZE) + 0.102 * abs(second);
-  return isOnSurface * min(speed * readTimeStep() / CELL_SIZE, 0.031) * second;
+  vec3 speed = 0.1 * sqrt(length(gravityVector) * CELL_SIZE) + 0.1 * abs(second);
+  return isOnSurface * min(speed * readTimeStep() / CELL_SIZE, 0.03) * second;
 }
 
 // Upwinding dissipates in proportion to the flow speed, but a cell-sized ripple moves at √(g·Δx) even in still liquid,
@@ -58,7 +83,8 @@ vec3 filterRipples(ivec3 cell, ivec3 axis, vec3 lowerSecond, vec3 second, vec3 u
 // m/s² on the three faces of a cell.
 vec3 computeAdvection(ivec3 cell) {
   uvec4 faces = fetchCell(velocityField, cell);
-  vec3 center = uintBitsToFloat(faces.xyz);
+  localIncrement = estimateIncrement(cell);
+  vec3 center = fetchMidpointVelocity(cell, ivec3(FACE_EMPTY), vec3(0.0));
   ivec3 minCodes = clamp(decodeFaceCodes(faces), FACE_SPRAY, FACE_EXTRAPOLATED); // Liquid ignores spray.
   ${repeatForAxes(
     (axis, step) => `mat2x3 ${axis}Sides = mat2x3(
@@ -134,5 +160,5 @@ void main() {
 }`;
 
 export function createVelocityAdvection(context: SolverContext): DrawTiles {
-  return context.createTilePass('advectVelocity', 'cells', FRAGMENT);
+  return context.createTilePass('advectVelocity', 'movingCells', FRAGMENT);
 }

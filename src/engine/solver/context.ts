@@ -5,7 +5,7 @@ import type { RenderTarget } from '../gpu/target';
 import type { Uniforms } from '../gpu/uniforms';
 import { createGridGlsl } from './grid/cells';
 import { countTiles, createTileVertex, TILE_FRAGMENT_GLSL, type TileLayout } from './grid/tiles';
-import { PLAIN_TANK_GLSL } from './scene/plainTank';
+import { SPECIALIZATION_GLSL, UPRIGHT_PASS_NAMES, type Specialization } from './specialization';
 import { createSolverUniforms, type SolverUniforms } from './uniforms';
 
 /** Clears `target` and shades the tiles near liquid. */
@@ -16,8 +16,8 @@ export interface SolverContext {
   readonly device: Device;
   readonly gridSize: GridSize;
   readonly uniforms: SolverUniforms;
-  /** Selects the programs that `createTilePass` and `createGridPass` specialize for a plain tank. */
-  isPlainTank: boolean;
+  /** Selects among the programs of each tile pass and grid pass. */
+  specialization: Specialization;
   /** A pass over its whole target. */
   createPass(name: string, fragment: string, ownUniforms?: Uniforms): Pass;
   /** As `createPass`, for a pass that is costly enough to be specialized. */
@@ -30,23 +30,30 @@ export function createSolverContext(device: Device, gridSize: GridSize): SolverC
   const gridGlsl = createGridGlsl(gridSize);
 
   function specializePass(definition: PassDefinition): DrawTiles {
-    const createVariant = (prelude: string): Pass =>
-      device.createPass({
+    const createVariant = (specialization: Specialization): Pass => {
+      const prelude = SPECIALIZATION_GLSL[specialization] + gridGlsl;
+      return device.createPass({
         ...definition,
         uniforms: { ...uniforms, ...definition.uniforms },
         vertex: definition.vertex && prelude + definition.vertex,
         fragment: prelude + definition.fragment,
       });
-    const generalPass = createVariant(gridGlsl);
-    const plainPass = createVariant(PLAIN_TANK_GLSL + gridGlsl);
-    return (target) => (context.isPlainTank ? plainPass : generalPass).draw(target);
+    };
+    const general = createVariant('general');
+    const plain = createVariant('plain');
+    const passes = {
+      general,
+      plain,
+      upright: UPRIGHT_PASS_NAMES.includes(definition.name) ? createVariant('upright') : plain,
+    };
+    return (target) => passes[context.specialization].draw(target);
   }
 
   const context: SolverContext = {
     device,
     gridSize,
     uniforms,
-    isPlainTank: false,
+    specialization: 'general',
     createPass: (name, fragment, ownUniforms) =>
       device.createPass({ name, uniforms: { ...uniforms, ...ownUniforms }, fragment: gridGlsl + fragment }),
     createGridPass: (name, fragment) => specializePass({ name, uniforms: {}, fragment }),

@@ -12,9 +12,9 @@ import {
 import { computeLength, scaleVector, ZERO_VECTOR, type Vec3 } from '../../model/vector';
 import type { ValueUniform } from '../gpu/uniforms';
 import type { SolverContext } from './context';
-import { isPlainTank } from './scene/plainTank';
 import { loadSolidMotions } from './scene/solids';
 import { loadWalls } from './scene/walls';
+import { chooseSpecialization } from './specialization';
 import type { SolverUniforms } from './uniforms';
 
 /** Everything outside the GPU state that decides a step. A change makes a new object. */
@@ -90,7 +90,7 @@ function loadCommands(uniforms: SolverUniforms, { definition, parameters, stir, 
 export function loadInputs(context: SolverContext, inputs: Inputs): void {
   const { uniforms } = context;
   const { definition, parameters } = inputs;
-  context.isPlainTank = isPlainTank(definition);
+  context.specialization = chooseSpecialization(definition, parameters.gravity);
   loadWalls(uniforms, applyStreamSpeed(inputs), parameters.pressureOn);
   loadSolidMotions(uniforms, definition.solids ?? []);
   loadCommands(uniforms, inputs);

@@ -1,7 +1,7 @@
 import { EARTH_GRAVITY, TANK_SIZE, type GridSize } from '../../model/physics';
 import { isFlooded, type SceneDefinition } from '../../model/sceneDefinition';
 import { computeDotProduct, computeLength, type Vec3 } from '../../model/vector';
-import { isPlainTank } from './scene/plainTank';
+import { isPlainTank } from './specialization';
 
 /** What JavaScript decides for one step. */
 export interface StepPlan {

@@ -41,10 +41,14 @@ ivec3 selectCodes(ivec3 whenFalse, ivec3 whenTrue, bvec3 condition) {
   return (whenFalse & ~mask) | (whenTrue & mask);
 }
 
-vec3 decodeVelocity(uvec4 faces) {
+vec3 decodeHalfIncrement(uvec4 faces) {
   ivec3 codes = decodeFaceCodes(faces);
   float unit = decodeIncrementUnit(int(faces.w >> INCREMENT_EXPONENT_SHIFT));
-  return uintBitsToFloat(faces.xyz) - maskFaces(codes, FACE_INTERIOR) * vec3(codes - ZERO_INCREMENT_CODE) * unit;
+  return maskFaces(codes, FACE_INTERIOR) * vec3(codes - ZERO_INCREMENT_CODE) * unit;
+}
+
+vec3 decodeVelocity(uvec4 faces) {
+  return uintBitsToFloat(faces.xyz) - decodeHalfIncrement(faces);
 }
 
 // Encodes faces with a half increment of 0.

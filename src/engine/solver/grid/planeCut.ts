@@ -45,6 +45,7 @@ float computeCutFraction(float centerDistance, vec3 normal) {
 // The inverse of computeCutFraction: closed forms near the corner, refined by Newton's method.
 vec4 computeCutDistance(vec4 fraction, vec3 normal) {
   vec3 n = sortNormal(normal);
+  if (n.y <= 1e-6) return 0.5 - fraction;
   vec4 target = max(min(fraction, 1.0 - fraction), 1e-20);
   vec4 tetrahedron = pow(6.0 * n.x * n.y * n.z * target, vec4(1.0 / 3.0));
   vec4 wedge = 0.5 * n.x + sqrt(max(2.0 * n.y * n.z * target - n.x * n.x / 12.0, 0.0));

@@ -4,17 +4,20 @@ import { formatFloat, guardGlsl } from '../../gpu/glsl';
 import type { RenderTarget, TargetFormats } from '../../gpu/target';
 import { CLOCK_GLSL } from './clock';
 
-/** A tile is 8 × 8 texels: one layer of cells in a cell target, or four layers in a column target. `liquidColumns` leaves out those that hold only spray and mist. */
-export type TileLayout = 'cells' | 'columns' | 'liquidColumns';
+/** A tile is 8 × 8 texels: one layer of cells in a cell target, or four layers in a column target. */
+const TILE_LAYOUTS = {
+  cells: { layerCount: 1, condition: 'hasLayer(findActiveLayers(origin & -BLOCK_SIZE), origin)' },
+  /** Only where a face has a velocity already. */
+  movingCells: { layerCount: 1, condition: 'hasLayer(fetchOccupancy(origin), origin)' },
+  columns: { layerCount: 4, condition: 'isColumnTileActive(origin)' },
+  /** Leaves out the columns that hold only spray and mist. */
+  liquidColumns: { layerCount: 4, condition: 'isBlockRequired(origin) || hasLiquid(fetchOccupancy(origin))' },
+} as const;
 
-const ACTIVITY_CONDITIONS: Record<TileLayout, string> = {
-  cells: '((findActiveLayers(origin & -BLOCK_SIZE) >> (origin.y & 3)) & 1u) != 0u',
-  columns: 'isColumnTileActive(origin)',
-  liquidColumns: 'isBlockRequired(origin) || (fetchOccupancy(origin) >> NEAR_LIQUID_SHIFT) != 0u',
-};
+export type TileLayout = keyof typeof TILE_LAYOUTS;
 
 export function countTiles(gridSize: GridSize, layout: TileLayout): number {
-  return gridSize ** 3 / (layout === 'cells' ? 64 : 256);
+  return gridSize ** 3 / (64 * TILE_LAYOUTS[layout].layerCount);
 }
 
 /** A target with one texel per block of 8 × 4 × 8 cells. */
@@ -93,20 +96,29 @@ bool isColumnTileActive(ivec3 origin) {
 
 /** Draws each tile as a point, and moves it outside the viewport unless it is active. */
 export function createTileVertex(layout: TileLayout): string {
-  const isCellLayout = layout === 'cells';
+  const { layerCount, condition } = TILE_LAYOUTS[layout];
+  const isCellLayout = layerCount === 1;
   return /* glsl */ `
 ${TILE_ACTIVITY_GLSL}
 flat out vec4 tileOrigin;
 flat out vec4 tileClock;
 
+bool hasLayer(uint layerBits, ivec3 origin) {
+  return ((layerBits >> (origin.y & 3)) & 1u) != 0u;
+}
+
+bool hasLiquid(uint occupancy) {
+  return ((occupancy >> WET_SHIFT) & (occupancy >> NEAR_LIQUID_SHIFT)) != 0u;
+}
+
 void main() {
   ivec3 origin = getBlockOrigin(ivec2(gl_VertexID % BLOCKS_PER_LAYER, 0));
   int layer = gl_VertexID / BLOCKS_PER_LAYER;
-  origin.y = layer * ${isCellLayout ? 1 : 4};
+  origin.y = layer * ${layerCount};
   ivec2 slice = ${isCellLayout ? 'ivec2(layer & 7, layer >> 3)' : 'ivec2(layer, 0)'};
   ivec2 sliceCount = ${isCellLayout ? 'ivec2(8, GRID_SIZE / 8)' : 'ivec2(GRID_SIZE / 4, 1)'};
   vec2 center = vec2(origin.xz + 4 + GRID_SIZE * slice) / vec2(GRID_SIZE * sliceCount);
-  bool isActive = ${ACTIVITY_CONDITIONS[layout]};
+  bool isActive = ${condition};
   gl_Position = vec4(isActive ? 2.0 * center - 1.0 : vec2(-4.0), 0.0, 1.0);
   gl_PointSize = 8.0;
   tileOrigin = vec4(origin, 0.0);

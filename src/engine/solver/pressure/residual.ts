@@ -56,20 +56,24 @@ void main() {
   fetchSides(nextLevelSetField, base, GRID_SIZE, sideLevels);
   vec4 residual = imbalance * CELL_SIZE / readTimeStep();
   vec4 dirichlet = vec4(0.0);
+  vec4 liquidLinks = vec4(0.0);
   ${unrollLoop(
     'side',
     6,
     /* glsl */ `
     vec4 aperture = fetchSideApertures(base, side);
     vec4 liquidAperture = aperture * vec4(ivec4(sideLevels[side] >> 31));
+    liquidLinks += liquidAperture;
     residual += liquidAperture * (transformGuess(sideGuesses[side]) - guess);
     dirichlet += (aperture - liquidAperture) * computeGhostFactor(level, uintBitsToFloat(sideLevels[side]), vec4(getHeightAxis()[side >> 1]));`,
   )}
   residual -= dirichlet * guess;
 
   vec4 isLiquid = vec4(ivec4(levelWords >> 31));
-  vec4 isSeparating = vec4(canSeparate(base)) * step(guess, vec4(0.0)) * vec4(lessThan(residual, vec4(0.0)));
-  residualWords = floatBitsToUint(isLiquid * (1.0 - isSeparating) * residual);
+  // A cell separates when solving its own equation would make its pressure negative. It is then tied to p = 0.
+  vec4 isSeparating = vec4(canSeparate(base)) * vec4(lessThan((liquidLinks + dirichlet) * guess + residual, vec4(0.0)));
+  dirichlet += 4.0 * isSeparating;
+  residualWords = floatBitsToUint(isLiquid * mix(residual, -dirichlet * guess, isSeparating));
   vec4 liquidShare = floodedFlag > 0.0 ? isLiquid : clamp(fraction, 0.5 * isLiquid, max(isLiquid, 0.499));
-  coefficientWords = encodeCoefficients(liquidShare, isLiquid * (dirichlet + 4.0 * isSeparating));
+  coefficientWords = encodeCoefficients(liquidShare, isLiquid * dirichlet);
 }`;

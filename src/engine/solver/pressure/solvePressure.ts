@@ -117,7 +117,7 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
   }
 
   return (geometry, previous, output, cycleCount, guessScale) => {
-    const trendShare = context.isPlainTank ? 1 : SAFE_TREND_SHARE;
+    const trendShare = context.specialization === 'general' ? SAFE_TREND_SHARE : 1;
     uniforms.pressureGuess.texture = previous.secondTexture;
     uniforms.guessTrend.setScalar(guessScale, 1);
     for (let cycle = 0; cycle < cycleCount; cycle++) {
