@@ -4,6 +4,7 @@ import { CHANNEL_FLOW_CASES } from './channelFlow';
 import { CLOSED_FORM_TERM_CASES } from './closedFormTerms';
 import { CONSERVATION_CASES } from './conservation';
 import { DAM_FRONT_CASES } from './damFront';
+import { FREE_FALL_CASES } from './freeFall';
 import { INFLOW_PULSE_CASES } from './inflowPulse';
 import { INITIAL_VOLUME_CASES } from './initialVolume';
 import { LESSON_CASES } from './lessons';
@@ -32,6 +33,7 @@ export const VALIDATION_CASES: readonly ValidationCase[] = [
   ...PARAMETER_CHANGE_CASES,
   ...INITIAL_VOLUME_CASES,
   ...CONSERVATION_CASES,
+  ...FREE_FALL_CASES,
   ...DAM_FRONT_CASES,
   ...SLOSHING_CASES,
   ...VISCOUS_DECAY_CASES,
