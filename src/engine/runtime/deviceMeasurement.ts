@@ -6,8 +6,8 @@ import { ContextLostError } from './runtime';
 import type { Engine } from './runtimeTypes';
 
 export const [COARSEST_GRID_SIZE] = GRID_SIZES;
-/** Typical maximum speed in a dam break, in m/s. It sets the steps per simulated second. */
-const TYPICAL_MAX_SPEED = 3;
+/** Mean maximum speed in the first 2 s of the Lab's dam break, in m/s. It sets the steps per simulated second. */
+const TYPICAL_MAX_SPEED = 5;
 /** Share of real time that is left to the solver when the water is drawn at a reduced render scale. */
 const SOLVER_TIME_SHARE = 2 / 3;
 /** Steps at the largest dt, as at rest, run more multigrid cycles and cost about this many steps of fast flow. */

@@ -61,10 +61,10 @@ test('a non-finite field restarts the scene with one message, and is never publi
 
 describe('the device measurement', () => {
   test.each([
-    { stepCost: 0.2, emptyStepCost: 0.1, gridSizes: [32, 64] },
-    { stepCost: 0.6, emptyStepCost: 1, gridSizes: [32, 64] },
-    { stepCost: 0.6, emptyStepCost: 0.1, gridSizes: [32, 48] },
-    { stepCost: 2, emptyStepCost: 1, gridSizes: [32] },
+    { stepCost: 0.12, emptyStepCost: 0.06, gridSizes: [32, 64] },
+    { stepCost: 0.36, emptyStepCost: 0.6, gridSizes: [32, 64] },
+    { stepCost: 0.36, emptyStepCost: 0.06, gridSizes: [32, 48] },
+    { stepCost: 1.2, emptyStepCost: 0.6, gridSizes: [32] },
   ])(
     'builds $gridSizes when a step takes $stepCost ms, and $emptyStepCost ms without water',
     ({ gridSizes, ...costs }) => {
