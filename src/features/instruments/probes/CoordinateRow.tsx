@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Probe } from '../../../engine/runtime/runtimeTypes';
 import { useTranslation } from '../../../i18n';
 import { formatFixed } from '../../../i18n/format';
 import { AXES } from '../../../model/sceneDefinition';
-import { colors, radii, spacing, Text, useLayout, useTextStyle } from '../../../ui';
+import { colors, CompactInput, spacing, Text, useLayout } from '../../../ui';
 import { NUMBER_INPUT_PROPS } from '../../../ui/useNumberInput';
 import { getProbeLetter } from '../../lab/probes/probeSelectors';
 import { AXIS_INDICES } from '../recording/sample';
@@ -24,8 +24,6 @@ interface CoordinateRowProps {
 export function CoordinateRow({ probe, coordinates, selector, action, ...handlers }: CoordinateRowProps): ReactElement {
   const { t } = useTranslation();
   const { controlSize } = useLayout();
-  // Safari on iOS zooms into an input whose text is smaller than the body's.
-  const { lineHeight, ...textStyle } = useTextStyle({ isNumeric: true, maxFontScale: MAX_FONT_SCALE });
   const { texts, error, setText } = coordinates;
   return (
     <View>
@@ -39,17 +37,14 @@ export function CoordinateRow({ probe, coordinates, selector, action, ...handler
         <View style={{ width: controlSize }}>{selector}</View>
         {AXIS_INDICES.map((axis) => (
           <View key={axis} style={styles.cell}>
-            <View style={[styles.box, error?.axis === axis && styles.invalid]} />
-            <TextInput
+            <CompactInput
               {...NUMBER_INPUT_PROPS}
               {...handlers}
               aria-label={t('instruments.probes.coordinate', { letter: getProbeLetter(probe.id), axis: AXES[axis] })}
-              aria-invalid={error?.axis === axis}
+              isInvalid={error?.axis === axis}
               value={texts[axis] ?? formatFixed(probe.position[axis], 3)}
               onChangeText={(text) => setText(axis, text)}
-              keyboardAppearance="dark"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={[textStyle, styles.input, { height: controlSize }]}
+              maxFontScale={MAX_FONT_SCALE}
             />
           </View>
         ))}
@@ -82,18 +77,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   cell: { flex: 1 },
   centered: { textAlign: 'center' },
-  // The box is drawn smaller than the input, whose height is the touch target.
-  box: {
-    position: 'absolute',
-    top: 5,
-    bottom: 5,
-    left: 0,
-    right: 0,
-    borderRadius: radii.sm,
-    borderWidth: 1,
-    borderColor: colors.track,
-    backgroundColor: colors.card,
-  },
-  invalid: { borderColor: colors.danger },
-  input: { position: 'relative', width: '100%', padding: 0, borderRadius: radii.sm, textAlign: 'center' },
 });
