@@ -20,6 +20,20 @@ test('acceptance check 11: Term Detail to Lab', async ({ page }) => {
   await expect(getHeading(page, 'Fluid Lab')).toBeVisible();
 });
 
+test('"Try it" repeats its text in the Lab, and starts with its own arrow scale', async ({ page }) => {
+  await openLab(page, { scene: 'still', gravity: 15 });
+  await getButton(page, 'Add probe').click();
+  await expect(page.getByTestId('arrow-scale')).toHaveText('15 m/s²');
+  await getButton(page, 'Pressure term').click();
+  await getButton(page, 'Try it').click();
+  await expect(page.getByTestId('arrow-scale')).toHaveText('10 m/s²');
+
+  await getButton(page, 'Pressure experiment').click();
+  await expect(page.getByRole('dialog')).toContainText('Two probes sit in still water');
+  await getButton(page, 'Stop highlighting').click();
+  await expect(page.getByTestId('highlighted-term')).toBeHidden();
+});
+
 test('Term Detail and back keeps the water and the probes', async ({ page }) => {
   const readState = () =>
     Promise.all(

@@ -60,8 +60,8 @@ export function LabScreen(): ReactElement {
               <TopBar />
               <StatusStrip />
               <Legends />
-              <ExperimentNote />
               <TankFrame />
+              <ExperimentNote />
               {hasSideColumn ? (
                 <View style={[styles.wideFooter, { paddingBottom: insets.bottom + spacing.xs }]}>
                   <ToolBar />

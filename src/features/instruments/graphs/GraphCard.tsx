@@ -23,7 +23,7 @@ interface GraphCardProps {
 
 export function GraphCard({ quantityKey, xAxis, series, message }: GraphCardProps): ReactElement {
   const { t } = useTranslation();
-  const { height, isWide } = useLayout();
+  const { height, isWide, fontScale } = useLayout();
   const minHeight = clampNumber(Math.round((isWide ? 0.34 : 0.21) * height), 130, 420);
   const yAxis = createValueAxis(quantityKey);
   const hasTitle = useLabLayout().panelWidth >= MIN_TITLE_WIDTH;
@@ -37,7 +37,7 @@ export function GraphCard({ quantityKey, xAxis, series, message }: GraphCardProp
           xAxis={xAxis}
           yAxis={hasTitle ? yAxis : { ...yAxis, label: yAxis.unit, unit: '' }}
           series={series}
-          minHeight={MIN_PLOT_HEIGHT}
+          minHeight={MIN_PLOT_HEIGHT * fontScale}
         />
       ) : (
         <Text variant="label" color={colors.muted} style={styles.message}>

@@ -2,6 +2,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../../i18n';
 import { clearHighlightedTerm, useLabStore } from '../../../state/labStore';
 import {
@@ -24,12 +25,18 @@ import { useLabLayout, useRailWidth } from '../useLabLayout';
 /** Points, before `Layout.scale`. */
 const MAX_WIDTH = 760;
 const MIN_LARGE_TEXT_WIDTH = 600;
+/** In a narrower view, the button's text would cover a probe's arrows. */
+const MIN_LABELLED_WIDTH = 360;
+/** Above a bottom sheet, the card needs this height to leave room for the tank. In points at the default text size. */
+const MIN_CARD_SCREEN_HEIGHT = 840;
 
 /** The text of the running "Try it" experiment. A short screen shows a button that opens it. */
 export function ExperimentNote(): ReactElement | null {
   const { t } = useTranslation();
-  const { scale } = useLayout();
-  const { isShort, viewWidth } = useLabLayout();
+  const { scale, fontScale, height } = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  const { isShort, viewWidth, sideColumnWidth } = useLabLayout();
+  const isCard = sideColumnWidth > 0 ? !isShort : (height - top - bottom) / fontScale >= MIN_CARD_SCREEN_HEIGHT;
   const railWidth = useRailWidth();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const term = useLabStore(({ highlightedTerm }) => highlightedTerm);
@@ -39,11 +46,13 @@ export function ExperimentNote(): ReactElement | null {
   const text = t(`terms.pages.${term}.experiment`);
   const textProps = { variant: viewWidth < MIN_LARGE_TEXT_WIDTH ? 'caption' : 'label', maxFontScale: 1.3 } as const;
   const heading = (
-    <View style={[styles.heading, isShort && [styles.pill, { borderColor: termColors[term] }]]}>
+    <View style={[styles.heading, !isCard && [styles.pill, { borderColor: termColors[term] }]]}>
       <Icon icon={FlaskConical} color={termColors[term]} size={14} />
-      <Text testID="highlighted-term" {...textProps} isBold color={termColors[term]}>
-        {name}
-      </Text>
+      {(isCard || viewWidth >= MIN_LABELLED_WIDTH) && (
+        <Text testID="highlighted-term" {...textProps} isBold color={termColors[term]}>
+          {name}
+        </Text>
+      )}
     </View>
   );
   const closeDialog = (): void => setIsDialogOpen(false);
@@ -51,7 +60,7 @@ export function ExperimentNote(): ReactElement | null {
     closeDialog();
     clearHighlightedTerm();
   };
-  if (!isShort) {
+  if (isCard) {
     return (
       <View style={[styles.card, { width: Math.min(MAX_WIDTH * scale, viewWidth - 2 * spacing.md) }]}>
         <View style={styles.fill}>
@@ -67,7 +76,7 @@ export function ExperimentNote(): ReactElement | null {
       <Touchable
         aria-label={title}
         onPress={() => setIsDialogOpen(true)}
-        style={[styles.target, { marginRight: railWidth }]}
+        style={[styles.target, { marginLeft: railWidth }]}
       >
         {heading}
       </Touchable>
@@ -101,17 +110,18 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1, gap: 2, paddingVertical: spacing.sm, marginRight: -spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  // A negative bottom margin lays the button over the empty corner of the tank's frame.
+  // A negative top margin lays the button over a corner of the tank's frame.
   target: {
-    alignSelf: 'flex-end',
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
     height: MIN_TOUCH_SIZE,
-    marginBottom: -MIN_TOUCH_SIZE,
+    marginTop: -MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.sm,
     zIndex: 1,
   },
   pill: {
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    minHeight: 32,
     borderRadius: radii.pill,
     borderWidth: 1,
     backgroundColor: colors.overlay,
