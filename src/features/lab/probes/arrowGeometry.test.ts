@@ -116,5 +116,7 @@ test('a label stays inside the bounds when its arrow points at their edge', () =
 test('a label does not lie under the marker that its arrow points at', () => {
   const markerPoints = [...METRICS.markerPoints, { x: 80, y: 0 }];
   const [{ label }] = layOutMarker([{ key: 'pressure', vector: { x: 2, y: 0 } }], { ...METRICS, markerPoints });
-  expect(label.x + label.width).toBeLessThanOrEqual(80 - METRICS.markerRadius);
+  const gapX = Math.max(0, 80 - label.x - label.width);
+  const gapY = Math.max(0, label.y, -label.y - label.height);
+  expect(Math.hypot(gapX, gapY)).toBeGreaterThanOrEqual(METRICS.markerRadius);
 });

@@ -62,19 +62,21 @@ function sampleShaft({ to }: Segment): ViewRectangle[] {
 /** The candidate around the arrow's head with the least area over `obstacles` or outside `bounds`. */
 function positionLabel(
   { key, to }: Segment,
-  { fontSize, bounds }: MarkerMetrics,
+  { fontSize, bounds, markerRadius }: MarkerMetrics,
   obstacles: readonly ViewRectangle[],
 ): ViewRectangle {
   const [width, height] = [ARROW_LABELS[key].width * fontSize, 1.4 * fontSize];
-  const candidates = LABEL_ANGLES.map((offset) => {
+  // The larger gap clears a marker beside the head.
+  const placements = [LABEL_GAP, markerRadius].flatMap((gap) => LABEL_ANGLES.map((offset) => ({ gap, offset })));
+  const candidates = placements.map(({ gap, offset }) => {
     const angle = Math.atan2(to.y, to.x) + offset;
-    const shift = { x: Math.cos(angle) * (width / 2 + 2 * LABEL_GAP), y: Math.sin(angle) * (height / 2 + LABEL_GAP) };
+    const shift = { x: Math.cos(angle) * (width / 2 + 2 * LABEL_GAP), y: Math.sin(angle) * (height / 2 + gap) };
     const label = createRectangle(offsetPoint(to, shift), width, height);
     return {
       label,
       cost: obstacles.reduce(
         (area, obstacle) => area + computeOverlapArea(label, obstacle),
-        ANGLE_COST * Math.abs(offset) + CLIPPING_COST * (width * height - computeOverlapArea(label, bounds)),
+        gap + ANGLE_COST * Math.abs(offset) + CLIPPING_COST * (width * height - computeOverlapArea(label, bounds)),
       ),
     };
   });
