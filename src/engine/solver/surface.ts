@@ -74,7 +74,8 @@ vec4 computeGhostFactor(vec4 liquidLevel, vec4 airLevel, vec4 isHeightAxis) {
 // The divergence, in 1/s, that empties overfilled cells and closes voids inside the liquid.
 vec4 computeVolumeCorrection(vec4 fraction, uvec4 levelWords) {
   vec4 isSubmerged = vec4(notEqual(levelWords & SUBMERGED_FLAG, uvec4(0)));
-  float largestExcess = floodedFlag > 0.0 ? 0.1 : 0.4; // A flooded scene's void can span the tank.
-  return VOLUME_CORRECTION_RATE * clamp(fraction - 1.0, -largestExcess * isSubmerged, vec4(largestExcess));
+  // A compressed pile must spread as it expands, not rise and collapse. A flooded scene's void can span the tank.
+  vec2 bounds = floodedFlag > 0.0 ? vec2(-0.1, 0.1) : vec2(-0.4, 0.15);
+  return VOLUME_CORRECTION_RATE * clamp(fraction - 1.0, bounds.x * isSubmerged, bounds.yyyy);
 }`,
 );
