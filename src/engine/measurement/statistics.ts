@@ -40,7 +40,9 @@ void main() {
 export const MASS_FRAGMENT = /* glsl */ `
 ${BLOCK_LOOP_GLSL}
 vec4 computeSummands(ivec3 cell) {
-  return vec4(getCellPosition(cell), 1.0);
+  // In a cell on the surface, the liquid lies to one side.
+  vec3 offset = 0.5 * CELL_SIZE * (1.0 - readFraction(cell)) * fetchNormal(normalField, cell);
+  return vec4(getCellPosition(cell) - offset, 1.0);
 }
 
 vec2 computeRangeValues(ivec3 cell) {

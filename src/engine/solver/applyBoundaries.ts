@@ -29,7 +29,7 @@ void main() {
   bvec3 isLiquid = greaterThanEqual(projectedCodes, ivec3(FACE_LIQUID));
   if (all(isLiquid)) return;
   // Neighbours along the surface count least: they would shift its velocity profile sideways.
-  vec3 normal = transpose(decodeNormals(uvec4(fetchWord(nextNormalField, cell, GRID_SIZE))))[0];
+  vec3 normal = fetchNormal(nextNormalField, cell);
   vec3 weights = 1.0 + 100.0 * normal * normal;
   mat4x3 tally = mat4x3(0.0);
   ${repeatForAxes((axis, step) => `tally += weights.${axis} * (tallyFaces(cell - ${step}) + tallyFaces(cell + ${step}));`)}

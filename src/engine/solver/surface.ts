@@ -30,6 +30,10 @@ mat3x4 decodeNormals(uvec4 words) {
   return mat3x4(vec4((bits << 22) >> 22), vec4((bits << 12) >> 22), vec4((bits << 2) >> 22)) / 511.0;
 }
 
+vec3 fetchNormal(usampler2D field, ivec3 cell) {
+  return transpose(decodeNormals(uvec4(fetchWord(field, cell, GRID_SIZE))))[0];
+}
+
 // The unit vector of the axis nearest to gravity.
 vec3 getHeightAxis() {
   vec3 steepness = abs(downDirection);
