@@ -19,8 +19,8 @@ import {
   chooseCycleCounts,
   COLD_CYCLE_COUNT,
   computeGuessScale,
+  countCycles,
   countDiffusionSweeps,
-  isLongStep,
   type CycleCounts,
   type StepPlan,
 } from './stepPlan';
@@ -46,7 +46,7 @@ export class GpuSimulation implements Simulation, BoundSimulation {
   /** The applied gravity of the last step, or null when that step solved no pressure. */
   private solvedGravity: Vec3 | null = null;
   private hasFreeVolume = true;
-  private cycleCounts: CycleCounts = { shortStep: 0, longStep: 0 };
+  private cycleCounts: CycleCounts = { shortStep: 0, longStep: 0, increment: 0 };
   private probes: readonly Vec3[] = [];
 
   constructor(
@@ -201,8 +201,7 @@ export class GpuSimulation implements Simulation, BoundSimulation {
       stir !== null || pour !== null || history.getLatestTime(issuedStepCount + 2) > this.script.firstStartTime;
     plan.sweepCount = countDiffusionSweeps(parameters.viscosity, timeStep, gridSize);
     plan.guessScale = solvedGravity ? computeGuessScale(solvedGravity, this.appliedGravity) : 0;
-    const warmCycleCount =
-      this.cycleCounts[isLongStep(parameters.gravity, timeStep, gridSize) ? 'longStep' : 'shortStep'];
+    const warmCycleCount = countCycles(this.cycleCounts, parameters.gravity, timeStep, gridSize);
     const cycleCount = plan.guessScale === 0 ? COLD_CYCLE_COUNT : warmCycleCount;
     plan.cycleCount = parameters.pressureOn ? cycleCount : 0;
   }

@@ -1,4 +1,4 @@
-import { computeGuessScale, countDiffusionSweeps } from './stepPlan';
+import { chooseCycleCounts, computeGuessScale, countCycles, countDiffusionSweeps } from './stepPlan';
 
 test.each([
   [1e-6, 64, 0],
@@ -18,4 +18,13 @@ test.each([
   ['an inversion', [0, -10, 0], [0, 10, 0], 0],
 ])('scales the pressure guess for %s', (_name, previousGravity, gravity, expected) => {
   expect(computeGuessScale(previousGravity, gravity)).toBeCloseTo(expected, 12);
+});
+
+test.each([
+  [9.81, 0.004, 64, 1],
+  [9.81, 1 / 60, 32, 2],
+  [9.81, 1 / 60, 48, 3],
+  [20, 1 / 60, 48, 4],
+])('gravity %d with timeStep %d on gridSize %d needs %d cycles', (gravity, timeStep, gridSize, expected) => {
+  expect(countCycles(chooseCycleCounts({ liquid: [] }), [0, -gravity, 0], timeStep, gridSize)).toBe(expected);
 });

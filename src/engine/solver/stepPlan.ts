@@ -19,6 +19,8 @@ export interface StepPlan {
 export const COLD_CYCLE_COUNT = 16;
 /** Above this g·dt²/Δx, the divergence that one cycle leaves makes waves grow. */
 const MAX_SINGLE_CYCLE_FALL = 0.016;
+/** Each multiple of this g·dt²/Δx needs further cycles, for the same reason. */
+const FALL_PER_INCREMENT = 0.1;
 /** Below this ν·dt/Δx², one sweep leaves about 1% of the viscous increment unresolved. */
 const MAX_FUSED_DIFFUSION_NUMBER = 0.002;
 const DIFFUSION_TOLERANCE = 0.01;
@@ -30,6 +32,7 @@ const MAX_GUESS_SCALE = 2;
 export interface CycleCounts {
   readonly shortStep: number;
   readonly longStep: number;
+  readonly increment: number;
 }
 
 /**
@@ -37,14 +40,16 @@ export interface CycleCounts {
  * a free surface needs more cycles to keep its waves from growing.
  */
 export function chooseCycleCounts(definition: SceneDefinition): CycleCounts {
-  if (isPlainTank(definition)) return { shortStep: 1, longStep: 2 };
-  return { shortStep: 2, longStep: isFlooded(definition) ? 2 : 4 };
+  if (isPlainTank(definition)) return { shortStep: 1, longStep: 2, increment: 1 };
+  if (isFlooded(definition)) return { shortStep: 2, longStep: 2, increment: 0 };
+  return { shortStep: 2, longStep: 4, increment: 2 };
 }
 
 /** Weak gravity counts as Earth's: the long steps of a slow flow need the second cycle for its dynamic pressure. */
-export function isLongStep(gravity: Vec3, timeStep: number, gridSize: GridSize): boolean {
+export function countCycles(counts: CycleCounts, gravity: Vec3, timeStep: number, gridSize: GridSize): number {
   const fall = (Math.max(computeLength(gravity), EARTH_GRAVITY) * timeStep ** 2 * gridSize) / TANK_SIZE;
-  return fall > MAX_SINGLE_CYCLE_FALL;
+  if (fall <= MAX_SINGLE_CYCLE_FALL) return counts.shortStep;
+  return counts.longStep + counts.increment * Math.floor(fall / FALL_PER_INCREMENT);
 }
 
 /** Chebyshev sweeps that bring the error of the implicit diffusion below DIFFUSION_TOLERANCE of its increment. */
