@@ -13,6 +13,7 @@ test.use({ entryPoint: 'dev' });
 
 test('30, 60 and 120 Hz displays give the same simulated time, within one dt', async ({ page }) => {
   // dt shrinks within each frame until the column hits the far wall, and grows again afterwards.
+  // The readings lie on both sides of the impact: during it, 16 steps do not fill a 30 Hz frame.
   await openScriptedLab(page, 'scene=dam');
   await pauseSimulation(page);
   const results = [];
@@ -20,7 +21,7 @@ test('30, 60 and 120 Hz displays give the same simulated time, within one dt', a
     await getButton(page, 'Reset').click();
     await runRefreshes(page, 2, 60);
     const readings = [];
-    for (const duration of [0.3, 0.1]) {
+    for (const duration of [0.3, 0.2]) {
       await getButton(page, 'Play').click();
       await runRefreshes(page, Math.round(duration * refreshRate), refreshRate);
       await pauseSimulation(page);
