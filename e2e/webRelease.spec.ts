@@ -18,9 +18,13 @@ const test = baseTest.extend({
     cpSync(EXPORT_DIRECTORIES.production, directory, { recursive: true });
     const server = createServer(sirv(rootDirectory, { dev: true })).listen(0, '127.0.0.1');
     await once(server, 'listening');
-    const close = () => server.close().closeAllConnections();
-    await provideFixture({ url: encodeURI(`http://127.0.0.1:${server.address().port}${subPath}`), directory, close });
-    close();
+    const closeServer = () => server.close().closeAllConnections();
+    await provideFixture({
+      url: encodeURI(`http://127.0.0.1:${server.address().port}${subPath}`),
+      directory,
+      closeServer,
+    });
+    closeServer();
   },
 });
 
@@ -60,7 +64,7 @@ test.describe('in a directory that is named like a route', () => {
 
 test('without its host, the app opens deep links, simulates, saves, reloads and shares', async ({ page, host }) => {
   await installApp(page, host);
-  host.close();
+  host.closeServer();
   await page.context().setOffline(true);
 
   await page.goto(`${host.url}/lab?scene=still`);

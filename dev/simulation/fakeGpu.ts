@@ -53,7 +53,7 @@ export class FakeGpu {
 
   private createDevice(): Device {
     let compiledCount = 0;
-    const read = (): boolean => {
+    const readChannels = (): boolean => {
       this.calls.push('read');
       this.clock.skipTo(this.idleTime);
       return !this.isLost;
@@ -63,8 +63,8 @@ export class FakeGpu {
       return ++compiledCount / PASS_COUNT;
     };
     const endFrame = (): void => void this.calls.push('endFrame');
-    const dispose = (): void => void this.calls.push('dispose');
-    return { readback: { read }, compileNextPass, endFrame, dispose } as Device;
+    const disposeDevice = (): void => void this.calls.push('dispose');
+    return { readback: { read: readChannels }, compileNextPass, endFrame, dispose: disposeDevice } as Device;
   }
 
   /** Picks as if the tank were full. */
