@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from '../../ui';
+import { useReadout } from '../simulation/controllerContext';
 import type { SimulationReadouts } from '../simulation/controllerTypes';
-import { useReadout } from './labContext';
 
 type ReadoutProps = TextProps & { readonly selectText: (readouts: SimulationReadouts) => string };
 

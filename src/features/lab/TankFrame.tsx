@@ -3,9 +3,9 @@ import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { ViewRectangle } from '../../model/projection';
 import { spacing, useToastAnchor } from '../../ui';
+import { useController } from '../simulation/controllerContext';
 import { RealTimeFactor } from './bars/StatusStrip';
 import { ToolHint } from './bars/ToolHint';
-import { useController } from './labContext';
 import { useLabLayout, useRailWidth } from './useLabLayout';
 
 const REFRAME_DURATION_MS = 250;

@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { useLabStore } from '../../state/labStore';
+import { ControllerContext } from '../simulation/controllerContext';
 import { createSimulationController } from '../simulation/createSimulationController';
 import { ParamSlider } from './controls/ParamSlider';
-import { ControllerContext } from './labContext';
 import { ArrowScaleProvider } from './probes/ArrowScaleProvider';
 import { ProbeAnnouncer } from './probes/ProbeAnnouncer';
 import { ProbeOverlay } from './probes/ProbeOverlay';

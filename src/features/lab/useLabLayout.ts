@@ -1,7 +1,7 @@
 import { clampNumber } from '../../model/vector';
 import { MIN_TOUCH_SIZE, spacing, useLayout } from '../../ui';
 import { useAreInstrumentsOpen } from '../instruments/instrumentStore';
-import { useControl } from './labContext';
+import { useControl } from '../simulation/controllerContext';
 
 /** Points. */
 const COLUMN_WIDTH = 430;

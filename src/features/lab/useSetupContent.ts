@@ -1,6 +1,6 @@
 import type { SetupContent } from '../../model/savedSetup';
 import { useLabStore } from '../../state/labStore';
-import { useControl } from './labContext';
+import { useControl } from '../simulation/controllerContext';
 
 /** The Lab's current parameters and camera. */
 export function useSetupContent(): SetupContent {

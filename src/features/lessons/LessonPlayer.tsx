@@ -5,6 +5,7 @@ import type { LessonId } from '../../model/lessonId';
 import { LESSON_STEPS } from '../../model/lessonProgress';
 import { useLessonProgress } from '../../state/progressStore';
 import { colors, Screen, Text, useLayout } from '../../ui';
+import { ControllerContext } from '../simulation/controllerContext';
 import { useSimulationController } from '../simulation/useSimulationController';
 import { LessonContext, type LessonSession } from './lessonContext';
 import { LessonFooter } from './LessonFooter';
@@ -22,14 +23,11 @@ import { ExperimentCard } from './view/ExperimentCard';
 
 function useLessonSession(lessonId: LessonId, step: StepKey): LessonSession {
   const { t } = useTranslation();
-  const controller = useSimulationController();
-  const lesson = LESSONS[lessonId];
-  // A layout effect, so that no frame shows this step's labels beside the previous step's measurements.
-  useLayoutEffect(() => startStep(controller, lesson, step), [controller, lesson, step]);
   return useMemo(() => {
+    const lesson = LESSONS[lessonId];
     const text = t(`lessons.pages.${lessonId}`, { returnObjects: true, skipInterpolation: true });
-    return { lesson, text, controller, runIndices: getRunIndices(lesson, step) };
-  }, [t, lessonId, lesson, controller, step]);
+    return { lesson, text, runIndices: getRunIndices(lesson, step) };
+  }, [t, lessonId, step]);
 }
 
 export function LessonPlayer({ lessonId }: { readonly lessonId: LessonId }): ReactElement {
@@ -39,35 +37,40 @@ export function LessonPlayer({ lessonId }: { readonly lessonId: LessonId }): Rea
   const { chooseOption, openStep, restartLesson } = useLessonActions(lessonId);
   const step = STEP_KEYS[progress.step];
   const session = useLessonSession(lessonId, step);
+  const controller = useSimulationController();
+  // A layout effect, so that no frame shows this step's labels beside the previous step's measurements.
+  useLayoutEffect(() => startStep(controller, session.lesson, step), [controller, session.lesson, step]);
   const choiceIndex = progress.predictionChoice;
   const nextStep = LESSON_STEPS[progress.step + 1] ?? progress.step;
   return (
-    <LessonContext value={session}>
-      <Screen
-        title={t(`home.lessonTitles.${lessonId}`)}
-        isScrollable={false}
-        maxWidth={isWide ? 1400 : 720}
-        headerAction={
-          <Text testID="lesson-step" variant="label" color={colors.muted} isNumeric maxFontScale={1.2}>
-            {t('lessons.stepCounter', { number: progress.step + 1, total: LESSON_STEPS.length })}
-          </Text>
-        }
-        footer={<LessonFooter step={step} canContinue={choiceIndex !== null} onContinue={() => openStep(nextStep)} />}
-      >
-        <StepBar progress={progress} onSelect={openStep} />
-        <LessonLayout
-          step={step}
-          heading={step === 'explain' ? <Verdict choiceIndex={choiceIndex} /> : <StepHeading step={step} />}
-          experiment={<ExperimentCard step={step} />}
+    <ControllerContext value={controller}>
+      <LessonContext value={session}>
+        <Screen
+          title={t(`home.lessonTitles.${lessonId}`)}
+          isScrollable={false}
+          maxWidth={isWide ? 1400 : 720}
+          headerAction={
+            <Text testID="lesson-step" variant="label" color={colors.muted} isNumeric maxFontScale={1.2}>
+              {t('lessons.stepCounter', { number: progress.step + 1, total: LESSON_STEPS.length })}
+            </Text>
+          }
+          footer={<LessonFooter step={step} canContinue={choiceIndex !== null} onContinue={() => openStep(nextStep)} />}
         >
-          {step === 'predict' && <PredictionOptions choiceIndex={choiceIndex} onChoose={chooseOption} />}
-          {step === 'watch' && <Captions />}
-          {step === 'compare' && <LessonGraph />}
-          {step === 'explain' && (
-            <Explanation lessonId={lessonId} choiceIndex={choiceIndex} onRestart={restartLesson} />
-          )}
-        </LessonLayout>
-      </Screen>
-    </LessonContext>
+          <StepBar progress={progress} onSelect={openStep} />
+          <LessonLayout
+            step={step}
+            heading={step === 'explain' ? <Verdict choiceIndex={choiceIndex} /> : <StepHeading step={step} />}
+            experiment={<ExperimentCard step={step} />}
+          >
+            {step === 'predict' && <PredictionOptions choiceIndex={choiceIndex} onChoose={chooseOption} />}
+            {step === 'watch' && <Captions />}
+            {step === 'compare' && <LessonGraph />}
+            {step === 'explain' && (
+              <Explanation lessonId={lessonId} choiceIndex={choiceIndex} onRestart={restartLesson} />
+            )}
+          </LessonLayout>
+        </Screen>
+      </LessonContext>
+    </ControllerContext>
   );
 }

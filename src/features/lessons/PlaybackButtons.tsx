@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { IconButton, SpeedButton, useLayout } from '../../ui';
-import { useControl, useLesson, useReadout } from './lessonContext';
+import { useControl, useController, useReadout } from '../simulation/controllerContext';
+import { useLesson } from './lessonContext';
 
 /** A narrower window has no room for Step beside Continue. In points. */
 const MIN_STEP_BUTTON_WIDTH = 350;
@@ -14,7 +15,8 @@ const MIN_STEP_BUTTON_WIDTH = 350;
 export function PlaybackButtons(): ReactElement {
   const { t } = useTranslation();
   const { width } = useLayout();
-  const { controller, lesson } = useLesson();
+  const controller = useController();
+  const { lesson } = useLesson();
   const isPlaying = useControl((controls) => controls.isPlaying);
   const speed = useControl((controls) => controls.speed);
   const isFinished = useReadout((readouts) => readouts.isFinished);

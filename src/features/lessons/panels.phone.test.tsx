@@ -1,6 +1,7 @@
 import { render, screen } from 'expo-router/testing-library';
 import { LESSONS } from '../../content/lessons';
 import { lessons } from '../../i18n/en';
+import { ControllerContext } from '../simulation/controllerContext';
 import { createSimulationController } from '../simulation/createSimulationController';
 import { LessonContext } from './lessonContext';
 import { Explanation } from './panels/Explanation';
@@ -27,12 +28,14 @@ test('Compare and Explain show what was measured, even where theory disagrees', 
   const measurements = [12.3, 45.6].map(createMeasurements);
   controller.readouts.setState({ measurements, samples: measurements.map((sample) => [sample]), isFinished: true });
   await render(
-    <LessonContext value={{ lesson, text: lessons.pages.buoyancy, controller, runIndices: [0, 1] }}>
-      <RunOverlay runIndex={1} frameIndex={1} hasArrows />
-      <ReadoutTable />
-      <LessonGraph />
-      <Explanation lessonId="buoyancy" choiceIndex={0} />
-    </LessonContext>,
+    <ControllerContext value={controller}>
+      <LessonContext value={{ lesson, text: lessons.pages.buoyancy, runIndices: [0, 1] }}>
+        <RunOverlay runIndex={1} frameIndex={1} hasArrows />
+        <ReadoutTable />
+        <LessonGraph />
+        <Explanation lessonId="buoyancy" choiceIndex={0} />
+      </LessonContext>
+    </ControllerContext>,
   );
   expect(screen.getAllByTestId('lesson-value')[0]).toHaveTextContent('12.3 N');
   expect(screen.getAllByTestId('lesson-theory')[0]).toHaveTextContent('80.3 N');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import { useParam } from '../../../state/labStore';
-import { useControl } from '../../lab/labContext';
+import { useControl } from '../../simulation/controllerContext';
 import { ExportHistoryButton } from '../csv/ExportCsvButton';
 import { useInstrumentStore, type QuantityKey } from '../instrumentStore';
 import { ProbeTable } from '../probes/ProbeTable';

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { TANK_CENTER } from '../../../model/physics';
-import { useControl, useController, useReadout } from '../../lab/labContext';
+import { useControl, useController, useReadout } from '../../simulation/controllerContext';
 import { useInstrumentStore } from '../instrumentStore';
 import { connectProfile, type ProfileLine } from '../recording/connectProfile';
 import type { Sample } from '../recording/sample';

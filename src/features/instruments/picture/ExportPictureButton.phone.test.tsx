@@ -3,7 +3,7 @@ import { decode } from 'fast-png';
 import { createLoopFixture } from '../../../../dev/simulation/loopFixture';
 import { ServicesContext } from '../../../services/services';
 import { showToast } from '../../../ui';
-import { ControllerContext } from '../../lab/labContext';
+import { ControllerContext } from '../../simulation/controllerContext';
 import { ExportPictureButton } from './ExportPictureButton';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: () => Promise.resolve('AQID') }));

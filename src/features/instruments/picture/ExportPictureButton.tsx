@@ -5,7 +5,7 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services/services';
 import { useLabStore } from '../../../state/labStore';
 import { Button, showToast } from '../../../ui';
-import { useController, useReadout } from '../../lab/labContext';
+import { useController, useReadout } from '../../simulation/controllerContext';
 import { loadEncoding } from './loadEncoding';
 import { PictureSheet, type PictureSheetProps } from './PictureSheet';
 

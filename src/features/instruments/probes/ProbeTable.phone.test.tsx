@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from 'expo-router/testing-library';
-import { ControllerContext } from '../../lab/labContext';
+import { ControllerContext } from '../../simulation/controllerContext';
 import { createSimulationController } from '../../simulation/createSimulationController';
 import { ProbeTable } from './ProbeTable';
 

@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 import { useTranslation } from '../../../i18n';
 import { formatFixed, formatRound } from '../../../i18n/format';
 import { colors, IconButton, Slider, spacing, Text } from '../../../ui';
-import { useControl, useController, useReadout } from '../../lab/labContext';
 import { ProbeHeader } from '../../lab/probes/ProbeHeader';
+import { useControl, useController, useReadout } from '../../simulation/controllerContext';
 import { useScrubTime } from './useScrubTime';
 
 /** The slider counts hundredths of a simulated second from the end of the recording. */

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { clampNumber } from '../../../model/vector';
-import { useControl, useController, useReadout } from '../../lab/labContext';
+import { useControl, useController, useReadout } from '../../simulation/controllerContext';
 
 /** The requested time until Play or Step moves on from it, so that the slider never waits for the replay. */
 export function useScrubTime(): number {

@@ -4,7 +4,7 @@ import { useTranslation } from '../../../i18n';
 import { formatEditable, formatRound } from '../../../i18n/format';
 import type { ValueRange } from '../../../model/measurements';
 import { FIELD_UNITS, NumberField, spacing, Toggle } from '../../../ui';
-import { useControl, useController, useReadout } from '../../lab/labContext';
+import { useControl, useController, useReadout } from '../../simulation/controllerContext';
 import { MAX_LIMIT, setRangeLimit } from './colorRange';
 
 /** Holds the legend at its current limits, which can then be typed. */

@@ -8,7 +8,7 @@ import type { Slice } from '../../../model/slice';
 import { updateParams } from '../../../state/labStore';
 import { colors, SegmentedControl, Slider, spacing, Text } from '../../../ui';
 import { ParamToggle } from '../../lab/controls/Controls';
-import { useControl, useController } from '../../lab/labContext';
+import { useControl, useController } from '../../simulation/controllerContext';
 import { ColorRangeLock } from './ColorRangeLock';
 
 /** The slider moves the plane in whole centimetres. */

@@ -5,7 +5,7 @@ import { formatRound } from '../../../i18n/format';
 import { VELOCITY_COLOR } from '../../../model/colorMaps';
 import type { ScalarField, TermKey } from '../../../model/measurements';
 import { ColorLegend, colors, spacing, termColors, Text } from '../../../ui';
-import { useControl, useReadout } from '../labContext';
+import { useControl, useReadout } from '../../simulation/controllerContext';
 
 function LiveColorLegend({ field }: { readonly field: ScalarField }): ReactElement {
   const min = useReadout(({ legend }) => (legend?.field === field ? legend.min : NaN));

@@ -8,7 +8,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { updateParams, useParam } from '../../../state/labStore';
 import { IconButton, radii, spacing, SpeedButton, useLayout } from '../../../ui';
-import { useControl, useController } from '../labContext';
+import { useControl, useController } from '../../simulation/controllerContext';
 
 interface PlaybackBarProps {
   /** Undefined where the controls are always shown. */

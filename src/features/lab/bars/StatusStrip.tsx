@@ -4,7 +4,7 @@ import { useTranslation } from '../../../i18n';
 import { formatFixed, formatSignificant } from '../../../i18n/format';
 import { LITRES_PER_CUBIC_METRE } from '../../../model/physics';
 import { colors, spacing, Text } from '../../../ui';
-import { useReadout } from '../labContext';
+import { useReadout } from '../../simulation/controllerContext';
 import { Readout } from '../Readout';
 import { ReynoldsButton, ReynoldsNumber } from '../reynolds/ReynoldsButton';
 import { useReynoldsRegime } from '../reynolds/useReynolds';

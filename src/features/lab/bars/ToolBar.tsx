@@ -10,8 +10,8 @@ import { isFlooded } from '../../../model/sceneDefinition';
 import { useParam } from '../../../state/labStore';
 import { IconButton, SegmentedControl, spacing, useLayout } from '../../../ui';
 import { InstrumentsButton } from '../../instruments/InstrumentsButton';
+import { useControl, useController } from '../../simulation/controllerContext';
 import { TOOLS } from '../../simulation/controllerTypes';
-import { useControl, useController } from '../labContext';
 import { useHasToolRail, useLabLayout } from '../useLabLayout';
 
 const TOOL_ICONS = { orbit: Rotate3d, stir: Shell, pour: Droplet } as const;

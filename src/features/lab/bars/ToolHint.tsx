@@ -4,8 +4,8 @@ import { useTranslation } from '../../../i18n';
 import { useLabStore } from '../../../state/labStore';
 import { colors, MIN_TOUCH_SIZE, radii, spacing, Text } from '../../../ui';
 import { useAreInstrumentsOpen } from '../../instruments/instrumentStore';
+import { useControl, useReadout } from '../../simulation/controllerContext';
 import type { SimulationControls, Tool } from '../../simulation/controllerTypes';
-import { useControl, useReadout } from '../labContext';
 import { useHasToolRail } from '../useLabLayout';
 
 function selectHint({ tool, usedTools, probes, isPlaying }: SimulationControls): Tool | 'paused' | null {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { updateParams, useParam } from '../../../state/labStore';
+import { useController } from '../../simulation/controllerContext';
 import { useTiltAccess } from '../../simulation/useTiltAccess';
-import { useController } from '../labContext';
 
 interface Tilt {
   readonly isEnabled: boolean;

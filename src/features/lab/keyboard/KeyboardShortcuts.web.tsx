@@ -3,7 +3,7 @@ import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from '../../../i18n';
 import { IconButton, useLayout } from '../../../ui';
-import { useController } from '../labContext';
+import { useController } from '../../simulation/controllerContext';
 import { createKeyBindings, type KeyBindings } from './keyBindings';
 import { ShortcutsDialog } from './ShortcutsDialog';
 

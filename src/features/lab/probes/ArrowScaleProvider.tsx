@@ -3,7 +3,7 @@ import { getAcceleration } from '../../../model/balance';
 import type { TermKey } from '../../../model/measurements';
 import { computeLength } from '../../../model/vector';
 import { useLabStore } from '../../../state/labStore';
-import { useReadout } from '../labContext';
+import { useReadout } from '../../simulation/controllerContext';
 import { ARROW_KEYS, MIN_ARROW_SCALE, updateArrowScale } from './arrowGeometry';
 import { selectVisibleReadings } from './probeSelectors';
 

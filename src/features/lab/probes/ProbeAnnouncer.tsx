@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { translate } from '../../../i18n';
 import { Text } from '../../../ui';
-import { useController } from '../labContext';
+import { useController } from '../../simulation/controllerContext';
 import { getProbeLetter, selectMedium, selectReading } from './probeSelectors';
 import { describeReading } from './probeText';
 

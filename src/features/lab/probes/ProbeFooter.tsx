@@ -5,7 +5,7 @@ import { useTranslation } from '../../../i18n';
 import { formatFixed } from '../../../i18n/format';
 import { useLabStore } from '../../../state/labStore';
 import { colors, MathText, spacing, termColors, Text, useLayout } from '../../../ui';
-import { useReadout } from '../labContext';
+import { useReadout } from '../../simulation/controllerContext';
 import { Readout } from '../Readout';
 import { useLabLayout } from '../useLabLayout';
 import { selectReading } from './probeSelectors';

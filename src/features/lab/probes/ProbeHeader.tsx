@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { Chip, colors, IconButton, spacing, Text, useLayout } from '../../../ui';
-import { useControl, useController } from '../labContext';
+import { useControl, useController } from '../../simulation/controllerContext';
 import { Readout } from '../Readout';
 import { useLabLayout } from '../useLabLayout';
 import { getProbeLetter, selectReading } from './probeSelectors';

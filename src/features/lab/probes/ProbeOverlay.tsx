@@ -6,7 +6,7 @@ import { formatRound } from '../../../i18n/format';
 import { projectPosition } from '../../../model/projection';
 import { clampNumber } from '../../../model/vector';
 import { colors, ReferenceArrow, spacing, Text } from '../../../ui';
-import { useControl, useReadout } from '../labContext';
+import { useControl, useReadout } from '../../simulation/controllerContext';
 import { useRailWidth } from '../useLabLayout';
 import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
 import { MarkerView } from './MarkerView';

@@ -8,7 +8,7 @@ import { classifyBalance } from '../../../model/balance';
 import type { TermKey } from '../../../model/measurements';
 import type { TermPageKey } from '../../../model/termPageKey';
 import { colors, Equation, radii, spacing, Text } from '../../../ui';
-import { useControl, useReadout } from '../labContext';
+import { useControl, useReadout } from '../../simulation/controllerContext';
 import { useLabLayout } from '../useLabLayout';
 import { useHighlightedArrow } from './ArrowScaleProvider';
 import { ProbeFooter } from './ProbeFooter';

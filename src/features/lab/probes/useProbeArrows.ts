@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Probe } from '../../../engine/runtime/runtimeTypes';
 import { createProjection, type Projection, type ViewRectangle } from '../../../model/projection';
-import { useControl, useReadout } from '../labContext';
+import { useControl, useReadout } from '../../simulation/controllerContext';
 import { projectTerms, type TermArrow } from './arrowGeometry';
 import { selectReading } from './probeSelectors';
 

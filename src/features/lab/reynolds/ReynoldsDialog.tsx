@@ -6,7 +6,7 @@ import { TANK_SIZE } from '../../../model/physics';
 import { computeReynoldsNumber, MIN_REYNOLDS_SPEED } from '../../../model/reynolds';
 import { useParam } from '../../../state/labStore';
 import { Button, colors, Dialog, Fraction, MathText, radii, spacing, Text, useLayout } from '../../../ui';
-import { useReadout } from '../labContext';
+import { useReadout } from '../../simulation/controllerContext';
 import { useReynoldsFactors, useReynoldsRegime, useReynoldsText } from './useReynolds';
 
 export function ReynoldsDialog({ onClose }: { readonly onClose: () => void }): ReactElement {

@@ -2,7 +2,7 @@ import { SCENES } from '../../../content/scenes';
 import { formatSignificant } from '../../../i18n/format';
 import { computeReynoldsNumber, getCharacteristicLength } from '../../../model/reynolds';
 import { useParam } from '../../../state/labStore';
-import { useReadout } from '../labContext';
+import { useReadout } from '../../simulation/controllerContext';
 import { classifyReynoldsRegime, type ReynoldsRegime } from './reynoldsRegime';
 
 /** L in m and ν in m²/s. */

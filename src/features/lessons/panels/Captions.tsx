@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { CAPTION_INDICES } from '../../../content/lessons/lessonTypes';
 import { getElement } from '../../../model/series';
 import { colors, spacing, Text, useLayout } from '../../../ui';
-import { useLesson, useReadout } from '../lessonContext';
+import { useReadout } from '../../simulation/controllerContext';
+import { useLesson } from '../lessonContext';
 import { formatQuantity } from '../quantityText';
 import { TemplateText } from '../TemplateText';
 

@@ -6,7 +6,8 @@ import type { Point } from '../../../model/series';
 import { Card, colors, spacing } from '../../../ui';
 import type { GraphAxis } from '../../../ui/graphLayout';
 import { LineGraph } from '../../../ui/LineGraph';
-import { RUN_COLORS, useLesson, useReadout } from '../lessonContext';
+import { useReadout } from '../../simulation/controllerContext';
+import { RUN_COLORS, useLesson } from '../lessonContext';
 import { convertToDisplayUnit, getUnitSymbol } from '../quantityText';
 import { getHistory } from '../runHistory';
 

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { Card, ColorLegend, colors, spacing, useLayout } from '../../../ui';
+import { useController, useReadout } from '../../simulation/controllerContext';
 import { SimulationView } from '../../simulation/SimulationView';
-import { useLesson, useReadout } from '../lessonContext';
+import { useLesson } from '../lessonContext';
 import type { StepKey } from '../steps';
 import { ClockOverlay } from './ClockOverlay';
 import { MeasuringCover } from './MeasuringCover';
@@ -17,7 +18,8 @@ const MIN_HEIGHTS = { predict: 150, watch: 200, compare: 185, explain: 195, fail
 export function ExperimentCard({ step }: { readonly step: StepKey }): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { controller, lesson, text, runIndices } = useLesson();
+  const controller = useController();
+  const { lesson, text, runIndices } = useLesson();
   const hasFailed = useReadout(({ status }) => status === 'failed');
   const names = runIndices.map((runIndex) => text.runNames[runIndex]).join(', ');
   const hasPlayback = step === 'watch' || step === 'compare';

@@ -5,7 +5,7 @@ import type { ForceMarker } from '../../../content/lessons/lessonTypes';
 import { createProjection, projectPosition, type ViewRectangle } from '../../../model/projection';
 import { addVectors, computeLength, scaleVector } from '../../../model/vector';
 import { Arrow, colors, radii, spacing, Text, useLayout } from '../../../ui';
-import { useControl, useReadout } from '../lessonContext';
+import { useControl, useReadout } from '../../simulation/controllerContext';
 import { formatQuantity } from '../quantityText';
 
 /** A shorter arrow is not drawn. In points. */

@@ -7,7 +7,8 @@ import { addVectors } from '../../../model/vector';
 import { projectTerms } from '../../lab/probes/arrowGeometry';
 import { MarkerView } from '../../lab/probes/MarkerView';
 import { getProbeLetter } from '../../lab/probes/probeSelectors';
-import { useControl, useLesson, useReadout } from '../lessonContext';
+import { useControl, useReadout } from '../../simulation/controllerContext';
+import { useLesson } from '../lessonContext';
 
 interface LessonMarkerProps extends Pick<LessonView, 'arrows'> {
   readonly probeIndex: number;

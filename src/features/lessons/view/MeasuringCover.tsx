@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { colors, ProgressBar, spacing, Text } from '../../../ui';
-import { useControl, useReadout } from '../lessonContext';
+import { useControl, useReadout } from '../../simulation/controllerContext';
 import { useProgress } from './useProgress';
 
 /** Covers the stale picture while the comparison runs without being drawn. */

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing, Text, useLayout, type TextProps } from '../../../ui';
-import { RUN_COLORS, useLesson, useReadout } from '../lessonContext';
+import { useReadout } from '../../simulation/controllerContext';
+import { RUN_COLORS, useLesson } from '../lessonContext';
 import { createReadoutRows, type ReadoutRow } from './readoutRows';
 
 /** One line, so that a changing number never resizes the view above it. */

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createProjection, projectPosition, type ViewRectangle } from '../../../model/projection';
 import { colors, radii, spacing, Text } from '../../../ui';
-import { useControl, useLesson } from '../lessonContext';
+import { useControl } from '../../simulation/controllerContext';
+import { useLesson } from '../lessonContext';
 
 /** Names the parts of a scene that its picture does not explain. Each label is centred on its position. */
 export function SceneLabels({ frame }: { readonly frame: ViewRectangle }): ReactElement[] {

@@ -1,4 +1,4 @@
-import { useControl, useReadout } from '../lessonContext';
+import { useControl, useReadout } from '../../simulation/controllerContext';
 
 /** The simulated time of the slowest run, and its share of the stop time. */
 export function useProgress(): { readonly time: number; readonly share: number } {
