@@ -3,7 +3,6 @@ import { MAX_STEPS_PER_FRAME } from '../simulationTypes';
 import type { Run } from './run';
 import type { Experiment, LiveInput, RuntimeControls } from './runtimeTypes';
 import { StepPlanner } from './stepPlanner';
-import { StirSweep } from './stirSweep';
 
 /** Simulated seconds by which a run may trail the target time and still catch up. */
 const MAX_BACKLOG = 0.05;
@@ -21,7 +20,6 @@ export class Playback {
   isLimited = false;
   private targetTime: number | null = null;
   private readonly planner = new StepPlanner();
-  private readonly sweep = new StirSweep();
 
   constructor(private readonly input: LiveInput) {}
 
@@ -75,11 +73,12 @@ export class Playback {
   private issueSteps(run: Run, experiment: Experiment, stepCount: number, timeRatio: number): number {
     const { simulation } = run;
     const stopTime = run.getNextStopTime(experiment);
+    const stroke = this.stir && { ...this.stir, startStepCount: simulation.issuedStepCount, stepCount, timeRatio };
     let stepIndex = 0;
     for (; stepIndex < stepCount && simulation.canAdvance(stopTime); stepIndex++) {
       // Live steps follow a replay in the next frame, when the controls hold its last settings.
       if (stepIndex > 0 && run.timeline?.isReplayComplete) break;
-      run.advanceStep(this.stir && this.sweep.getSegment(this.stir, stepIndex, stepCount, timeRatio), this.pour);
+      run.advanceStep(stroke, this.pour);
     }
     if (simulation.clock.time + stepIndex * simulation.clock.timeStep >= stopTime) this.hasReachedStop = true;
     return stepIndex;

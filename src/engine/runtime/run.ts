@@ -1,6 +1,6 @@
 import type { Measurements } from '../../model/measurements';
 import type { PhysicsParameters } from '../../model/physics';
-import type { PourInput, StirInput } from '../../model/sceneDefinition';
+import type { PourInput } from '../../model/sceneDefinition';
 import { computeLength, scaleVector, type Vec3 } from '../../model/vector';
 import type { RendererView } from '../renderer/rendererTypes';
 import type { Simulation } from '../simulationTypes';
@@ -8,6 +8,7 @@ import { findParameterChanges } from './parameterChanges';
 import type { StepInput } from './rewind/recording';
 import { Timeline } from './rewind/timeline';
 import type { Engine, Experiment, RecordedSettings, RunDefinition } from './runtimeTypes';
+import { StirSweep, type FrameStroke } from './stirSweep';
 
 /** Returns `parameters` with gravity turned to `direction`. */
 export function directGravity(parameters: PhysicsParameters, direction: Vec3 | null): PhysicsParameters {
@@ -27,13 +28,14 @@ export class Run {
   private parameters: PhysicsParameters;
   /** Reused, so that a step allocates nothing. The recording copies it. */
   private readonly input: { -readonly [Key in keyof StepInput]: StepInput[Key] };
+  private readonly sweep = new StirSweep();
 
   constructor({ solver, renderer }: Engine, { definition, parameters }: RunDefinition) {
     this.simulation = solver.createSimulation(definition, parameters);
     this.view = renderer.createView(this.simulation);
     this.parameters = parameters;
     this.settings = { parameters, roll: 0 };
-    this.input = { parameters, stir: null, pour: null, settings: this.settings };
+    this.input = { parameters, stroke: null, pour: null, settings: this.settings };
   }
 
   reset({ definition, parameters }: RunDefinition): void {
@@ -57,14 +59,14 @@ export class Run {
   }
 
   /** Replays the recorded step after a rewind, unless there is live input. */
-  advanceStep(stir: StirInput | null = null, pour: PourInput | null = null): void {
+  advanceStep(stroke: FrameStroke | null = null, pour: PourInput | null = null): void {
     const { simulation, timeline, input } = this;
-    if (timeline?.canReplay && !stir && !pour) return timeline.replayStep();
+    if (timeline?.canReplay && !stroke && !pour) return timeline.replayStep();
     this.stopReplay();
-    simulation.setStir(stir);
+    simulation.setStir(stroke && this.sweep.getSegment(stroke, simulation.issuedStepCount));
     simulation.setPour(pour);
     input.parameters = simulation.parameters;
-    input.stir = stir;
+    input.stroke = stroke;
     input.pour = pour;
     input.settings = this.settings;
     timeline?.recordStep(input);

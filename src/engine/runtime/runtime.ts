@@ -190,7 +190,9 @@ export class Runtime {
   }
 
   private getOverlay(): Overlay {
-    const { stir, pour } = this.runSet.runs[0]?.timeline?.replayedInput ?? this.playback;
+    const timeline = this.runSet.runs[0]?.timeline;
+    const stir = timeline?.replayedInput ? timeline.replayedStir : this.playback.stir;
+    const { pour } = timeline?.replayedInput ?? this.playback;
     return { colorField: this.publisher.readouts.legend, stir, pour };
   }
 

@@ -3,6 +3,18 @@ import { ZERO_VECTOR, type Vec3 } from '../../model/vector';
 
 type MutableVec3 = [number, number, number];
 
+/** One frame's stroke, and the steps among which it is divided. */
+export interface FrameStroke extends StirInput {
+  /** The simulation's step count before the first of those steps. */
+  readonly startStepCount: number;
+  readonly stepCount: number;
+  /**
+   * Simulated time per real time, from 0 to 1. As it falls the finger passes in less simulated time, so each step's
+   * segment extends toward the whole stroke.
+   */
+  readonly timeRatio: number;
+}
+
 function interpolatePosition(output: MutableVec3, { from, to }: StirInput, share: number): void {
   output[0] = from[0] + share * (to[0] - from[0]);
   output[1] = from[1] + share * (to[1] - from[1]);
@@ -18,11 +30,10 @@ export class StirSweep {
   private segment = createSegment();
   private spare = createSegment();
 
-  /**
-   * Returns a reused object. `timeRatio` is simulated time per real time, from 0 to 1: as it falls the finger passes in
-   * less simulated time, so each step's segment extends toward the whole stroke.
-   */
-  getSegment(stroke: StirInput, stepIndex: number, stepCount: number, timeRatio: number): StirInput {
+  /** The part of `stroke` for the step that starts at `issuedStepCount`. Returns a reused object. */
+  getSegment(stroke: FrameStroke, issuedStepCount: number): StirInput {
+    const { startStepCount, stepCount, timeRatio } = stroke;
+    const stepIndex = issuedStepCount - startStepCount;
     // Two objects alternate, because a simulation recognizes new input by its identity.
     const { spare } = this;
     this.spare = this.segment;

@@ -1,8 +1,9 @@
 import type { ClockReading } from '../../../model/measurements';
 import type { PhysicsParameters } from '../../../model/physics';
-import type { PourInput, StirInput } from '../../../model/sceneDefinition';
+import type { PourInput } from '../../../model/sceneDefinition';
 import type { Simulation, Snapshot } from '../../simulationTypes';
 import type { RecordedSettings } from '../runtimeTypes';
+import type { FrameStroke } from '../stirSweep';
 
 /** Least simulated seconds between snapshots. */
 const SNAPSHOT_INTERVAL = 1;
@@ -12,7 +13,7 @@ const SNAPSHOT_CAPACITY = 6;
 /** Everything from outside that decides a step. */
 export interface StepInput {
   readonly parameters: PhysicsParameters;
-  readonly stir: StirInput | null;
+  readonly stroke: FrameStroke | null;
   readonly pour: PourInput | null;
   readonly settings: RecordedSettings;
 }
@@ -61,13 +62,12 @@ export class Recording {
 
   /** Appends a step. */
   recordStep(input: StepInput): void {
-    const { parameters, stir, pour, settings } = input;
+    const { parameters, stroke, pour, settings } = input;
     const last = this.inputs.at(-1);
     const stepCount = this.endStepCount++;
-    if (parameters === last?.parameters && stir === last.stir && pour === last.pour && settings === last.settings)
+    if (parameters === last?.parameters && stroke === last.stroke && pour === last.pour && settings === last.settings)
       return;
-    // StirSweep reuses its objects.
-    this.inputs.push({ ...input, stepCount, stir: stir && { ...stir, from: [...stir.from], to: [...stir.to] } });
+    this.inputs.push({ ...input, stepCount });
   }
 
   /** Discards everything after `stepCount` steps. */

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { createLoopFixture } from '../../../../dev/simulation/loopFixture';
+import { Recording } from './recording';
 
 const getTimeStep = (stepIndex) => 0.007 + 0.004 * Math.sin(stepIndex / 20);
 
@@ -37,6 +38,18 @@ function createRecordedFixture() {
     },
   };
 }
+
+test('the steps of a frame stir different segments, and share one recorded input', () => {
+  const recordStep = jest.spyOn(Recording.prototype, 'recordStep');
+  const { controller, dragWithTool, simulation } = createRecordedFixture();
+  const sampleStir = jest.spyOn(controller.input, 'sampleStir');
+  dragWithTool('stir');
+  const [recording] = recordStep.mock.contexts;
+  recordStep.mockRestore();
+  const inputs = new Set(simulation.steps.map((_, stepCount) => recording.findInput(stepCount)));
+  expect(sampleStir).toHaveBeenCalledTimes(inputs.size);
+  expect(new Set(simulation.steps.map(({ stir }) => stir?.to[0])).size).toBeGreaterThan(1.5 * inputs.size);
+});
 
 test('at least the last 5 s stay recorded, in at most six snapshots', () => {
   const { playFor, seekTime, getTime, getTimeline, simulation } = createRecordedFixture();

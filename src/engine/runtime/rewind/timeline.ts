@@ -1,4 +1,6 @@
+import type { StirInput } from '../../../model/sceneDefinition';
 import type { Simulation } from '../../simulationTypes';
+import { StirSweep } from '../stirSweep';
 import { Recording, type StepInput } from './recording';
 
 /** Moves a simulation within its recording. The solver is deterministic, so a replayed step repeats bit for bit. */
@@ -6,6 +8,9 @@ export class Timeline {
   readonly recording = new Recording();
   /** The recorded input that the simulation holds. Null while it holds live input. */
   replayedInput: StepInput | null = null;
+  /** The segment of `replayedInput.stroke` that the simulation holds. */
+  replayedStir: StirInput | null = null;
+  private readonly sweep = new StirSweep();
 
   constructor(private readonly simulation: Simulation) {}
 
@@ -54,10 +59,12 @@ export class Timeline {
 
   private loadInput(stepCount: number): void {
     const input = this.recording.findInput(stepCount);
-    if (!input || input === this.replayedInput) return;
+    if (!input) return;
+    this.replayedStir = input.stroke && this.sweep.getSegment(input.stroke, stepCount);
+    this.simulation.setStir(this.replayedStir);
+    if (input === this.replayedInput) return;
     this.replayedInput = input;
     this.simulation.setParameters({ streamSpeed: undefined, ...input.parameters });
-    this.simulation.setStir(input.stir);
     this.simulation.setPour(input.pour);
   }
 }
