@@ -27,6 +27,7 @@ export class ReadoutPublisher {
   private colorRange: DisplaySettings['colorRange'] = null;
   private requestTime = -Infinity;
   private requestedProbes: readonly Probe[] = [];
+  private requestedGravity = EMPTY_READOUTS.gravity;
 
   constructor(
     private readonly runSet: RunSet,
@@ -47,6 +48,7 @@ export class ReadoutPublisher {
     this.isStale = false;
     this.requestTime = this.clock.getTime();
     this.requestedProbes = this.runSet.probes;
+    this.requestedGravity = (this.runSet.runs[0]?.simulation.parameters ?? EMPTY_READOUTS).gravity;
   }
 
   /** Call after a readback. Returns false, and publishes nothing, when a field is not finite. */
@@ -76,6 +78,7 @@ export class ReadoutPublisher {
     this.readouts = {
       measurements,
       probes: isMeasured ? this.requestedProbes : previous.probes,
+      gravity: isMeasured ? this.requestedGravity : previous.gravity,
       samples: hasNewSamples ? runs.map((run) => run.samples) : previous.samples,
       legend: computeLegend(isRangeChanged ? null : previous.legend, display, measurements),
       arrowScales: { ...arrowScales },

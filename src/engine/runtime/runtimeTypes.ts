@@ -6,7 +6,7 @@ import type { ViewRectangle } from '../../model/projection';
 import type { Ray } from '../../model/ray';
 import type { PourInput, SceneDefinition, StirInput } from '../../model/sceneDefinition';
 import type { Slice } from '../../model/slice';
-import type { Vec3 } from '../../model/vector';
+import { ZERO_VECTOR, type Vec3 } from '../../model/vector';
 import type { Device } from '../gpu/device';
 import type { ArrowScales, Picture, Renderer } from '../renderer/rendererTypes';
 import type { Solver } from '../simulationTypes';
@@ -123,6 +123,8 @@ export interface Readouts {
   readonly measurements: readonly Measurements[];
   /** The probes to which each measurement's `probes` belong, in the same order. */
   readonly probes: readonly Probe[];
+  /** Under which the first run was measured, with its tilt. In tank coordinates, in m/s². */
+  readonly gravity: Vec3;
   /** Per run, one entry for each sample time that it has reached. */
   readonly samples: readonly (readonly Measurements[])[];
   /** The color range of all runs. Null without a color field. */
@@ -138,6 +140,7 @@ export interface Readouts {
 export const EMPTY_READOUTS: Readouts = {
   measurements: [],
   probes: [],
+  gravity: ZERO_VECTOR,
   samples: [],
   legend: null,
   arrowScales: { velocity: null, acceleration: null },

@@ -7,6 +7,7 @@ import { setInstrumentsOpen, useInstrumentStore } from '../instrumentStore';
 import { connectProfile } from './connectProfile';
 import { connectRecorder } from './connectRecorder';
 import { MAX_SAMPLE_COUNT, selectVisibleSamples, VISIBLE_SAMPLE_COUNT } from './sampleLimits';
+import { TANK_SERIES } from './tankQuantities';
 
 const POSITION = [0.2, 0.3, 0.4];
 const getSamples = () => useInstrumentStore.getState().samples;
@@ -71,6 +72,27 @@ test('a reset and a new engine each start a new series', () => {
     runAction(restartRun);
     expect(getTimes()).toEqual([0]);
   }
+});
+
+test('with Tilt on, the energy and the drag use the gravity of the measured moment, also after a rewind', () => {
+  const { controller, playFor, seekTime } = startRecording();
+  controller.setCamera({ yaw: 0, pitch: 0, zoom: 1 });
+  controller.setTiltEnabled(true);
+  function readLatestValues() {
+    const solidForce = { pressure: [83, 0, 0], viscous: [1, 0, 0], buoyancy: 80 };
+    const sample = { ...getSamples().at(-1), volume: 0.5, centerOfMass: [0.2, 0.4, 0.5], solidForce };
+    return [TANK_SERIES.potential, TANK_SERIES.drag].map(({ readValue }) => readValue(sample));
+  }
+  const expectedSidewaysValues = [expect.closeTo(500 * 9.81 * 0.2, 0), expect.closeTo(4, 1)];
+
+  controller.input.addGravitySample([-9.81, 0, 0]);
+  playFor(1);
+  expect(readLatestValues()).toEqual(expectedSidewaysValues);
+  controller.input.addGravitySample([0, -9.81, 0]);
+  playFor(2);
+  expect(readLatestValues()).toEqual([expect.closeTo(500 * 9.81 * 0.4, 0), expect.closeTo(84, 1)]);
+  seekTime(0.5);
+  expect(readLatestValues()).toEqual(expectedSidewaysValues);
 });
 
 test('keeps the latest MAX_SAMPLE_COUNT samples', () => {

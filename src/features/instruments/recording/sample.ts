@@ -1,9 +1,8 @@
 import type { Probe, Readouts, RunDefinition } from '../../../engine/runtime/runtimeTypes';
 import type { Measurements, ProbeReading } from '../../../model/measurements';
-import { computeLength, scaleVector, type Vec3 } from '../../../model/vector';
+import type { Vec3 } from '../../../model/vector';
 import { selectReading } from '../../lab/probes/probeSelectors';
 import type { SimulationControls } from '../../simulation/controllerTypes';
-import { computeTippedDirection } from '../../simulation/input/gravityDirection';
 
 export const AXIS_INDICES = [0, 1, 2] as const;
 export type AxisIndex = (typeof AXIS_INDICES)[number];
@@ -16,13 +15,8 @@ export interface ProbeSample extends Probe {
 /** One measured moment, with the scene and the parameters from which its theory values follow. */
 export interface Sample extends RunDefinition, Omit<Measurements, 'probes' | 'probeMedia' | 'ranges'> {
   readonly probes: readonly ProbeSample[];
-  /** In tank coordinates, in m/s². Null while it follows the motion sensor. */
-  readonly gravity: Vec3 | null;
-}
-
-function computeGravity({ isTiltEnabled, camera }: SimulationControls, uprightGravity: Vec3): Vec3 | null {
-  if (isTiltEnabled) return null;
-  return camera.roll ? scaleVector(computeTippedDirection(camera), computeLength(uprightGravity)) : uprightGravity;
+  /** In tank coordinates, in m/s². */
+  readonly gravity: Vec3;
 }
 
 /** Null before the first measurement. `probes` is a subset of `readouts.probes`. */
@@ -38,7 +32,7 @@ export function createSample(
     ...measurements,
     ...run,
     probes: probes.map((probe) => ({ ...probe, reading: selectReading(readouts, probe.id) })),
-    gravity: computeGravity(controls, run.parameters.gravity),
+    gravity: readouts.gravity,
   };
 }
 

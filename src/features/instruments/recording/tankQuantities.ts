@@ -7,14 +7,13 @@ import type { UnitKey } from './units';
 
 /** Above the tank's lowest point, in J. */
 function computePotentialEnergy({ gravity, volume, centerOfMass }: Sample): number {
-  if (!gravity) return NaN;
   const lowestLevel = gravity.reduce((sum, component) => sum + TANK_SIZE * Math.max(0, component), 0);
   return DENSITY * volume * (lowestLevel - computeDotProduct(gravity, centerOfMass));
 }
 
 /** Excludes the part of the buoyancy that acts along the stream in a tipped tank. In N. */
 export function computeDrag(sample: Sample): number {
-  return sample.gravity ? measureDrag(sample) + sample.solidForce.buoyancy * normalizeVector(sample.gravity)[0] : NaN;
+  return measureDrag(sample) + sample.solidForce.buoyancy * normalizeVector(sample.gravity)[0];
 }
 
 interface TankSeries {

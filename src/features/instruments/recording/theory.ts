@@ -46,7 +46,7 @@ export function predictIdealPressure(probe: ProbeSample, sample: Sample): number
 /** ρgV, in N. */
 export function predictBuoyancy(sample: Sample): number {
   const radius = findSphereFlow(sample)?.radius ?? NaN;
-  return DENSITY * computeLength(sample.parameters.gravity) * (4 / 3) * Math.PI * radius ** 3;
+  return DENSITY * computeLength(sample.gravity) * (4 / 3) * Math.PI * radius ** 3;
 }
 
 /** The steady drag in an unbounded stream, in N. */
