@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { clampCamera, DEFAULT_CAMERA, MAX_ZOOM } from './camera';
 import { parseLabLink } from './labLink';
 import { SCENE_IDS } from './sceneId';
-import { COLOR_MODES, DEFAULT_SIM_PARAMS, PARAM_RANGES, simParamsSchema, TERM_FIELDS } from './simParams';
+import { COLOR_MODES, DEFAULT_SIM_PARAMS, PARAM_RANGES, simParamsSchema, SLICE_AXES, TERM_FIELDS } from './simParams';
 
 test('clamps parameters and camera', () => {
   expect(parseLabLink({ scene: ' Sphere', gravity: '99', viscosity: '1e-3', cameraZoom: '40' })).toEqual({
@@ -39,6 +39,8 @@ test('round-trips every SimParams value', async () => {
     scene: fc.constantFrom(...SCENE_IDS),
     colorMode: fc.constantFrom(...COLOR_MODES),
     termField: fc.constantFrom(...TERM_FIELDS),
+    sliceAxis: fc.constantFrom(...SLICE_AXES),
+    slicePosition: fc.double({ min: 0, max: 1, noNaN: true }),
     speed: fc.constantFrom(1, 0.5),
   });
   await fc.assert(

@@ -3,7 +3,7 @@ import { DEFAULT_CAMERA, MAX_PITCH, MAX_ZOOM, MIN_PITCH, MIN_ZOOM } from './came
 import { MAX_PASTED_LENGTH, parsePastedLink } from './pastedLink';
 import { SCENE_IDS } from './sceneId';
 import { findLinkError, formatSharedLink, MAX_QUERY_LENGTH } from './sharedLink';
-import { COLOR_MODES, DEFAULT_SIM_PARAMS, PARAM_RANGES, simParamsSchema, TERM_FIELDS } from './simParams';
+import { COLOR_MODES, DEFAULT_SIM_PARAMS, PARAM_RANGES, simParamsSchema, SLICE_AXES, TERM_FIELDS } from './simParams';
 
 const createNumbers = (min, max) => fc.double({ min, max, noNaN: true }).map((value) => value + 0);
 const contents = fc.record({
@@ -13,6 +13,8 @@ const contents = fc.record({
     scene: fc.constantFrom(...SCENE_IDS),
     colorMode: fc.constantFrom(...COLOR_MODES),
     termField: fc.constantFrom(...TERM_FIELDS),
+    sliceAxis: fc.constantFrom(...SLICE_AXES),
+    slicePosition: createNumbers(0, 1),
     speed: fc.constantFrom(1, 0.5),
   }),
   cameraYaw: createNumbers(-3.14, 3.14),

@@ -1,11 +1,15 @@
 import { type } from 'arktype';
 import { TERM_KEYS, type ScalarField, type ValueRange } from './measurements';
-import { DEFAULT_PHYSICS, DEFAULT_STREAM_SPEED, EARTH_GRAVITY } from './physics';
+import { DEFAULT_PHYSICS, DEFAULT_STREAM_SPEED, EARTH_GRAVITY, TANK_SIZE } from './physics';
+import { AXES } from './sceneDefinition';
 import { SCENE_IDS } from './sceneId';
+import type { Slice } from './slice';
 import { clampNumber } from './vector';
 
 export const COLOR_MODES = ['none', 'speed', 'pressure', 'vorticity'] as const;
 export const TERM_FIELDS = ['none', ...TERM_KEYS] as const;
+export const SLICE_AXES = ['none', ...AXES] as const;
+const DEFAULT_SLICE_POSITION = TANK_SIZE / 2;
 
 export const PARAM_RANGES = {
   gravity: { min: 0, max: 20 },
@@ -44,6 +48,10 @@ export const simParamsSchema = type({
   dynamicPressure: 'boolean = false',
   /** m/s. Applies to a scene with an inflow. */
   streamSpeed: type.number.pipe((value) => clampParam('streamSpeed', value)).default(DEFAULT_STREAM_SPEED),
+  /** The normal of the cutting plane. */
+  sliceAxis: type.enumerated(...SLICE_AXES).default('none'),
+  /** The plane's coordinate on `sliceAxis`, in m. */
+  slicePosition: type.number.pipe((value) => clampNumber(value, 0, TANK_SIZE)).default(DEFAULT_SLICE_POSITION),
 });
 
 export type SimParams = Readonly<typeof simParamsSchema.infer>;
@@ -64,7 +72,13 @@ export const DEFAULT_SIM_PARAMS: SimParams = {
   termField: 'none',
   dynamicPressure: false,
   streamSpeed: DEFAULT_STREAM_SPEED,
+  sliceAxis: 'none',
+  slicePosition: DEFAULT_SLICE_POSITION,
 };
+
+export function getSlice({ sliceAxis, slicePosition }: SimParams): Slice | null {
+  return sliceAxis === 'none' ? null : { axis: sliceAxis, position: slicePosition };
+}
 
 /** The field that colors the water, or null for plain water. */
 export function getColorField(params: Pick<SimParams, 'colorMode' | 'dynamicPressure'>): ScalarField | null {

@@ -51,6 +51,7 @@ test('a version 1 database loads whole', async () => {
     name: 'Slow stir 🌀',
     params: {
       scene: 'stir',
+      sliceAxis: 'none',
       gravity: 1.62,
       viscosity: 1e-3,
       stirStrength: 0.2,

@@ -54,6 +54,16 @@ test('loading the same preset again restarts with its camera and probes', () => 
   });
 });
 
+test('a preset sets the slice, another parameter keeps its identity, and a preset without one removes it', () => {
+  loadPreset({ params: { sliceAxis: 'y', slicePosition: 7 } });
+  const { slice } = getControls().display;
+  expect(slice).toEqual({ axis: 'y', position: 1 });
+  updateParams({ gravity: 2 });
+  expect(getControls().display.slice).toBe(slice);
+  loadPreset({ params: { scene: 'still' } });
+  expect(getControls().display.slice).toBeNull();
+});
+
 test('Play continues after pauseTime instead of replaying', () => {
   loadPreset({ params: {}, pauseTime: 0.2 });
   const { resetCount, experiment } = getControls();

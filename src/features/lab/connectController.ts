@@ -1,7 +1,8 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { SCENES } from '../../content/scenes';
 import { DEFAULT_CAMERA } from '../../model/camera';
 import type { PhysicsParameters } from '../../model/physics';
-import { getColorField, type SimParams } from '../../model/simParams';
+import { getColorField, getSlice, type SimParams } from '../../model/simParams';
 import { useLabStore, type LabPreset } from '../../state/labStore';
 import type { SimulationController } from '../simulation/controllerTypes';
 import { followRewind } from './followRewind';
@@ -29,6 +30,8 @@ export function connectController(controller: SimulationController): () => void 
       tracers: params.tracers,
       termField: params.termField === 'none' ? null : params.termField,
     });
+    const slice = getSlice(params);
+    if (!shallow(slice, controller.controls.getState().display.slice)) controller.setDisplay({ slice });
   }
 
   function startScene(params: SimParams, stopTime?: number): void {
@@ -42,7 +45,7 @@ export function connectController(controller: SimulationController): () => void 
 
   function startPreset(preset: LabPreset, params: SimParams): void {
     controller.setCamera(preset.camera ?? DEFAULT_CAMERA);
-    controller.setDisplay({ slice: null, colorRange: null });
+    controller.setDisplay({ colorRange: null });
     startScene(params, preset.pauseTime);
     controller.setProbes(preset.probes ?? []);
     controller.setPlaying(true);

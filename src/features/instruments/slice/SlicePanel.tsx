@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { formatFixed } from '../../../i18n/format';
 import { TANK_CENTER, TANK_SIZE } from '../../../model/physics';
-import { AXES, type Axis } from '../../../model/sceneDefinition';
+import { DEFAULT_SIM_PARAMS, SLICE_AXES, type SimParams } from '../../../model/simParams';
 import type { Slice } from '../../../model/slice';
 import { updateParams } from '../../../state/labStore';
 import { colors, SegmentedControl, Slider, spacing, Text } from '../../../ui';
@@ -16,7 +16,6 @@ const STEPS_PER_METRE = 100;
 
 function PositionSlider({ axis, position }: Slice): ReactElement {
   const { t } = useTranslation();
-  const { setDisplay } = useController();
   const text = t('slice.positionText', { axis, position: formatFixed(position, 2) });
   return (
     <View style={styles.position}>
@@ -31,7 +30,7 @@ function PositionSlider({ axis, position }: Slice): ReactElement {
           min={0}
           max={TANK_SIZE * STEPS_PER_METRE}
           step={1}
-          onChange={(value) => setDisplay({ slice: { axis, position: value / STEPS_PER_METRE } })}
+          onChange={(value) => updateParams({ slicePosition: value / STEPS_PER_METRE })}
         />
       </View>
     </View>
@@ -40,23 +39,23 @@ function PositionSlider({ axis, position }: Slice): ReactElement {
 
 export function SlicePanel(): ReactElement {
   const { t } = useTranslation();
-  const { setDisplay, readouts } = useController();
+  const { readouts } = useController();
   const { slice, colorField } = useControl(({ display }) => display);
 
   /** A new plane passes through the centre of mass, so that it starts in the liquid. */
-  function selectPlane(axis: Axis | 'none'): void {
-    if (axis === 'none') return setDisplay({ slice: null });
+  function selectPlane(axis: SimParams['sliceAxis']): void {
+    if (axis === 'none') return updateParams({ sliceAxis: axis, slicePosition: DEFAULT_SIM_PARAMS.slicePosition });
     if (axis === slice?.axis) return;
     if (!slice && !colorField) updateParams({ colorMode: 'speed' });
     const [x, y, z] = readouts.getState().measurements[0]?.centerOfMass ?? TANK_CENTER;
-    setDisplay({ slice: { axis, position: Math.round({ x, y, z }[axis] * STEPS_PER_METRE) / STEPS_PER_METRE } });
+    updateParams({ sliceAxis: axis, slicePosition: Math.round({ x, y, z }[axis] * STEPS_PER_METRE) / STEPS_PER_METRE });
   }
 
   return (
     <View style={styles.panel}>
       <SegmentedControl
         label={t('slice.plane')}
-        options={(['none', ...AXES] as const).map((value) => ({ value, label: t(`slice.planes.${value}`) }))}
+        options={SLICE_AXES.map((value) => ({ value, label: t(`slice.planes.${value}`) }))}
         value={slice?.axis ?? 'none'}
         onChange={selectPlane}
       />
