@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { createMemoryDatabase } from '../dev/memoryDatabase';
 import { ROUTE_PATHS } from '../scripts/routePaths';
 import { createProviders } from './createApp';
-import { common, deviceTest, home, settings, setups, shell } from './i18n/en';
+import { common, deviceTest, home, settings, setups, shell, slice } from './i18n/en';
 import { createPlatformServices } from './platform/createPlatformServices';
 import { createSqliteStorage } from './storage/sqliteStorage';
 
@@ -50,6 +50,32 @@ test('a setting that is changed from Home reaches the database', async () => {
   await fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
   await fireEvent.press(await screen.findByRole('switch', { name: 'Haptics' }));
   expect((await storage.loadData()).settings).toEqual({ haptics: false });
+});
+
+test.each(['Finish', 'Open in the Lab', /^Next/, 'Start again'])(
+  'a lesson is in progress at Explain, and %s completes it',
+  async (name) => {
+    const storage = await renderRoute('/lessons/swirl');
+    await fireEvent.press((await screen.findAllByRole('radio'))[0]);
+    for (let step = 1; step <= 3; step++) await fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+    expect((await storage.loadData()).progress.swirl).toMatchObject({ state: 'inProgress', step: 3 });
+    await fireEvent.press(screen.getByRole('button', { name }));
+    expect((await storage.loadData()).progress.swirl.state).toBe('completed');
+  },
+);
+
+test('a setup that is saved in the Lab holds the slice of its link and of the Slice tab', async () => {
+  const storage = await renderRoute('/lab?sliceAxis=y&slicePosition=0.25');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Instruments' }));
+  await fireEvent.press(screen.getByRole('tab', { name: 'Slice' }));
+  expect(screen.getByText('y = 0.25 m')).toBeOnTheScreen();
+  await fireEvent(screen.getByLabelText(slice.position), 'valueChange', 30);
+  for (const name of ['Controls', 'Save setup']) await fireEvent.press(screen.getByRole('button', { name }));
+  await fireEvent.changeText(screen.getByLabelText(setups.name), 'Level cut');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(Object.values((await storage.loadData()).setups)).toMatchObject([
+    { params: { sliceAxis: 'y', slicePosition: 0.3 } },
+  ]);
 });
 
 if (Platform.OS === 'android') {

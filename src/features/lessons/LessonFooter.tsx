@@ -13,13 +13,25 @@ interface LessonFooterProps {
   readonly step: StepKey;
   readonly canContinue: boolean;
   readonly onContinue: () => void;
+  readonly onFinish: () => void;
 }
 
-export function LessonFooter({ step, canContinue, onContinue }: LessonFooterProps): ReactElement {
+export function LessonFooter({ step, canContinue, onContinue, onFinish }: LessonFooterProps): ReactElement {
   const { t } = useTranslation();
   const { isWide, scale } = useLayout();
   const { labPreset, view } = useLesson().lesson;
   const isLastStep = step === 'explain';
+
+  function finishAndOpenLab(): void {
+    onFinish();
+    openLab({ ...labPreset, camera: { ...view.camera, zoom: 1 } }, 'replace');
+  }
+
+  function finishAndLeave(): void {
+    onFinish();
+    navigateBack();
+  }
+
   return (
     <View style={[styles.footer, isWide && styles.columns]}>
       {step !== 'predict' && (
@@ -29,7 +41,7 @@ export function LessonFooter({ step, canContinue, onContinue }: LessonFooterProp
               label={t('lessons.openLab')}
               icon={FlaskConical}
               isCompact
-              onPress={() => openLab({ ...labPreset, camera: { ...view.camera, zoom: 1 } }, 'replace')}
+              onPress={finishAndOpenLab}
               style={styles.labButton}
             />
           ) : (
@@ -42,7 +54,7 @@ export function LessonFooter({ step, canContinue, onContinue }: LessonFooterProp
         label={t(isLastStep ? 'lessons.finish' : 'lessons.continue')}
         isCompact
         disabled={!canContinue}
-        onPress={isLastStep ? navigateBack : onContinue}
+        onPress={isLastStep ? finishAndLeave : onContinue}
         style={isWide ? { width: SIDE_COLUMN_WIDTH * scale } : styles.fill}
       />
     </View>

@@ -34,7 +34,7 @@ export function LessonPlayer({ lessonId }: { readonly lessonId: LessonId }): Rea
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const progress = useLessonProgress(lessonId);
-  const { chooseOption, openStep, restartLesson } = useLessonActions(lessonId);
+  const { chooseOption, openStep, finishLesson, restartLesson } = useLessonActions(lessonId);
   const step = STEP_KEYS[progress.step];
   const session = useLessonSession(lessonId, step);
   const controller = useSimulationController();
@@ -54,7 +54,14 @@ export function LessonPlayer({ lessonId }: { readonly lessonId: LessonId }): Rea
               {t('lessons.stepCounter', { number: progress.step + 1, total: LESSON_STEPS.length })}
             </Text>
           }
-          footer={<LessonFooter step={step} canContinue={choiceIndex !== null} onContinue={() => openStep(nextStep)} />}
+          footer={
+            <LessonFooter
+              step={step}
+              canContinue={choiceIndex !== null}
+              onContinue={() => openStep(nextStep)}
+              onFinish={finishLesson}
+            />
+          }
         >
           <StepBar progress={progress} onSelect={openStep} />
           <LessonLayout
@@ -66,7 +73,12 @@ export function LessonPlayer({ lessonId }: { readonly lessonId: LessonId }): Rea
             {step === 'watch' && <Captions />}
             {step === 'compare' && <LessonGraph />}
             {step === 'explain' && (
-              <Explanation lessonId={lessonId} choiceIndex={choiceIndex} onRestart={restartLesson} />
+              <Explanation
+                lessonId={lessonId}
+                choiceIndex={choiceIndex}
+                onFinish={finishLesson}
+                onRestart={restartLesson}
+              />
             )}
           </LessonLayout>
         </Screen>

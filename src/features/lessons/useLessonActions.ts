@@ -5,8 +5,9 @@ import { useProgressActions } from '../../state/progressStore';
 
 export interface LessonActions {
   readonly chooseOption: (optionIndex: number) => void;
-  /** Opening Explain completes the lesson, so that every way of leaving it counts. */
   readonly openStep: (step: LessonStep) => void;
+  /** For each button that moves on from Explain. Leaving with Back keeps the lesson in progress. */
+  readonly finishLesson: () => void;
   readonly restartLesson: () => void;
 }
 
@@ -18,9 +19,10 @@ export function useLessonActions(lessonId: LessonId): LessonActions {
       updateProgress(lessonId, (progress) =>
         choosePrediction(progress, optionIndex, optionIndex === correctOptionIndex),
       ),
-    openStep: (step) => {
+    openStep: (step) => updateProgress(lessonId, (progress) => goToStep(progress, step)),
+    finishLesson: () => {
       const timestamp = new Date().toISOString();
-      updateProgress(lessonId, (progress) => completeLesson(goToStep(progress, step), timestamp));
+      updateProgress(lessonId, (progress) => completeLesson(progress, timestamp));
     },
     restartLesson: () => updateProgress(lessonId, restartLesson),
   };

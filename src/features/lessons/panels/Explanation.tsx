@@ -15,10 +15,11 @@ import { Evidence } from './Evidence';
 interface ExplanationProps {
   readonly lessonId: LessonId;
   readonly choiceIndex: number | null;
+  readonly onFinish: () => void;
   readonly onRestart: () => void;
 }
 
-export function Explanation({ lessonId, choiceIndex, onRestart }: ExplanationProps): ReactElement {
+export function Explanation({ lessonId, choiceIndex, onFinish, onRestart }: ExplanationProps): ReactElement {
   const { t } = useTranslation();
   const { lesson, text } = useLesson();
   const samples = useReadout((readouts) => (readouts.isFinished ? readouts.samples : null));
@@ -51,10 +52,21 @@ export function Explanation({ lessonId, choiceIndex, onRestart }: ExplanationPro
         <Button
           label={t('lessons.next', { title: t(`home.lessonTitles.${nextLessonId}`) })}
           trailingIcon={ChevronRight}
-          onPress={() => router.replace(`/lessons/${nextLessonId}`)}
+          onPress={() => {
+            onFinish();
+            router.replace(`/lessons/${nextLessonId}`);
+          }}
         />
       )}
-      <Button label={t('lessons.restart')} variant="plain" icon={RotateCcw} onPress={onRestart} />
+      <Button
+        label={t('lessons.restart')}
+        variant="plain"
+        icon={RotateCcw}
+        onPress={() => {
+          onFinish();
+          onRestart();
+        }}
+      />
     </>
   );
 }
