@@ -34,7 +34,7 @@ test('"Try it" repeats its text in the Lab, and starts with its own arrow scale'
   await expect(page.getByTestId('highlighted-term')).toBeHidden();
 });
 
-test('Term Detail and back keeps the water and the probes', async ({ page }) => {
+test('Term Detail and back keeps the water, the probes and the keyboard focus', async ({ page }) => {
   const readState = () =>
     Promise.all(
       ['step-count', 'probe-position', 'probe-pressure', 'probe-speed'].map((testId) =>
@@ -58,18 +58,32 @@ test('Term Detail and back keeps the water and the probes', async ({ page }) => 
   await expect(getButton(page, 'Play')).toBeVisible();
   expect(await readState()).toEqual(expectedState);
 
+  await expect(page).toHaveTitle('Lab · Fluid Lab');
+  await page.keyboard.press('Tab');
+  for (let visitCount = 0; visitCount < 2; visitCount++) {
+    await expect(getButton(page, 'Viscosity term')).toBeFocused();
+    await page.keyboard.press('Space');
+    await expect(getHeading(page, 'Viscosity')).toBeVisible();
+    await page.goBack();
+  }
+
   await getButton(page, 'Step').click();
   await expect.poll(() => readNumber(page, 'step-count')).toBe(stepCount + 1);
   expect(await readNumber(page, 'probe-speed')).toBeGreaterThan(speed);
 });
 
-test('the equation on Home opens all six pages', async ({ page }) => {
+test('the equation on Home opens all six pages with their tab titles, and Back restores the focus', async ({
+  page,
+}) => {
   await page.goto('/');
   for (const name of ['Time change', 'Advection', 'Pressure', 'Viscosity', 'Gravity', 'Divergence']) {
     await getButton(page, `${name} term`).click();
     await expect(getHeading(page, name)).toBeVisible();
     await expect(page.getByRole('img', { name: /\w/ })).toBeVisible();
     await expect(getButton(page, 'Try it')).toBeInViewport();
+    await expect(page).toHaveTitle(`${name} · Fluid Lab`);
     await getButton(page, 'Back').click();
+    await expect(page).toHaveTitle('Fluid Lab');
+    await expect(getButton(page, `${name} term`)).toBeFocused();
   }
 });

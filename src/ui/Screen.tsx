@@ -8,6 +8,7 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 import { colors, spacing } from './theme';
 import { useToastAnchor, useToastHeight } from './toast';
+import { useBrowserPage } from './useBrowserPage';
 import { useLayout } from './useLayout';
 
 export function navigateBack(): void {
@@ -49,10 +50,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: maxWidth * useLayout().scale }];
   const [footerHeight, setFooterHeight] = useState(0);
+  const rootRef = useBrowserPage(title);
   const toastHeight = useToastHeight();
   useToastAnchor('bottom', insets.bottom + footerHeight + spacing.sm);
   return (
     <View
+      ref={rootRef}
       role="main"
       style={[
         styles.screen,

@@ -25,5 +25,6 @@ export { showToast, ToastHost, useToastAnchor } from './toast';
 export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
 export { getFontFamily, useAppFonts } from './typefaces';
+export { useBrowserPage } from './useBrowserPage';
 export { useLayout } from './useLayout';
 export { useNumberInput } from './useNumberInput';

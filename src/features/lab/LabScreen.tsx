@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { registerOpenLab } from '../../state/labStore';
-import { colors, spacing, useLayout } from '../../ui';
+import { colors, spacing, useBrowserPage, useLayout } from '../../ui';
 import { InstrumentOverlay } from '../instruments/InstrumentOverlay';
 import { connectRecorder } from '../instruments/recording/connectRecorder';
 import { ControllerContext } from '../simulation/controllerContext';
@@ -30,6 +30,7 @@ export function LabScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const controller = useSimulationController();
+  const rootRef = useBrowserPage(t('lab.title'));
   const sideColumnRef = useRef<SideColumnHandle>(null);
   const hasSideColumn = useLabLayout().sideColumnWidth > 0;
   const [screenHeight, setScreenHeight] = useState(useLayout().height);
@@ -41,6 +42,7 @@ export function LabScreen(): ReactElement {
     <ControllerContext value={controller}>
       <ArrowScaleProvider>
         <View
+          ref={rootRef}
           role="main"
           aria-label={t('lab.title')}
           style={styles.screen}

@@ -1,5 +1,6 @@
 export const shell = {
   appName: 'Fluid Lab',
+  tabTitle: '{{title}} · {{appName}}',
   goHome: 'Go to Home',
   retry: 'Try again',
   writeFailure: "Couldn't save — try again",

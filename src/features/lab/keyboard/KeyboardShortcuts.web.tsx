@@ -1,19 +1,30 @@
 import { useFocusEffect } from 'expo-router';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from '../../../i18n';
 import { IconButton, useLayout } from '../../../ui';
 import { useController } from '../../simulation/controllerContext';
 import { createKeyBindings, type KeyBindings } from './keyBindings';
 import { ShortcutsDialog } from './ShortcutsDialog';
 
-/** Returns a function that removes the listeners. */
-function listenForKeys(bindings: KeyBindings): () => void {
-  // A control that was clicked keeps the focus, but only one that was reached with Tab takes Space and the arrow keys.
-  let isTabNavigation = false;
+/** True from a press of Tab to the next pointer press, also while another screen covers the Lab. */
+function useTabNavigationRef(): RefObject<boolean> {
+  const isTabNavigationRef = useRef(false);
+  useEffect(() => {
+    const abortController = new AbortController();
+    const options = { capture: true, signal: abortController.signal };
+    document.addEventListener('keydown', ({ key }) => (isTabNavigationRef.current ||= key === 'Tab'), options);
+    document.addEventListener('pointerdown', () => (isTabNavigationRef.current = false), options);
+    return () => abortController.abort();
+  }, []);
+  return isTabNavigationRef;
+}
 
+/** Returns a function that removes the listener. */
+function listenForKeys(bindings: KeyBindings, isTabNavigationRef: RefObject<boolean>): () => void {
   function handleKeyDown(event: KeyboardEvent): void {
-    if (event.key === 'Tab') isTabNavigation = true;
+    // A control that was clicked keeps the focus, but only one that was reached with Tab takes Space and the arrow keys.
+    const isTabNavigation = isTabNavigationRef.current;
     const binding = bindings[event.key.toLowerCase()];
     const target = event.target as HTMLElement;
     if (!binding || event.ctrlKey || event.metaKey || event.altKey) return;
@@ -27,11 +38,8 @@ function listenForKeys(bindings: KeyBindings): () => void {
     if (binding.isRepeatable || !event.repeat) binding.runCommand();
   }
 
-  const abortController = new AbortController();
-  const options = { capture: true, signal: abortController.signal };
-  document.addEventListener('keydown', handleKeyDown, options);
-  document.addEventListener('pointerdown', () => (isTabNavigation = false), options);
-  return () => abortController.abort();
+  document.addEventListener('keydown', handleKeyDown, { capture: true });
+  return () => document.removeEventListener('keydown', handleKeyDown, { capture: true });
 }
 
 /** Handles the Lab's keys while it has focus. The wide layout also gets a button that lists them. */
@@ -40,8 +48,16 @@ export function KeyboardShortcuts(): ReactElement {
   const { isWide } = useLayout();
   const controller = useController();
   const [isListOpen, setIsListOpen] = useState(false);
+  const isTabNavigationRef = useTabNavigationRef();
   useFocusEffect(
-    useCallback(() => listenForKeys(createKeyBindings(controller, () => setIsListOpen(true))), [controller]),
+    useCallback(
+      () =>
+        listenForKeys(
+          createKeyBindings(controller, () => setIsListOpen(true)),
+          isTabNavigationRef,
+        ),
+      [controller, isTabNavigationRef],
+    ),
   );
   return (
     <>
