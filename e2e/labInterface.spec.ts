@@ -110,3 +110,14 @@ test('at every size the panel leaves the tank free, and controls fit and measure
     }).toPass({ timeout: 60_000 });
   }
 });
+
+test('at 320 × 568 with every overlay, each panel leaves the tank 150 points', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openLab(page, { scene: 'still', colorMode: 'speed', showVel: true, showPress: true, termField: 'gravity' });
+  await pauseSimulation(page);
+  for (const name of ['Add probe', 'Instruments', 'Controls']) {
+    await getButton(page, name).click();
+    await expect(page.getByTestId('probe-A')).toBeVisible();
+    expect((await page.getByTestId('tank-frame').boundingBox()).height, name).toBeGreaterThan(150);
+  }
+});

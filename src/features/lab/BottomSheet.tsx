@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clampNumber } from '../../model/vector';
 import { setDrawerOpen, useLabStore } from '../../state/labStore';
 import { colors, FormScrollView, radii, spacing, useLayout } from '../../ui';
 import { InstrumentPanel } from '../instruments/InstrumentPanel';
@@ -18,7 +19,11 @@ import { useLabLayout } from './useLabLayout';
 const MAX_PANEL_SHARE = 0.425;
 const MAX_DRAWER_SHARE = 0.47;
 const MAX_INSTRUMENT_SHARE = 0.39;
+/** The content keeps this share even where large text leaves the tank less than MIN_TANK_HEIGHT. */
+const MIN_CONTENT_SHARE = 0.3;
+/** Points. */
 const MAX_CONTENT_WIDTH = 620;
+const MIN_TANK_HEIGHT = 156;
 
 interface BottomSheetProps {
   /** The screen's laid-out height. A browser's window height would shrink while the on-screen keyboard is open. */
@@ -27,13 +32,18 @@ interface BottomSheetProps {
 
 /** The narrow layout: the tools, the drawer, the instruments or the live values, and the playback bar. */
 export function BottomSheet({ screenHeight }: BottomSheetProps): ReactElement {
-  const { fontScale } = useLayout();
+  const { fontScale, controlSize } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const tankTop = useControl(({ frames }) => frames[0]?.y ?? 0);
+  const playbackHeight = controlSize + 2 * spacing.sm + bottom;
+  const freeHeight = screenHeight - tankTop - MIN_TANK_HEIGHT - spacing.xs - playbackHeight;
+  const getMaxHeight = (maxShare: number, tabsHeight = 0): number =>
+    clampNumber(freeHeight - tabsHeight, MIN_CONTENT_SHARE * screenHeight, maxShare * screenHeight);
   // The height is fixed, so that a changing reading never moves the tank.
   const panelHeight = Math.min(
     useLabLayout().panel.sheetHeight * Math.max(1, fontScale),
-    MAX_PANEL_SHARE * screenHeight,
+    getMaxHeight(MAX_PANEL_SHARE),
   );
-  const { bottom } = useSafeAreaInsets();
   const { controls } = useController();
   const isDrawerOpen = useLabStore((state) => state.isDrawerOpen);
   const instrumentTab = useInstrumentStore(({ isOpen, tab }) => (isOpen ? tab : null));
@@ -52,7 +62,7 @@ export function BottomSheet({ screenHeight }: BottomSheetProps): ReactElement {
       <View style={[styles.sheet, { paddingBottom: bottom }]}>
         {isDrawerOpen && (
           <FormScrollView
-            style={[styles.scrollArea, { maxHeight: MAX_DRAWER_SHARE * screenHeight }]}
+            style={[styles.scrollArea, { maxHeight: getMaxHeight(MAX_DRAWER_SHARE) }]}
             contentContainerStyle={styles.content}
           >
             <Controls />
@@ -62,7 +72,7 @@ export function BottomSheet({ screenHeight }: BottomSheetProps): ReactElement {
           <>
             <FormScrollView
               key={instrumentTab}
-              style={[styles.scrollArea, { maxHeight: MAX_INSTRUMENT_SHARE * screenHeight }]}
+              style={[styles.scrollArea, { maxHeight: getMaxHeight(MAX_INSTRUMENT_SHARE, controlSize - spacing.sm) }]}
               contentContainerStyle={styles.content}
             >
               <InstrumentPanel />

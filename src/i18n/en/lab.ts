@@ -31,7 +31,7 @@ export const lab = {
   },
   tilt: { label: 'Tilt', unavailable: 'Motion sensor unavailable' },
   status: { step: 'step', reynolds: 'Re', atRest: 'at rest', realTimeFactor: '{{factor}}× real time' },
-  fieldArrows: { velocity: 'Velocity', scale: '1 floor square = {{value}} {{unit}}' },
+  fieldArrows: { velocity: 'Velocity', all: 'Arrows', scale: '1 floor square = {{values}}', or: ' or ' },
   tools: { label: 'Tool', orbit: 'Orbit', stir: 'Stir', pour: 'Pour' },
   hints: {
     orbit: 'Drag to turn. Tap the water to measure it.',
