@@ -8,9 +8,10 @@ const MAX_PLAIN_MAGNITUDE = 1e5;
 /** Constructing a formatter costs far more than using one, and readouts format at 10 Hz. */
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
-function formatNumber(value: number, options: Intl.NumberFormatOptions): string {
+/** `formatName` identifies `options` in the cache. */
+function formatNumber(value: number, formatName: string, options: Intl.NumberFormatOptions): string {
   if (!Number.isFinite(value)) return '–';
-  const cacheKey = i18n.language + JSON.stringify(options);
+  const cacheKey = `${i18n.language} ${formatName}`;
   const numberFormat = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(i18n.language, options);
   numberFormats.set(cacheKey, numberFormat);
   // Adding 0 turns −0 into 0.
@@ -20,7 +21,7 @@ function formatNumber(value: number, options: Intl.NumberFormatOptions): string 
 /** `2,940` or `9.81`. A value that rounds to zero has no sign. */
 export function formatFixed(value: number, decimalCount: number): string {
   const options = { minimumFractionDigits: decimalCount, maximumFractionDigits: decimalCount };
-  return formatNumber(Number(value.toFixed(decimalCount)), options);
+  return formatNumber(Number(value.toFixed(decimalCount)), `fixed ${decimalCount}`, options);
 }
 
 /** `3.12 × 10⁶`. */
@@ -44,18 +45,21 @@ export function formatSignificant(value: number, { digitCount = 3, noiseFloor = 
 
 /** A round number without trailing zeros, for axes and legends: `0.5`, `20`, `6,000`. */
 export function formatRound(value: number, digitCount = 3): string {
-  return formatNumber(Number(value.toPrecision(digitCount)), { maximumFractionDigits: 10 });
+  return formatNumber(Number(value.toPrecision(digitCount)), 'round', { maximumFractionDigits: 10 });
 }
 
 /** `6000` or `0.25`, for a text input: `parseNumber` would read a group separator as the decimal one. */
 export function formatEditable(value: number): string {
-  return formatNumber(value, { useGrouping: false, maximumSignificantDigits: 6 });
+  return formatNumber(value, 'editable', { useGrouping: false, maximumSignificantDigits: 6 });
 }
 
 /** `76%` for a `fraction` of 0.76. */
 export function formatPercent(fraction: number, decimalCount = 0): string {
   const options = { minimumFractionDigits: decimalCount, maximumFractionDigits: decimalCount };
-  return formatNumber(Number(fraction.toFixed(decimalCount + 2)), { ...options, style: 'percent' });
+  return formatNumber(Number(fraction.toFixed(decimalCount + 2)), `percent ${decimalCount}`, {
+    ...options,
+    style: 'percent',
+  });
 }
 
 /** `timestamp` is ISO 8601. */

@@ -3,6 +3,8 @@ import { G, Path } from 'react-native-svg';
 import type { ViewPoint } from '../model/projection';
 import { colors } from './theme';
 
+const DASH_PATTERN = [4, 8];
+
 interface ArrowProps {
   readonly from: ViewPoint;
   readonly to: ViewPoint;
@@ -14,6 +16,11 @@ interface ArrowProps {
   readonly isTruncated?: boolean;
   readonly opacity?: number;
   readonly testID?: string;
+}
+
+/** Rounds to 0.01 points: 17 digits are slow to format and to parse. */
+function formatPoint(x: number, y: number): string {
+  return `${Math.round(100 * x) / 100} ${Math.round(100 * y) / 100}`;
 }
 
 /** A child of `Svg`. An arrow shorter than one point is not drawn. */
@@ -31,19 +38,22 @@ export function Arrow({
   if (!(length >= 1)) return null;
   const angle = Math.atan2(to.y - from.y, to.x - from.x);
   const headLength = Math.min(3 + 2 * strokeWidth, 0.6 * length);
-  const getHeadCorner = (offset: number): string =>
-    `${to.x - headLength * Math.cos(angle + offset)} ${to.y - headLength * Math.sin(angle + offset)}`;
-  const shaft = `M${from.x} ${from.y}L${to.x} ${to.y}`;
-  const path = isTruncated ? shaft : `${shaft}M${getHeadCorner(0.55)}L${to.x} ${to.y}L${getHeadCorner(-0.55)}`;
+  const formatHeadCorner = (offset: number): string =>
+    formatPoint(to.x - headLength * Math.cos(angle + offset), to.y - headLength * Math.sin(angle + offset));
+  const tip = formatPoint(to.x, to.y);
+  const shaft = `M${formatPoint(from.x, from.y)}L${tip}`;
+  const path = isTruncated ? shaft : `${shaft}M${formatHeadCorner(0.55)}L${tip}L${formatHeadCorner(-0.55)}`;
+  const strokeProps = {
+    fill: 'none',
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+    opacity,
+    strokeDasharray: isTruncated ? DASH_PATTERN : undefined,
+  } as const;
+  if (!isOutlined) return <Path {...strokeProps} d={path} stroke={color} strokeWidth={strokeWidth} testID={testID} />;
   return (
-    <G
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      opacity={opacity}
-      strokeDasharray={isTruncated ? [4, 8] : undefined}
-    >
-      {isOutlined && <Path d={path} stroke={colors.overlay} strokeWidth={strokeWidth + 3} />}
+    <G {...strokeProps}>
+      <Path d={path} stroke={colors.overlay} strokeWidth={strokeWidth + 3} />
       <Path d={path} stroke={color} strokeWidth={strokeWidth} testID={testID} />
     </G>
   );

@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../i18n';
 import { TERM_KEYS, type TermKey } from '../model/measurements';
@@ -22,6 +22,52 @@ interface EquationProps {
   readonly maxSize?: number;
 }
 
+interface TermButtonProps extends Pick<EquationProps, 'onPressTerm'> {
+  readonly term: TermKey;
+}
+
+/** Lies over the symbol. As its content, the glyphs would count as a label that differs from the name. */
+const TermButton = memo(function TermButton({ term, onPressTerm }: TermButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('common.termButton', { name: t(`common.terms.${term}`) })}
+      onPress={() => onPressTerm(term)}
+      style={[StyleSheet.absoluteFill, styles.rounded]}
+      activeStyle={{ backgroundColor: applyOpacity(termColors[term], 0.22) }}
+    />
+  );
+});
+
+interface EquationTermProps extends TermButtonProps {
+  readonly size: number;
+  readonly isHighlighted: boolean;
+}
+
+const EquationTerm = memo(function EquationTerm({
+  term,
+  size,
+  isHighlighted,
+  onPressTerm,
+}: EquationTermProps): ReactElement {
+  return (
+    <>
+      {OPERATORS[term] !== undefined && <MathText size={size}>{OPERATORS[term]}</MathText>}
+      <View
+        style={[
+          styles.term,
+          styles.rounded,
+          { minHeight: Math.max(MIN_TOUCH_SIZE, 2.6 * size), paddingHorizontal: 0.18 * size },
+          isHighlighted && { backgroundColor: applyOpacity(termColors[term], 0.15) },
+        ]}
+      >
+        <TermSymbol term={term} size={size} />
+        <TermButton term={term} onPressTerm={onPressTerm} />
+      </View>
+    </>
+  );
+});
+
 /** The momentum equation. Each term is a button named "<name> term". */
 export function Equation({ onPressTerm, highlightedTerms = [], maxSize = 22 }: EquationProps): ReactElement {
   const { t } = useTranslation();
@@ -37,25 +83,13 @@ export function Equation({ onPressTerm, highlightedTerms = [], maxSize = 22 }: E
       onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
     >
       {TERM_KEYS.map((term) => (
-        <Fragment key={term}>
-          {OPERATORS[term] !== undefined && <MathText size={size}>{OPERATORS[term]}</MathText>}
-          <View
-            style={[styles.term, { minHeight: Math.max(MIN_TOUCH_SIZE, 2.6 * size), paddingHorizontal: 0.18 * size }]}
-          >
-            <TermSymbol term={term} size={size} />
-            {/* The symbol is not the button's content: its glyphs would count as a label that differs from the name. */}
-            <Touchable
-              aria-label={t('common.termButton', { name: t(`common.terms.${term}`) })}
-              onPress={() => onPressTerm(term)}
-              style={[
-                StyleSheet.absoluteFill,
-                styles.button,
-                highlightedTerms.includes(term) && { backgroundColor: applyOpacity(termColors[term], 0.15) },
-              ]}
-              activeStyle={{ backgroundColor: applyOpacity(termColors[term], 0.28) }}
-            />
-          </View>
-        </Fragment>
+        <EquationTerm
+          key={term}
+          term={term}
+          size={size}
+          isHighlighted={highlightedTerms.includes(term)}
+          onPressTerm={onPressTerm}
+        />
       ))}
     </View>
   );
@@ -64,5 +98,5 @@ export function Equation({ onPressTerm, highlightedTerms = [], maxSize = 22 }: E
 const styles = StyleSheet.create({
   equation: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   term: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  button: { borderRadius: radii.sm },
+  rounded: { borderRadius: radii.sm },
 });

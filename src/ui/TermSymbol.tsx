@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { colors, fonts, termColors } from './theme';
 
@@ -23,7 +23,7 @@ interface MathTextProps {
 }
 
 /** Sets Latin and lowercase Greek letters in math italic, ² raised, and everything else upright. */
-export function MathText({ children, size, color = colors.text }: MathTextProps): ReactElement {
+export const MathText = memo(function MathText({ children, size, color = colors.text }: MathTextProps): ReactElement {
   const runs = children.replaceAll('·', '⋅').match(/[A-Za-zα-ω]+|²|[^A-Za-zα-ω²]+/g) ?? [];
   return (
     <View style={styles.runs}>
@@ -42,7 +42,7 @@ export function MathText({ children, size, color = colors.text }: MathTextProps)
       })}
     </View>
   );
-}
+});
 
 interface FractionProps extends Omit<MathTextProps, 'children'> {
   readonly numerator: string;
@@ -70,7 +70,7 @@ interface TermSymbolProps {
 }
 
 /** Hidden from screen readers: name the term beside it. */
-export function TermSymbol({ term, size = 20 }: TermSymbolProps): ReactElement {
+export const TermSymbol = memo(function TermSymbol({ term, size = 20 }: TermSymbolProps): ReactElement {
   const props = { size, color: termColors[term] };
   return (
     <View aria-hidden style={styles.symbol}>
@@ -85,7 +85,7 @@ export function TermSymbol({ term, size = 20 }: TermSymbolProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   runs: { flexDirection: 'row', alignItems: 'flex-start' },

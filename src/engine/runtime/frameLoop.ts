@@ -7,6 +7,7 @@ import type { Engine, RuntimeHost } from './runtimeTypes';
 
 export interface FrameLoopHost extends RuntimeHost, LoaderListener {
   onReady(gridSize: GridSize): void;
+  onFrameStart(): void;
   /** The loop has stopped. `error` is a ContextLostError when a new context may help. */
   onFailure(error: unknown): void;
 }
@@ -83,6 +84,7 @@ export class FrameLoop {
   private runFrame(): void {
     this.isInFrame = true;
     try {
+      this.host.onFrameStart();
       if (!this.runtime) this.continueLoading();
       else if (!this.runtime.runFrame()) return;
       this.requestFrame();

@@ -1,15 +1,22 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Text, type TextProps } from '../../ui';
 import { useReadout } from '../simulation/controllerContext';
-import type { SimulationReadouts } from '../simulation/controllerTypes';
+import { memoizeByMeasurement, type MeasurementSelector } from './memoizeByMeasurement';
 
-type ReadoutProps = TextProps & { readonly selectText: (readouts: SimulationReadouts) => string };
+interface ReadoutProps {
+  readonly selectText: MeasurementSelector<string>;
+}
 
-/** A measured value that re-renders alone, and only when its text changes. */
-export function Readout({ selectText, ...props }: ReadoutProps): ReactElement {
+/** Apart from `Text`, so that an update resolves no styles. */
+function ReadoutString({ selectText }: ReadoutProps): string {
+  return useReadout(useMemo(() => memoizeByMeasurement(selectText), [selectText]));
+}
+
+/** A measured value whose string re-renders alone, and only when it changes. */
+export function Readout({ selectText, ...props }: ReadoutProps & TextProps): ReactElement {
   return (
     <Text isNumeric {...props}>
-      {useReadout(selectText)}
+      <ReadoutString selectText={selectText} />
     </Text>
   );
 }

@@ -16,7 +16,7 @@ export interface LoopConnection {
 
 /** Creates a frame loop that follows the controller's controls and fills its readouts. */
 export function connectFrameLoop(
-  { controls, readouts, timeline, input, resetExperiment }: SimulationController,
+  { controls, readouts, delayedReadouts, timeline, input, resetExperiment }: SimulationController,
   createEngine: (gridSize: GridSize) => Engine,
   clock: Clock,
   listener: LoopListener,
@@ -28,6 +28,7 @@ export function connectFrameLoop(
     onCompileProgress: (compileProgress) =>
       readouts.setState({ ...EMPTY_READOUTS, status: 'compiling', compileProgress, gridSize: null }),
     onReady: (gridSize) => readouts.setState({ status: 'running', gridSize }),
+    onFrameStart: delayedReadouts.advanceFrame,
     onReadouts: (published) => readouts.setState(published),
     onTimelineStatus: (status) => timeline.setState(status),
     onSettingsReplayed: ({ parameters, roll }) => {

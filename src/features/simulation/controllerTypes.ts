@@ -15,6 +15,7 @@ import type { Measurements } from '../../model/measurements';
 import type { GridSize, PhysicsParameters } from '../../model/physics';
 import type { ViewRectangle } from '../../model/projection';
 import type { Vec3 } from '../../model/vector';
+import type { DelayedReadouts } from './delayedReadouts';
 import type { InputState } from './input/inputState';
 import type { PointerHandler } from './input/pointerHandler';
 
@@ -63,6 +64,7 @@ export interface Feedback {
 export interface SimulationController {
   readonly controls: StoreApi<SimulationControls>;
   readonly readouts: StoreApi<SimulationReadouts>;
+  readonly delayedReadouts: DelayedReadouts;
   readonly timeline: StoreApi<SimulationTimeline>;
   /** Starts `experiment` at t = 0. Keeps every other control, including `isPlaying` and the probes. */
   readonly loadExperiment: (experiment: Experiment) => void;

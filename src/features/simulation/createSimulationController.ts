@@ -10,6 +10,7 @@ import type {
   SimulationReadouts,
   SimulationTimeline,
 } from './controllerTypes';
+import { createDelayedReadouts } from './delayedReadouts';
 import { InputState } from './input/inputState';
 import { PointerHandler } from './input/pointerHandler';
 import { createPlaybackActions } from './playbackActions';
@@ -67,6 +68,7 @@ export function createSimulationController(clock: Clock, { playTick, showNotice 
   const state = { controls, readouts, timeline, input };
   const controller: Omit<SimulationController, 'pointer'> = {
     ...state,
+    delayedReadouts: createDelayedReadouts(state),
     ...createPlaybackActions(state, feedback),
     ...createViewActions(controls),
     ...createProbeActions(state, feedback),

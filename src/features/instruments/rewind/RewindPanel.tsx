@@ -28,7 +28,7 @@ export function RewindPanel(): ReactElement {
   const nudge = { time: formatRound(NUDGE_TIME) };
   return (
     <View style={styles.panel}>
-      {probeId !== null && <ProbeHeader probeId={probeId} hasReading />}
+      {probeId !== null && <ProbeHeader probeId={probeId} />}
       <View style={styles.row}>
         <Text testID="rewind-start" variant="caption" color={colors.muted} isNumeric>
           {formatTime(startTime)}

@@ -1,17 +1,19 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
-import { getAcceleration } from '../../../model/balance';
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { getAcceleration, type ArrowKey } from '../../../model/balance';
 import type { TermKey } from '../../../model/measurements';
 import { computeLength } from '../../../model/vector';
 import { useLabStore } from '../../../state/labStore';
 import { useReadout } from '../../simulation/controllerContext';
+import { memoizeByMeasurement, type MeasurementSelector } from '../memoizeByMeasurement';
 import { ARROW_KEYS, MIN_ARROW_SCALE, updateArrowScale } from './arrowGeometry';
 import { selectVisibleReadings } from './probeSelectors';
 
-const ArrowScaleContext = createContext(MIN_ARROW_SCALE);
+/** A selector, so that each delayed part gets the scale of the measurement that it shows. */
+const ScaleSelectorContext = createContext<MeasurementSelector<number>>(() => MIN_ARROW_SCALE);
 
 /** The magnitude of the reference arrow, in m/s². */
 export function useArrowScale(): number {
-  return use(ArrowScaleContext);
+  return useReadout(use(ScaleSelectorContext));
 }
 
 /** The highlighted term, if it has an arrow. */
@@ -19,20 +21,25 @@ export function useHighlightedArrow(): TermKey | null {
   return useLabStore(({ highlightedTerm }) => (highlightedTerm === 'divergence' ? null : highlightedTerm));
 }
 
-/** Provides one scale for the arrows and bars of all probes. It fits the highlighted term, or else the largest. */
-export function ArrowScaleProvider({ children }: { readonly children: ReactNode }): ReactElement {
-  const highlightedKey = useHighlightedArrow();
-  const [previous, setPrevious] = useState({ scale: MIN_ARROW_SCALE, highlightedKey });
-  const keys = highlightedKey ? [highlightedKey] : ARROW_KEYS;
-  const scale = useReadout((readouts) => {
+function createScaleSelector(keys: readonly ArrowKey[]): MeasurementSelector<number> {
+  let scale = MIN_ARROW_SCALE;
+  return memoizeByMeasurement((readouts) => {
     const magnitudes = selectVisibleReadings(readouts).flatMap((reading) =>
       keys.map((key) => computeLength(getAcceleration(reading, key))),
     );
-    // The hysteresis restarts with each run and each highlight, so that a preset always opens at the same scale.
-    const isRestart = !readouts.measurements[0]?.stepCount || highlightedKey !== previous.highlightedKey;
-    const startScale = isRestart ? MIN_ARROW_SCALE : previous.scale;
-    return magnitudes.length > 0 ? updateArrowScale(startScale, Math.max(...magnitudes)) : startScale;
+    // The hysteresis restarts with each run, so that a preset always opens at the same scale.
+    if (!readouts.measurements[0]?.stepCount) scale = MIN_ARROW_SCALE;
+    if (magnitudes.length > 0) scale = updateArrowScale(scale, Math.max(...magnitudes));
+    return scale;
   });
-  if (scale !== previous.scale || highlightedKey !== previous.highlightedKey) setPrevious({ scale, highlightedKey });
-  return <ArrowScaleContext value={scale}>{children}</ArrowScaleContext>;
+}
+
+/** Provides one scale for the arrows and bars of all probes. It fits the highlighted term, or else the largest. */
+export function ArrowScaleProvider({ children }: { readonly children: ReactNode }): ReactElement {
+  const highlightedKey = useHighlightedArrow();
+  const selectScale = useMemo(
+    () => createScaleSelector(highlightedKey ? [highlightedKey] : ARROW_KEYS),
+    [highlightedKey],
+  );
+  return <ScaleSelectorContext value={selectScale}>{children}</ScaleSelectorContext>;
 }

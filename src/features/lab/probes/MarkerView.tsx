@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { useTranslation } from '../../../i18n';
@@ -7,7 +7,7 @@ import type { ViewPoint, ViewRectangle } from '../../../model/projection';
 import { clampNumber } from '../../../model/vector';
 import { applyOpacity, Arrow, colors, MathText, radii, termColors, Text, useLayout } from '../../../ui';
 import { MAX_SCALE_SHARE, type TermArrow } from './arrowGeometry';
-import { ARROW_LABELS, layOutMarker } from './markerLayout';
+import { ARROW_LABELS, layOutArrows, layOutLabels } from './markerLayout';
 
 interface MarkerViewProps {
   readonly point: ViewPoint;
@@ -28,6 +28,43 @@ interface MarkerViewProps {
   readonly highlightedKey?: ArrowKey | null;
 }
 
+function getSquare(x: number, y: number, halfSize: number): ViewStyle {
+  return { left: x - halfSize, top: y - halfSize, width: 2 * halfSize, height: 2 * halfSize };
+}
+
+interface ArrowSymbolProps {
+  readonly arrowKey: ArrowKey;
+  readonly size: number;
+}
+
+const ArrowSymbol = memo(function ArrowSymbol({ arrowKey, size }: ArrowSymbolProps): ReactElement {
+  const { t } = useTranslation();
+  return arrowKey === 'stir' ? (
+    <Text variant="caption" isBold color={termColors.stir} maxFontScale={1}>
+      {t('common.terms.stir')}
+    </Text>
+  ) : (
+    <MathText size={size} color={termColors[arrowKey]}>
+      {ARROW_LABELS[arrowKey].text}
+    </MathText>
+  );
+});
+
+type DiscProps = ViewPoint & Required<Pick<MarkerViewProps, 'radius' | 'letter' | 'isSelected'>>;
+
+const Disc = memo(function Disc({ x, y, radius, letter, isSelected }: DiscProps): ReactElement {
+  return (
+    <View
+      testID={`probe-${letter}`}
+      style={[styles.centered, styles.marker, isSelected && styles.selected, getSquare(x, y, radius)]}
+    >
+      <Text variant="caption" isBold color={isSelected ? colors.background : colors.text} maxFontScale={1}>
+        {letter}
+      </Text>
+    </View>
+  );
+});
+
 /** A lettered disc with one labelled arrow per term, positioned absolutely in its parent. */
 export function MarkerView({
   point: { x, y },
@@ -42,7 +79,6 @@ export function MarkerView({
   isSecondary = false,
   highlightedKey,
 }: MarkerViewProps): ReactElement {
-  const { t } = useTranslation();
   const { scale } = useLayout();
   // Perspective lengthens an arrow by a few percent at the edge of the view.
   const metrics = {
@@ -53,17 +89,11 @@ export function MarkerView({
     bounds: { ...frame, x: frame.x - x, y: frame.y - y },
     markerPoints: markerPoints.map((point) => ({ x: point.x - x, y: point.y - y })),
   };
-  const arrows = layOutMarker(termArrows, metrics);
+  const arrows = layOutArrows(termArrows, metrics);
   const extent = metrics.markerRadius + metrics.maxLength + 10;
-  const getSquare = (halfSize: number): ViewStyle => ({
-    left: x - halfSize,
-    top: y - halfSize,
-    width: 2 * halfSize,
-    height: 2 * halfSize,
-  });
   return (
     <>
-      <View style={[styles.centered, getSquare(extent), { zIndex: Number(isSelected) }]}>
+      <View style={[styles.centered, getSquare(x, y, extent), { zIndex: Number(isSelected) }]}>
         <Svg width={2 * extent} height={2 * extent} viewBox={`${-extent} ${-extent} ${2 * extent} ${2 * extent}`}>
           {arrows.map(({ key, from, to, isTruncated }) => (
             <Arrow
@@ -81,7 +111,7 @@ export function MarkerView({
         </Svg>
       </View>
       {!isSecondary &&
-        arrows.map(({ key, label }) => (
+        layOutLabels(arrows, metrics).map(({ key, label }) => (
           <View
             key={key}
             style={[
@@ -90,25 +120,10 @@ export function MarkerView({
               { left: x + label.x, top: y + label.y, width: label.width, height: label.height },
             ]}
           >
-            {key === 'stir' ? (
-              <Text variant="caption" isBold color={termColors.stir} maxFontScale={1}>
-                {t('common.terms.stir')}
-              </Text>
-            ) : (
-              <MathText size={metrics.fontSize} color={termColors[key]}>
-                {ARROW_LABELS[key].text}
-              </MathText>
-            )}
+            <ArrowSymbol arrowKey={key} size={metrics.fontSize} />
           </View>
         ))}
-      <View
-        testID={`probe-${letter}`}
-        style={[styles.centered, styles.marker, isSelected && styles.selected, getSquare(metrics.markerRadius)]}
-      >
-        <Text variant="caption" isBold color={isSelected ? colors.background : colors.text} maxFontScale={1}>
-          {letter}
-        </Text>
-      </View>
+      <Disc x={x} y={y} radius={metrics.markerRadius} letter={letter} isSelected={isSelected} />
     </>
   );
 }

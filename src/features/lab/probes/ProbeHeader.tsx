@@ -8,45 +8,40 @@ import { Readout } from '../Readout';
 import { useLabLayout } from '../useLabLayout';
 import { getProbeLetter, selectReading } from './probeSelectors';
 import { formatMeasurement, formatPressure } from './probeText';
+import { ReadingView } from './ReadingView';
 
 const QUANTITIES = [
   ['speed', formatMeasurement],
   ['pressure', formatPressure],
 ] as const;
 
-interface ProbeHeaderProps {
-  readonly probeId: number;
-  readonly hasReading: boolean;
-}
-
 /** The probe selector, and the selected probe's speed and pressure. */
-export function ProbeHeader({ probeId, hasReading }: ProbeHeaderProps): ReactElement {
+export function ProbeHeader({ probeId }: { readonly probeId: number }): ReactElement {
   const { t } = useTranslation();
   const { scale, fontScale } = useLayout();
   const { selectProbe, removeProbe } = useController();
   const probes = useControl((controls) => controls.probes);
   const isCrowded = useLabLayout().panelWidth < 240 + 46 * probes.length;
   const values = (
-    <View style={[styles.values, isCrowded && styles.stacked]}>
-      {hasReading &&
-        QUANTITIES.map(([quantity, formatValue]) => (
-          <View key={quantity} style={[styles.value, { minWidth: 74 * scale }]}>
-            {!isCrowded && (
-              <Text variant="caption" color={colors.muted}>
-                {t(`lab.probe.${quantity}`)}
-              </Text>
-            )}
-            <Text testID={`probe-${quantity}`} variant="label" color={colors.muted}>
-              <Readout
-                variant={isCrowded ? 'label' : 'heading'}
-                isBold
-                selectText={(readouts) => formatValue(selectReading(readouts, probeId)?.[quantity] ?? NaN)}
-              />{' '}
-              {t(`common.units.${quantity}`)}
+    <ReadingView probeId={probeId} style={[styles.values, isCrowded && styles.stacked]}>
+      {QUANTITIES.map(([quantity, formatValue]) => (
+        <View key={quantity} style={[styles.value, { minWidth: 74 * scale }]}>
+          {!isCrowded && (
+            <Text variant="caption" color={colors.muted}>
+              {t(`lab.probe.${quantity}`)}
             </Text>
-          </View>
-        ))}
-    </View>
+          )}
+          <Text testID={`probe-${quantity}`} variant="label" color={colors.muted}>
+            <Readout
+              variant={isCrowded ? 'label' : 'heading'}
+              isBold
+              selectText={(readouts) => formatValue(selectReading(readouts, probeId)?.[quantity] ?? NaN)}
+            />{' '}
+            {t(`common.units.${quantity}`)}
+          </Text>
+        </View>
+      ))}
+    </ReadingView>
   );
   const hasLargeText = fontScale > 1.15;
   return (

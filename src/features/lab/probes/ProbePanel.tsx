@@ -8,12 +8,14 @@ import { classifyBalance } from '../../../model/balance';
 import type { TermKey } from '../../../model/measurements';
 import type { TermPageKey } from '../../../model/termPageKey';
 import { colors, Equation, radii, spacing, Text } from '../../../ui';
-import { useControl, useReadout } from '../../simulation/controllerContext';
+import { ReadoutDelayContext, useControl, useReadout } from '../../simulation/controllerContext';
+import { READOUT_DELAYS } from '../readoutDelays';
 import { useLabLayout } from '../useLabLayout';
 import { useHighlightedArrow } from './ArrowScaleProvider';
 import { ProbeFooter } from './ProbeFooter';
 import { ProbeHeader } from './ProbeHeader';
 import { selectMedium, selectReading } from './probeSelectors';
+import { ReadingView } from './ReadingView';
 import { TermTable } from './TermTable';
 
 function openTermPage(term: TermPageKey): void {
@@ -39,26 +41,32 @@ function LiveEquation({ probe }: { readonly probe: Probe }): ReactElement {
   );
 }
 
-function ProbeValues({ probe }: { readonly probe: Probe }): ReactElement {
+/** Replaces the table while the probe has no reading. */
+function MediumNotice({ probe }: { readonly probe: Probe }): ReactElement | null {
   const { t } = useTranslation();
   const medium = useReadout((readouts) => selectMedium(readouts, probe.id));
   const { panel } = useLabLayout();
-  const hasReading = medium === 'liquid';
+  if (medium === 'liquid') return null;
   return (
-    <>
-      <ProbeHeader probeId={probe.id} hasReading={hasReading} />
+    <View style={[styles.notice, { minHeight: panel.tableHeight }]}>
+      <Text variant="label" color={colors.muted} style={styles.centered}>
+        {t(`lab.probe.${medium}`)}
+      </Text>
+    </View>
+  );
+}
+
+function ProbeValues({ probe }: { readonly probe: Probe }): ReactElement {
+  return (
+    <ReadoutDelayContext value={READOUT_DELAYS.probePanel}>
+      <ProbeHeader probeId={probe.id} />
       <LiveEquation probe={probe} />
-      {hasReading ? (
+      <ReadingView probeId={probe.id}>
         <TermTable probe={probe} onPressTerm={openTermPage} />
-      ) : (
-        <View style={[styles.notice, { minHeight: panel.tableHeight }]}>
-          <Text variant="label" color={colors.muted} style={styles.centered}>
-            {t(`lab.probe.${medium}`)}
-          </Text>
-        </View>
-      )}
-      <ProbeFooter probe={probe} hasReading={hasReading} />
-    </>
+      </ReadingView>
+      <MediumNotice probe={probe} />
+      <ProbeFooter probe={probe} />
+    </ReadoutDelayContext>
   );
 }
 

@@ -2,31 +2,64 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import type { ArrowKey } from '../../../model/balance';
-import { applyOpacity, colors, radii, spacing, termColors, Text, Touchable, typography, useLayout } from '../../../ui';
+import {
+  applyOpacity,
+  colors,
+  radii,
+  spacing,
+  termColors,
+  Text,
+  Touchable,
+  typography,
+  useLayout,
+  type TextProps,
+} from '../../../ui';
+import { useReadout } from '../../simulation/controllerContext';
+import { Readout } from '../Readout';
 import { useLabLayout } from '../useLabLayout';
-import { MAX_SCALE_SHARE, type TermArrow } from './arrowGeometry';
+import { MAX_SCALE_SHARE } from './arrowGeometry';
 import { useArrowScale, useHighlightedArrow } from './ArrowScaleProvider';
-import { DirectionIcon } from './DirectionIcon';
+import { DirectionIcon, type LiveTermProps } from './DirectionIcon';
 import { formatMeasurement } from './probeText';
+import type { ArrowSelector } from './useProbeArrows';
 
 /** The panel width that a row needs, as a multiple of its font size. */
 const MIN_ROW_EMS = 17;
 
+function Bar({ selectArrow, color }: LiveTermProps & { readonly color: string }): ReactElement {
+  const maxMagnitude = MAX_SCALE_SHARE * useArrowScale();
+  const percentage = useReadout((readouts) =>
+    Math.min(100, Math.round((100 * (selectArrow(readouts)?.magnitude ?? 0)) / maxMagnitude)),
+  );
+  return <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: color }]} />;
+}
+
+function Magnitude({ selectArrow, ...props }: LiveTermProps & TextProps): ReactElement {
+  const hasArrow = useReadout((readouts) => selectArrow(readouts) !== undefined);
+  return (
+    <Readout
+      {...props}
+      isBold
+      color={hasArrow ? colors.text : colors.muted}
+      selectText={(readouts) => formatMeasurement(selectArrow(readouts)?.magnitude ?? 0)}
+    />
+  );
+}
+
 interface TermRowProps {
   readonly arrowKey: ArrowKey;
-  /** Undefined when the term is below the noise floor. */
-  readonly arrow: TermArrow | undefined;
+  readonly selectArrows: ArrowSelector;
   readonly onPress: (() => void) | undefined;
 }
 
 /** A term's name, direction, bar and magnitude. It repeats the equation's button, so it is not a tab stop. */
-export function TermRow({ arrowKey, arrow, onPress }: TermRowProps): ReactElement {
+export function TermRow({ arrowKey, selectArrows, onPress }: TermRowProps): ReactElement {
   const { t } = useTranslation();
   const { scale, fontScale } = useLayout();
   const { panel, panelWidth } = useLabLayout();
   const isHighlighted = useHighlightedArrow() === arrowKey;
-  const magnitude = arrow?.magnitude ?? 0;
-  const share = Math.min(1, magnitude / (MAX_SCALE_SHARE * useArrowScale()));
+  const selectArrow: LiveTermProps['selectArrow'] = (readouts) =>
+    selectArrows(readouts).find(({ key }) => key === arrowKey);
   const color = termColors[arrowKey];
   const baseFontSize = scale * typography[panel.rowVariant].fontSize;
   const textProps = {
@@ -48,9 +81,9 @@ export function TermRow({ arrowKey, arrow, onPress }: TermRowProps): ReactElemen
       <Text {...textProps} color={color} isBold style={{ width: 6.5 * fontSize }}>
         {t(`common.terms.${arrowKey}`)}
       </Text>
-      <DirectionIcon arrow={arrow} />
+      <DirectionIcon selectArrow={selectArrow} color={color} />
       <View style={styles.track}>
-        <View style={[styles.bar, { width: `${100 * share}%`, backgroundColor: color }]} />
+        <Bar selectArrow={selectArrow} color={color} />
       </View>
       <Text
         testID={`term-${arrowKey}-magnitude`}
@@ -58,10 +91,7 @@ export function TermRow({ arrowKey, arrow, onPress }: TermRowProps): ReactElemen
         color={colors.muted}
         style={[styles.magnitude, { minWidth: 5 * fontSize }]}
       >
-        <Text {...textProps} isBold isNumeric color={arrow ? colors.text : colors.muted}>
-          {formatMeasurement(magnitude)}
-        </Text>{' '}
-        {t('common.units.acceleration')}
+        <Magnitude {...textProps} selectArrow={selectArrow} /> {t('common.units.acceleration')}
       </Text>
     </Touchable>
   );

@@ -2,9 +2,10 @@ import * as fc from 'fast-check';
 import { createProjection, projectPosition } from '../../../model/projection';
 import { addVectors, scaleVector } from '../../../model/vector';
 import { MIN_ARROW_SCALE, projectTerms, updateArrowScale } from './arrowGeometry';
-import { layOutMarker } from './markerLayout';
+import { layOutArrows, layOutLabels } from './markerLayout';
 import { layOutSum } from './sumLayout';
 
+const layOutMarker = (arrows, metrics) => layOutLabels(layOutArrows(arrows, metrics), metrics);
 const createNumberArbitrary = (min, max) => fc.integer({ min: 100 * min, max: 100 * max }).map((value) => value / 100);
 const createVectorArbitrary = (min, max) => fc.array(createNumberArbitrary(min, max), { minLength: 3, maxLength: 3 });
 const forceArbitrary = createVectorArbitrary(-20, 20);

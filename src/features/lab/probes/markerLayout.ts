@@ -15,7 +15,7 @@ export const ARROW_LABELS: Readonly<Record<ArrowKey, { readonly text: string; re
 /** Points. A shorter arrow is not drawn. */
 const MIN_ARROW_LENGTH = 4;
 const LABEL_GAP = 4;
-/** Angles from an arrow's direction at which its label is tried, in rad. */
+/** Angles from an arrow's direction at which its label is tried, in rad, by ascending magnitude. */
 const LABEL_ANGLES = [0, 0.4, 0.8, 1.2, 1.6, 2, 2.4, 2.8].flatMap((angle) => [angle, -angle]);
 /** The overlap in square points that justifies turning a label by 1 rad. */
 const ANGLE_COST = 20;
@@ -26,6 +26,9 @@ const SHAFT_WIDTH = 2 * LABEL_GAP;
 
 export interface MarkerArrow extends Segment {
   readonly isTruncated: boolean;
+}
+
+interface LabelledArrow extends MarkerArrow {
   readonly label: ViewRectangle;
 }
 
@@ -44,8 +47,9 @@ interface MarkerMetrics {
 
 function computeOverlapArea(a: ViewRectangle, b: ViewRectangle): number {
   const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+  if (width <= 0) return 0;
   const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
-  return Math.max(0, width) * Math.max(0, height);
+  return width * Math.max(0, height);
 }
 
 function createRectangle(center: ViewPoint, width: number, height = width): ViewRectangle {
@@ -66,27 +70,31 @@ function positionLabel(
   obstacles: readonly ViewRectangle[],
 ): ViewRectangle {
   const [width, height] = [ARROW_LABELS[key].width * fontSize, 1.4 * fontSize];
+  const direction = Math.atan2(to.y, to.x);
+  let best = { label: createRectangle(to, width, height), cost: Infinity };
   // The larger gap clears a marker beside the head.
-  const placements = [LABEL_GAP, markerRadius].flatMap((gap) => LABEL_ANGLES.map((offset) => ({ gap, offset })));
-  const candidates = placements.map(({ gap, offset }) => {
-    const angle = Math.atan2(to.y, to.x) + offset;
-    const shift = { x: Math.cos(angle) * (width / 2 + 2 * LABEL_GAP), y: Math.sin(angle) * (height / 2 + gap) };
-    const label = createRectangle(offsetPoint(to, shift), width, height);
-    return {
-      label,
-      cost: obstacles.reduce(
-        (area, obstacle) => area + computeOverlapArea(label, obstacle),
-        gap + ANGLE_COST * Math.abs(offset) + CLIPPING_COST * (width * height - computeOverlapArea(label, bounds)),
-      ),
-    };
-  });
-  return candidates.reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).label;
+  for (const gap of [LABEL_GAP, markerRadius]) {
+    for (const offset of LABEL_ANGLES) {
+      let cost = gap + ANGLE_COST * Math.abs(offset);
+      if (cost >= best.cost) break;
+      const angle = direction + offset;
+      const shift = { x: Math.cos(angle) * (width / 2 + 2 * LABEL_GAP), y: Math.sin(angle) * (height / 2 + gap) };
+      const label = createRectangle(offsetPoint(to, shift), width, height);
+      cost += CLIPPING_COST * (width * height - computeOverlapArea(label, bounds));
+      for (const obstacle of obstacles) {
+        if (cost >= best.cost) break;
+        cost += computeOverlapArea(label, obstacle);
+      }
+      if (cost < best.cost) best = { label, cost };
+    }
+  }
+  return best.label;
 }
 
-/** Arrows from the rim of a marker at (0, 0), longest first. Each label avoids markers, arrows and other labels. */
-export function layOutMarker(arrows: readonly TermArrow[], metrics: MarkerMetrics): MarkerArrow[] {
+/** Arrows from the rim of a marker at (0, 0), longest first. */
+export function layOutArrows(arrows: readonly TermArrow[], metrics: MarkerMetrics): MarkerArrow[] {
   const { markerRadius, unitLength, maxLength } = metrics;
-  const segments = arrows
+  return arrows
     .map(({ key, vector }) => ({ key, vector, length: unitLength * Math.hypot(vector.x, vector.y) }))
     .filter(({ length }) => length >= MIN_ARROW_LENGTH)
     .sort((a, b) => b.length - a.length)
@@ -99,13 +107,18 @@ export function layOutMarker(arrows: readonly TermArrow[], metrics: MarkerMetric
         isTruncated: length > maxLength,
       };
     });
+}
+
+/** Adds to each of `segments` a label that avoids markers, arrows and the labels before it. */
+export function layOutLabels(segments: readonly MarkerArrow[], metrics: MarkerMetrics): LabelledArrow[] {
   const obstacles = [
-    ...metrics.markerPoints.map((point) => createRectangle(point, 2 * markerRadius)),
+    ...metrics.markerPoints.map((point) => createRectangle(point, 2 * metrics.markerRadius)),
     ...segments.flatMap(sampleShaft),
   ];
   return segments.map((segment) => {
     const label = positionLabel(segment, metrics, obstacles);
-    obstacles.push(label);
+    // The largest obstacles come first, where they reject a candidate soonest.
+    obstacles.unshift(label);
     return { ...segment, label };
   });
 }

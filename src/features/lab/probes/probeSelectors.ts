@@ -1,24 +1,27 @@
-import type { Readouts } from '../../../engine/runtime/runtimeTypes';
 import type { Measurements, ProbeReading } from '../../../model/measurements';
+import type { MeasuredReadouts } from '../memoizeByMeasurement';
 
 export function getProbeLetter(probeId: number): string {
   return String.fromCharCode('A'.charCodeAt(0) + probeId);
 }
 
-function findProbeIndex({ probes }: Readouts, probeId: number): number {
+function findProbeIndex({ probes }: MeasuredReadouts, probeId: number): number {
   return probes.findIndex(({ id }) => id === probeId);
 }
 
 /** Null in air, in a solid and before the probe's first measurement. */
-export function selectReading(readouts: Readouts, probeId: number): ProbeReading | null {
+export function selectReading(readouts: MeasuredReadouts, probeId: number): ProbeReading | null {
   return readouts.measurements[0]?.probes[findProbeIndex(readouts, probeId)] ?? null;
 }
 
 /** The readings of the user's probes that are in the water. */
-export function selectVisibleReadings(readouts: Readouts): ProbeReading[] {
+export function selectVisibleReadings(readouts: MeasuredReadouts): ProbeReading[] {
   return readouts.probes.flatMap(({ id }) => (id < 0 ? [] : (selectReading(readouts, id) ?? [])));
 }
 
-export function selectMedium(readouts: Readouts, probeId: number): Measurements['probeMedia'][number] | 'pending' {
+export function selectMedium(
+  readouts: MeasuredReadouts,
+  probeId: number,
+): Measurements['probeMedia'][number] | 'pending' {
   return readouts.measurements[0]?.probeMedia[findProbeIndex(readouts, probeId)] ?? 'pending';
 }

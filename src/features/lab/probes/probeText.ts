@@ -1,6 +1,6 @@
-import { translate } from '../../../i18n';
+import { i18n, translate } from '../../../i18n';
 import { formatFixed, formatPercent, formatSignificant } from '../../../i18n/format';
-import { classifyBalance, computeHydrostaticResidual } from '../../../model/balance';
+import { classifyBalance, computeHydrostaticResidual, type Balance } from '../../../model/balance';
 import { TERM_KEYS, type ProbeReading } from '../../../model/measurements';
 import { computeLength } from '../../../model/vector';
 
@@ -19,16 +19,29 @@ function formatList(items: readonly string[]): string {
   return translate('lab.balance.list', { others: items.slice(0, -1).join(', '), last: items.at(-1) ?? '' });
 }
 
-export function describeBalance(reading: ProbeReading): string {
-  const { kind, terms } = classifyBalance(reading);
+function translateBalance({ kind, terms }: Balance, residual = ''): string {
   const subject = terms[0] ? translate(`common.terms.${terms[0]}`) : '';
   const objects = terms.slice(1).map((key) => translate(`lab.balance.objects.${key}`));
   return translate(`lab.balance.${kind}`, {
     subject,
     objects: formatList(objects),
     sum: [subject, ...objects].join(translate('lab.balance.plus')),
-    residual: formatPercent(computeHydrostaticResidual(reading), 1),
+    residual,
   });
+}
+
+/** The sentences without a number, by language and balance. One takes up to seven catalog lookups. */
+const balanceSentences = new Map<string, string>();
+
+export function describeBalance(reading: ProbeReading): string {
+  const balance = classifyBalance(reading);
+  if (balance.kind === 'hydrostatic' || balance.kind === 'nearlyHydrostatic') {
+    return translateBalance(balance, formatPercent(computeHydrostaticResidual(reading), 1));
+  }
+  const cacheKey = [i18n.language, balance.kind, ...balance.terms].join();
+  const sentence = balanceSentences.get(cacheKey) ?? translateBalance(balance);
+  balanceSentences.set(cacheKey, sentence);
+  return sentence;
 }
 
 /** The whole reading as sentences, for screen readers. */

@@ -1,15 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TOUCH_SIZE, radii, spacing, Text, Touchable, type TextProps } from '../../../ui';
+import { MIN_TOUCH_SIZE, radii, spacing, Touchable, type TextProps } from '../../../ui';
+import { Readout } from '../Readout';
 import { ReynoldsDialog } from './ReynoldsDialog';
-import { useReynoldsText } from './useReynolds';
+import { useReynoldsTextSelector } from './useReynolds';
 
 export function ReynoldsNumber(props: TextProps): ReactElement {
-  return (
-    <Text isNumeric {...props}>
-      {useReynoldsText()}
-    </Text>
-  );
+  return <Readout {...props} selectText={useReynoldsTextSelector()} />;
 }
 
 interface ReynoldsButtonProps {

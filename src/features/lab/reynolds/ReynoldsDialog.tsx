@@ -7,13 +7,13 @@ import { computeReynoldsNumber, MIN_REYNOLDS_SPEED } from '../../../model/reynol
 import { useParam } from '../../../state/labStore';
 import { Button, colors, Dialog, Fraction, MathText, radii, spacing, Text, useLayout } from '../../../ui';
 import { useReadout } from '../../simulation/controllerContext';
-import { useReynoldsFactors, useReynoldsRegime, useReynoldsText } from './useReynolds';
+import { useReynoldsFactors, useReynoldsRegime, useReynoldsTextSelector } from './useReynolds';
 
 export function ReynoldsDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const mathSize = 21 * useLayout().scale;
   const { length, viscosity } = useReynoldsFactors();
-  const reynoldsText = useReynoldsText();
+  const reynoldsText = useReadout(useReynoldsTextSelector());
   const regime = useReynoldsRegime();
   const speedText = useReadout(({ measurements }) =>
     formatSignificant(Math.max(measurements[0]?.maxSpeed ?? NaN, MIN_REYNOLDS_SPEED)),

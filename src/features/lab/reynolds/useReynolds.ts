@@ -3,6 +3,7 @@ import { formatSignificant } from '../../../i18n/format';
 import { computeReynoldsNumber, getCharacteristicLength } from '../../../model/reynolds';
 import { useParam } from '../../../state/labStore';
 import { useReadout } from '../../simulation/controllerContext';
+import type { MeasurementSelector } from '../memoizeByMeasurement';
 import { classifyReynoldsRegime, type ReynoldsRegime } from './reynoldsRegime';
 
 /** L in m and ν in m²/s. */
@@ -10,11 +11,10 @@ export function useReynoldsFactors(): { readonly length: number; readonly viscos
   return { length: getCharacteristicLength(SCENES[useParam('scene')]), viscosity: useParam('viscosity') };
 }
 
-export function useReynoldsText(): string {
+export function useReynoldsTextSelector(): MeasurementSelector<string> {
   const { length, viscosity } = useReynoldsFactors();
-  return useReadout(({ measurements }) =>
-    formatSignificant(computeReynoldsNumber(measurements[0]?.maxSpeed ?? NaN, length, viscosity)),
-  );
+  return ({ measurements }) =>
+    formatSignificant(computeReynoldsNumber(measurements[0]?.maxSpeed ?? NaN, length, viscosity));
 }
 
 /** Null before the first measurement. */
