@@ -37,10 +37,10 @@ export interface Solver {
   createSimulation(definition: SceneDefinition, parameters: PhysicsParameters): Simulation;
 }
 
-/** A copy of a simulation's state, parameters and live input, which holds GPU memory until it is disposed. */
+/** A copy of a simulation's state, parameters and pour, which holds GPU memory until it is disposed. */
 export interface Snapshot {
   readonly clock: ClockReading;
-  /** Returns the simulation that saved it to this moment. The simulation must not have changed its scene since. */
+  /** Returns the simulation that saved it to this moment, without stir. Its scene must not have changed since. */
   restore(): void;
   dispose(): void;
 }
@@ -65,7 +65,7 @@ export interface Simulation {
   /** Restarts at t = 0. Keeps the probes, and clears stir, pour and any pending measurement request. */
   reset(definition: SceneDefinition, parameters: PhysicsParameters): void;
   setParameters(changes: Partial<PhysicsParameters>): void;
-  /** Acts on every following step, until it is replaced or set to null. */
+  /** Acts on every following step, until it is replaced or set to null. After changing `stir`, pass it again. */
   setStir(stir: StirInput | null): void;
   setPour(pour: PourInput | null): void;
   /** Positions in m. */

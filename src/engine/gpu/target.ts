@@ -1,4 +1,4 @@
-/** Integer formats hold 32-bit floats as bit patterns and are read with texelFetch. The others filter linearly. */
+/** Integer formats hold 32-bit floats as bit patterns and are not filtered. The others filter linearly. */
 export type TextureFormat = 'R32UI' | 'RG32UI' | 'RGBA32UI' | 'R16F' | 'RG16F' | 'RGBA16F' | 'R8' | 'RG8' | 'RGBA8';
 
 export interface Texture {

@@ -5,7 +5,7 @@ import type { Texture } from '../gpu/target';
 import { createUniforms } from '../gpu/uniforms';
 import { PROBE_CAPACITY } from '../simulationTypes';
 import type { SolverContext } from '../solver/context';
-import { createBlockTarget } from '../solver/grid/tiles';
+import { getBlockImageSize } from '../solver/grid/blocks';
 import { createShapeModule } from '../solver/shapes';
 import { PROBES_FRAGMENT, TEXELS_PER_PROBE } from './probes';
 import { SOLID_FORCE_FRAGMENT } from './solidForce';
@@ -20,7 +20,7 @@ export interface MeasurementPasses {
 export function createMeasurementPasses(context: SolverContext): MeasurementPasses {
   const { device, gridSize } = context;
   const shapes = createShapeModule();
-  const blocks = createBlockTarget(device, gridSize, 'RGBA32UI', 'RGBA32UI');
+  const blocks = device.createTarget(...getBlockImageSize(gridSize), 'RGBA32UI', 'RGBA32UI');
   const totals = device.createTarget(STATISTICS_TEXEL_COUNT, 1, 'RGBA32UI');
   const totalsUniforms = createUniforms({
     firstBlocks: 'usampler2D',

@@ -1,6 +1,6 @@
 import type { SolidForce } from '../../model/measurements';
+import { BLOCKS_GLSL } from '../solver/grid/blocks';
 import { repeatForAxes } from '../solver/grid/cells';
-import { BLOCKS_GLSL } from '../solver/grid/tiles';
 import { FIELDS_GLSL } from './fields';
 import { getTexel } from './texels';
 

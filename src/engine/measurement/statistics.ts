@@ -1,6 +1,7 @@
 import type { Measurements, ValueRange } from '../../model/measurements';
 import { scaleVector, ZERO_VECTOR } from '../../model/vector';
-import { BLOCKS_GLSL, TILE_ACTIVITY_GLSL } from '../solver/grid/tiles';
+import { BLOCKS_GLSL } from '../solver/grid/blocks';
+import { TILE_MASKS_GLSL } from '../solver/grid/tileMasks';
 import { FIELDS_GLSL } from './fields';
 import { decodeSolidForce } from './solidForce';
 import { getTexel } from './texels';
@@ -14,7 +15,7 @@ export const STATISTICS_TEXEL_COUNT = 6;
 
 const BLOCK_LOOP_GLSL = /* glsl */ `
 ${FIELDS_GLSL}
-${TILE_ACTIVITY_GLSL}
+${TILE_MASKS_GLSL}
 layout(location = 0) out uvec4 sumWords;
 layout(location = 1) out uvec4 maximumWords;
 
@@ -23,7 +24,7 @@ vec2 computeRangeValues(ivec3 cell);
 
 void main() {
   ivec3 origin = getBlockOrigin(ivec2(gl_FragCoord.xy));
-  int cellCount = isColumnTileActive(origin) ? 256 : 0;
+  int cellCount = (fetchTileMask(origin) & REACHABLE_TILE) != 0u ? 256 : 0;
   vec4 sums = vec4(0.0);
   vec4 maxima = vec4(-1e30);
   for (int index = 0; index < cellCount; index++) {
@@ -70,15 +71,15 @@ void main() {
   bool isFirst = (int(gl_FragCoord.x) & 1) == 0;
   vec4 sum = vec4(0.0);
   vec4 maximum = vec4(-1e30);
-  for (int layer = 0; layer < BLOCK_COUNT.y; layer++) {
-    vec4 layerSum = vec4(0.0); // Partial sums limit rounding.
-    for (int index = 0; index < BLOCKS_PER_LAYER; index++) {
-      ivec2 texel = ivec2(index, layer);
+  for (int row = 0; row < BLOCK_IMAGE_SIZE.y; row++) {
+    vec4 rowSum = vec4(0.0); // Partial sums limit rounding.
+    for (int column = 0; column < BLOCK_IMAGE_SIZE.x; column++) {
+      ivec2 texel = ivec2(column, row);
       vec4 value = uintBitsToFloat(isFirst ? texelFetch(firstBlocks, texel, 0) : texelFetch(secondBlocks, texel, 0));
-      layerSum += value;
+      rowSum += value;
       maximum = max(maximum, value);
     }
-    sum += layerSum;
+    sum += rowSum;
   }
   totalWords = floatBitsToUint(!isFirst && maximumFlag > 0.0 ? maximum : sum);
 }`;

@@ -15,7 +15,7 @@ ${VISCOSITY_GLSL}
 ${PRESSURE_GRADIENT_GLSL}
 
 vec3 computePressureTerm(ivec3 cell) {
-  return computePressureAcceleration(nextPressureField, nextLevelSetField, cell) + (appliedGravity - gravityVector);
+  return computePressureAcceleration(cell) + (appliedGravity - gravityVector);
 }
 
 vec3 computeViscousTerm(ivec3 cell) {

@@ -21,23 +21,18 @@ function interpolatePosition(output: MutableVec3, { from, to }: StirInput, share
   output[2] = from[2] + share * (to[2] - from[2]);
 }
 
-function createSegment(): { from: MutableVec3; to: MutableVec3; velocity: Vec3 } {
-  return { from: [0, 0, 0], to: [0, 0, 0], velocity: ZERO_VECTOR };
-}
-
 /** Divides one frame's stroke among its steps, so that the time a point is stirred does not depend on the frame rate. */
 export class StirSweep {
-  private segment = createSegment();
-  private spare = createSegment();
+  private readonly segment: { from: MutableVec3; to: MutableVec3; velocity: Vec3 } = {
+    from: [0, 0, 0],
+    to: [0, 0, 0],
+    velocity: ZERO_VECTOR,
+  };
 
   /** The part of `stroke` for the step that starts at `issuedStepCount`. Returns a reused object. */
   getSegment(stroke: FrameStroke, issuedStepCount: number): StirInput {
     const { startStepCount, stepCount, timeRatio } = stroke;
     const stepIndex = issuedStepCount - startStepCount;
-    // Two objects alternate, because a simulation recognizes new input by its identity.
-    const { spare } = this;
-    this.spare = this.segment;
-    this.segment = spare;
     interpolatePosition(this.segment.from, stroke, (timeRatio * stepIndex) / stepCount);
     interpolatePosition(this.segment.to, stroke, 1 - timeRatio * (1 - (stepIndex + 1) / stepCount));
     this.segment.velocity = stroke.velocity;

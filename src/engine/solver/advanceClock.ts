@@ -1,11 +1,12 @@
 import { COURANT_NUMBER, MAX_TIME_STEP } from '../../model/physics';
 import { formatFloat, unrollLoop } from '../gpu/glsl';
-import type { RenderTarget } from '../gpu/target';
+import type { DrawRegion, RenderTarget } from '../gpu/target';
 import { MAX_STEPS_PER_FRAME } from '../simulationTypes';
 import type { SolverContext } from './context';
+import { BLOCKS_GLSL } from './grid/blocks';
 import { CLOCK_GLSL } from './grid/clock';
 import { FACES_GLSL } from './grid/faces';
-import { BLOCKS_GLSL, TILE_ACTIVITY_GLSL } from './grid/tiles';
+import { TILE_MASKS_GLSL } from './grid/tileMasks';
 import { SOLIDS_GLSL } from './scene/solids';
 
 /**
@@ -14,49 +15,49 @@ import { SOLIDS_GLSL } from './scene/solids';
  */
 export const CLOCK_TEXEL_COUNT = 1 + MAX_STEPS_PER_FRAME;
 
-/** A block texel is [occupancy, largest squared speed, sum of fractions, sum of pressures]. */
+/**
+ * A block's summary is [tile mask, largest squared speed, sum of fractions, sum of pressures]. The speeds come from the
+ * projected `stageField`, whose values on the faces of a liquid cell are final.
+ */
 const BLOCKS_FRAGMENT = /* glsl */ `
-${TILE_ACTIVITY_GLSL}
+${TILE_MASKS_GLSL}
 ${SOLIDS_GLSL}
 ${FACES_GLSL}
 out uvec4 block;
 
+// The index of the highest bit of each value. Negative for 0.
+ivec2 findHighestBits(uvec2 values) {
+  return (floatBitsToInt(vec2(values)) >> 23) - 127;
+}
+
 void main() {
   ivec3 origin = getBlockOrigin(ivec2(gl_FragCoord.xy));
-  int columnCount = findActiveLayers(origin) != 0u || isColumnTileActive(origin) ? 64 : 0;
-  uint occupancy = 0u;
+  uvec2 liquidBits = (fetchOccupancy(origin).ww >> uvec2(0, 8)) & 255u;
+  ivec2 first = findHighestBits(liquidBits & -liquidBits);
+  ivec2 last = findHighestBits(liquidBits);
   uint speedBits = 0u; // Compared as an integer, so that NaN and infinity win.
-  vec4 fractionSum = vec4(0.0);
   vec4 pressureSum = vec4(0.0);
-  for (int index = 0; index < columnCount; index++) {
-    ivec2 offset = ivec2(index & 7, index >> 3);
+  for (ivec2 offset = max(first, 0); offset.y <= last.y; ) {
     ivec3 base = origin + ivec3(offset.x, 0, offset.y);
-    vec4 fraction = fetchColumnValues(nextFractionField, base, GRID_SIZE);
+    offset = offset.x < last.x ? offset + ivec2(1, 0) : ivec2(first.x, offset.y + 1);
+    vec4 level = fetchColumnValues(nextLevelSetField, base, GRID_SIZE);
     vec4 capacity = fetchCapacity(base);
-    uint layerBits = 0u;
     ${unrollLoop(
       'layer',
       4,
       /* glsl */ `
-      ivec3 cell = base + layer * STEP_Y;
-      vec3 velocity = fetchCenterVelocity(nextVelocityField, cell);
-      bool isLiquid = capacity[layer] > 0.0 && (fraction[layer] >= 0.5 || floodedFlag > 0.0);
-      speedBits = max(speedBits, isLiquid ? floatBitsToUint(dot(velocity, velocity)) : 0u);
-      ivec3 codes = fetchFaceCodes(nextVelocityField, cell);
-      layerBits |= uint(codes != ivec3(FACE_EMPTY)) << layer;
-      occupancy |= uint(any(greaterThanEqual(codes, ivec3(FACE_EXTRAPOLATED)))) << NEAR_LIQUID_SHIFT;`,
+      vec3 velocity = 0.5 * (fetchVelocity(stageField, base + layer * STEP_Y) + vec3(
+        fetchVelocity(stageField, base + ivec3(1, layer, 0)).x,
+        fetchVelocity(stageField, base + ivec3(0, layer + 1, 0)).y,
+        fetchVelocity(stageField, base + ivec3(0, layer, 1)).z
+      ));
+      bool isLiquid = all(bvec2(capacity[layer] > 0.0, level[layer] < 0.0));
+      speedBits = max(speedBits, isLiquid ? floatBitsToUint(dot(velocity, velocity)) : 0u);`,
     )}
-    uvec4 edges = uvec4(equal(offset.xxyy, ivec4(0, 7, 0, 7)));
-    uvec4 layerGroups = edges << uvec4(4, 8, 12, 16);
-    uvec4 wetEdges = edges << uvec4(1, 2, 3, 4);
-    uint wetBits = 1u | wetEdges.x | wetEdges.y | wetEdges.z | wetEdges.w;
-    wetBits |= (uint(fraction.x != 0.0) << 5) | (uint(fraction.w != 0.0) << 6);
-    occupancy |= layerBits * (1u | layerGroups.x | layerGroups.y | layerGroups.z | layerGroups.w);
-    occupancy |= fraction != vec4(0.0) ? wetBits << WET_SHIFT : 0u;
-    fractionSum += fraction;
     if (sealedFlag > 0.0) pressureSum += fetchColumnValues(nextPressureField, base, GRID_SIZE);
   }
-  block = uvec4(occupancy, speedBits, floatBitsToUint(vec4(1.0) * mat2x4(fractionSum, pressureSum)));
+  uint tileMasks = fetchNextTileMask(origin) | (fetchTileMask(origin) << TILE_MASK_WIDTH);
+  block = uvec4(tileMasks, speedBits, fetchOccupancy(origin).z, floatBitsToUint(dot(pressureSum, vec4(1.0))));
 }`;
 
 const CLOCK_FRAGMENT = /* glsl */ `
@@ -71,9 +72,9 @@ void main() {
   bool isCurrent = texel == 0 || texel == getRecordTexel(nextStepCount).x;
   uint speedBits = 0u;
   vec2 sums = vec2(0.0);
-  for (int layer = 0; layer < (isCurrent ? BLOCK_COUNT.y : 0); layer++) {
-    for (int index = 0; index < BLOCKS_PER_LAYER; index++) {
-      uvec4 block = texelFetch(nextBlockField, ivec2(index, layer), 0);
+  for (int column = 0; column < (isCurrent ? BLOCK_IMAGE_SIZE.x : 0); column++) {
+    for (int row = 0; row < BLOCK_IMAGE_SIZE.y; row++) {
+      uvec4 block = fetchBlockTexel(nextSummaryBlocks, ivec2(column, row));
       speedBits = max(speedBits, block.y);
       sums += uintBitsToFloat(block.zw);
     }
@@ -88,7 +89,7 @@ void main() {
 }`;
 
 export interface ClockStage {
-  summarizeBlocks(blocks: RenderTarget): void;
+  summarizeBlocks(blocks: DrawRegion): void;
   /** Adds dt to the time and chooses the next dt. A maximum speed of −1 marks a field that is not finite. */
   advanceClock(clock: RenderTarget): void;
 }

@@ -20,36 +20,38 @@ float getDriftTime() {
   return 0.5 * min(readPreviousTimeStep(), 2.0 * readTimeStep()) + stepShare * readTimeStep();
 }
 
-// The area of the unit square behind a line. slope ≤ ½ is the smaller normal component, when the two sum to 1.
-vec4 computeCutArea(vec4 offset, vec4 slope) {
-  vec4 depth = max(min(offset, 1.0 - offset), 0.0);
-  vec4 corner = min(depth, slope);
-  vec4 area = (0.5 * corner * corner / slope + depth - corner) / (1.0 - slope);
-  return mix(area, 1.0 - area, greaterThan(offset, vec4(0.5)));
+// The area of the unit square behind a line whose normal has the components a and b, both positive. offset is the line's
+// distance from the centre, times the length of the normal.
+vec4 computeCutArea(vec4 offset, vec4 a, vec4 b) {
+  vec4 smaller = min(a, b);
+  vec4 depth = max(0.5 * (a + b) - abs(offset), 0.0);
+  vec4 corner = min(depth, smaller);
+  vec4 area = corner * (depth - 0.5 * corner) / (a * b);
+  return mix(area, 1.0 - area, greaterThan(offset, vec4(0.0)));
 }
 
 // The inverse of computeCutArea.
-vec4 computeCutOffset(vec4 area, vec4 slope) {
-  vec4 scaled = max(min(area, 1.0 - area), 0.0) * (1.0 - slope);
-  vec4 depth = mix(scaled + 0.5 * slope, sqrt(2.0 * slope * scaled), lessThan(scaled, 0.5 * slope));
-  return mix(depth, 1.0 - depth, greaterThan(area, vec4(0.5)));
+vec4 computeCutOffset(vec4 area, vec4 a, vec4 b) {
+  vec4 smaller = min(a, b);
+  vec4 scaled = max(0.5 - abs(area - 0.5), 0.0) * (a + b - smaller);
+  vec4 depth = mix(scaled + 0.5 * smaller, sqrt(2.0 * smaller * scaled), lessThan(scaled, 0.5 * smaller));
+  vec4 offset = depth - 0.5 * (a + b);
+  return mix(offset, -offset, greaterThan(area, vec4(0.5)));
 }
 
-// The liquid in the slab of a donor cell that leaves through a face, with the surface taken as a plane.
+// The liquid in the slab of a donor cell that leaves through a face, with the surface taken as a plane. The result has
+// the sign of the displacement through the face.
 vec4 computeSlabVolume(vec4 fraction, mat3x4 normal, int axisIndex, mat3x4 displacement) {
-  vec4 courant = displacement[axisIndex];
+  vec4 direction = mix(vec4(-1.0), vec4(1.0), greaterThan(displacement[axisIndex], vec4(0.0)));
+  vec4 width = abs(displacement[axisIndex]);
   vec3 across = vec3(notEqual(ivec3(axisIndex), ivec3(0, 1, 2)));
   vec4 alongWeight = abs(normal[axisIndex]) + 1e-4;
   vec4 acrossWeight = sqrt(matrixCompMult(normal, normal) * across) + 1e-4;
-  vec4 weightSum = alongWeight + acrossWeight;
-  vec4 offset = weightSum * computeCutOffset(fraction, min(alongWeight, acrossWeight) / weightSum);
-  offset += 0.5 * matrixCompMult(normal, displacement) * across; // The plane moves sideways during the step.
-  vec4 width = abs(courant);
-  offset -= alongWeight * (1.0 - width) * vec4(greaterThan(normal[axisIndex] * courant, vec4(0.0)));
-  vec4 slabWeight = alongWeight * width + 1e-12;
-  vec4 slabScale = 1.0 / (slabWeight + acrossWeight);
-  vec4 area = computeCutArea(offset * slabScale, min(slabWeight, acrossWeight) * slabScale);
-  return min(max(width * area, width - (1.0 - fraction)), fraction);
+  // The plane moves sideways during the step, and the slab's centre is not the cell's.
+  vec4 shift = matrixCompMult(normal, displacement) * across - normal[axisIndex] * (direction - displacement[axisIndex]);
+  vec4 offset = computeCutOffset(fraction, alongWeight, acrossWeight) + 0.5 * shift;
+  vec4 area = computeCutArea(offset, alongWeight * width + 1e-12, acrossWeight);
+  return direction * min(max(width * area, width - (1.0 - fraction)), fraction);
 }
 
 // The wet share of a face that the pressure solve assumes: 1 in the liquid, 0 in the air, and on the surface the weight
@@ -65,45 +67,40 @@ vec4 computeConjugateArea(vec4 lowerLevel, vec4 upperLevel, int axisIndex) {
 // replaces them there, below a speed of √(g·Δx)/10.
 vec4 computeConjugateShare(mat3x4 velocity) {
   float obliqueness = min(float(GRID_SIZE) * (getLargestLevel() - 0.5), 1.0) * pressureFlag * (1.0 - floodedFlag);
-  vec4 speedRatio = matrixCompMult(velocity, velocity) * vec3(100.0 / max(length(gravityVector) * CELL_SIZE, 1e-12));
+  vec4 speedRatio = matrixCompMult(velocity, velocity) * vec3(100.0 / max(rippleSpeed * rippleSpeed, 1e-12));
   return obliqueness * max(1.0 - speedRatio, 0.0);
 }
 
-// Cell volumes that cross the lower faces of the column at base, toward the upper cells. lower and upper hold the
-// fractions and the levels on the two sides.
-vec4 computeFlux(ivec3 base, int axisIndex, mat2x4 lower, mat2x4 upper, uvec4 lowerWords, uvec4 upperWords) {
-  vec4 lowerFraction = lower[0];
-  vec4 upperFraction = upper[0];
+// Cell volumes that cross four faces, toward the upper cells. lower and upper hold the fractions and the levels on the
+// two sides.
+vec4 computeFlux(int axisIndex, mat3x4 velocity, mat2x4 lower, mat2x4 upper, uvec4 lowerWords, uvec4 upperWords) {
   float cellsPerSpeed = getDriftTime() / CELL_SIZE;
-  mat3x4 velocity = fetchColumnVelocity(velocityField, base);
   mat3x4 displacement = velocity * cellsPerSpeed;
   // Spray just above the surface would hover in the extrapolated velocity: it sinks at the speed of a short fall.
   vec4 towardSurface = decodeFlags(upperWords, ATTACHED_SHIFT) - decodeFlags(lowerWords, ATTACHED_SHIFT);
-  float settling = downDirection[axisIndex] * min(0.5 * sqrt(length(gravityVector) * CELL_SIZE) * cellsPerSpeed, 0.25);
+  float settling = downDirection[axisIndex] * min(0.5 * rippleSpeed * cellsPerSpeed, 0.25);
   displacement[axisIndex] += towardSurface * max(towardSurface * settling, 0.0) * (1.0 - floodedFlag);
   vec4 courant = clamp(displacement[axisIndex], -0.75, 0.75);
   displacement[axisIndex] = courant;
 
   bvec4 isForward = greaterThan(courant, vec4(0.0));
-  vec4 fraction = mix(upperFraction, lowerFraction, isForward);
-  uvec4 forwardMask = uvec4(-ivec4(isForward));
-  uvec4 words = (lowerWords & forwardMask) | (upperWords & ~forwardMask);
-  vec4 planar = sign(courant) * computeSlabVolume(fraction, decodeNormals(words), axisIndex, displacement);
-  vec4 mixedness = decodeFlags(words, ATTACHED_SHIFT) * min(fraction, 1.0 - fraction);
+  vec4 fraction = mix(upper[0], lower[0], isForward);
+  uvec4 words = selectWords(upperWords, lowerWords, isForward);
+  vec4 planar = computeSlabVolume(fraction, decodeNormals(words), axisIndex, displacement);
+  vec4 mixedness = decodeFlags(words, ATTACHED_SHIFT) * (0.5 - abs(fraction - 0.5));
   vec4 flux = mix(fraction * courant, planar, greaterThan(mixedness, vec4(SMALLEST_FRACTION)));
   if (getLargestLevel() > 0.5) {
     vec4 conjugateShare = decodeFlags(lowerWords & upperWords, ATTACHED_SHIFT) * computeConjugateShare(velocity);
     flux = mix(flux, courant * computeConjugateArea(lower[1], upper[1], axisIndex), conjugateShare);
   }
 
-  // Mist falls one whole cell per step. Carried by the flow it would diffuse through the air, and no tile could be skipped.
+  // Mist moves one whole cell per step. Carried by the flow it would diffuse through the air, and no tile could be skipped.
   bool isFallingForward = downDirection[axisIndex] > 0.0;
-  vec4 mist = isFallingForward ? decodeFlags(lowerWords, MIST_SHIFT) * lowerFraction : -decodeFlags(upperWords, MIST_SHIFT) * upperFraction;
+  vec4 mist = isFallingForward ? decodeFlags(lowerWords, MIST_SHIFT) * lower[0] : -decodeFlags(upperWords, MIST_SHIFT) * upper[0];
   return (1.0 - decodeFlags(words, MIST_SHIFT)) * flux + getHeightAxis()[axisIndex] * mist;
 }
 
-void main() {
-  ivec3 base = getTileCell();
+void shadeTexel(ivec3 base) {
   vec4 fraction = fetchColumnValues(fractionField, base, GRID_SIZE);
   mat2x4 ownCells = mat2x4(fraction, fetchColumnValues(levelSetField, base, GRID_SIZE));
   uvec4 normal = fetchColumn(normalField, base, GRID_SIZE);
@@ -126,8 +123,9 @@ void main() {
     vec4 upper = uintBitsToFloat(sideFractions[${2 * index + 1}]);
     mat2x4 lowerCells = mat2x4(lower, uintBitsToFloat(sideLevels[${2 * index}]));
     mat2x4 upperCells = mat2x4(upper, uintBitsToFloat(sideLevels[${2 * index + 1}]));
-    vec4 inflow = computeFlux(base, ${index}, lowerCells, ownCells, sideNormals[${2 * index}], normal);
-    vec4 outflow = computeFlux(base + ${step}, ${index}, ownCells, upperCells, normal, sideNormals[${2 * index + 1}]);
+    vec4 inflow = computeFlux(${index}, fetchColumnVelocity(velocityField, base), lowerCells, ownCells, sideNormals[${2 * index}], normal);
+    vec4 outflow = computeFlux(${index}, fetchNextColumnVelocity(velocityField, base, ${step}), ownCells, upperCells, normal, sideNormals[${2 * index + 1}]);
+    ${axis === 'y' ? 'outflow.xyz = inflow.yzw;' : ''}
     gain += fetchSideApertures(base, ${2 * index}) * inflow - fetchSideApertures(base, ${2 * index + 1}) * outflow;
     continuation += 0.2 * (1.0 - downDirection.${axis} * downDirection.${axis}) * (lower + upper - 2.0 * fraction);
     ivec4 indices = getColumnIndices(base, ${index});
@@ -152,7 +150,7 @@ export type AdvectFraction = (target: RenderTarget, stepShare: number) => void;
 /** The fraction changes by face fluxes and is never clamped, so the liquid's mass is conserved. */
 export function createFractionAdvection(context: SolverContext): AdvectFraction {
   const uniforms = createUniforms({ stepShare: 'float' });
-  const drawFraction = context.createTilePass('advectFraction', 'columns', FRAGMENT, uniforms);
+  const drawFraction = context.createTilePass('advectFraction', 'reachableColumns', FRAGMENT, uniforms);
   return (target, stepShare) => {
     uniforms.stepShare.setScalar(stepShare);
     drawFraction(target);

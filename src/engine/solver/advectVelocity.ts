@@ -19,17 +19,16 @@ mat2x3 fetchIncrement(ivec3 cell) {
   return mat2x3(decodeHalfIncrement(faces), maskFaces(decodeFaceCodes(faces), FACE_INTERIOR));
 }
 
-// Only interior faces store a half increment. The others borrow its falling part, or a body in free fall would be
-// sheared. Borrowing the rest would slow a spreading front, whose velocity is extrapolated as a constant.
+// Only interior faces store a half increment. The others borrow it, up to what gravity can add, or a body in free fall
+// would be sheared. Borrowing more would slow a spreading front, whose velocity is extrapolated as a constant. The bound
+// has both signs: a one-sided one makes waves grow.
 vec3 estimateIncrement(ivec3 cell) {
   mat2x3 own = fetchIncrement(cell);
   mat2x3 sum = mat2x3(0.0);
-  ${repeatForAxes(
-    (_, step) => `sum += fetchIncrement(cell - ${step}) + fetchIncrement(cell + ${step});
-  sum += 0.001 * (fetchIncrement(cell - 2 * ${step}) + fetchIncrement(cell + 2 * ${step}));`,
-  )}
-  vec3 fall = readTimeStep() * appliedGravity;
-  return clamp(mix(sum[0] / max(sum[1], 0.001), own[0], bvec3(own[1])), min(fall, 0.0), max(fall, 0.0));
+  ${repeatForAxes((_, step) => `sum += fetchIncrement(cell - ${step}) + fetchIncrement(cell + ${step});`)}
+  vec3 bound = readTimeStep() * abs(appliedGravity);
+  vec3 isAlongGravity = abs(sign(downDirection)); // A constant in an upright tank.
+  return isAlongGravity * clamp(mix(sum[0] / max(sum[1], 1.0), own[0], bvec3(own[1])), -bound, bound);
 }
 
 // Faces whose code is below minCodes hold no usable velocity, and take the fallback.
@@ -37,8 +36,8 @@ vec3 fetchMidpointVelocity(ivec3 cell, ivec3 minCodes, vec3 fallback) {
   uvec4 faces = fetchCell(velocityField, cell);
   ivec3 codes = decodeFaceCodes(faces);
   // FACE_SOLID ^ 1 is FACE_LIQUID, so this selects every status but FACE_SOLID.
-  vec3 borrowed = mix(vec3(0.0), localIncrement, lessThan(codes ^ 1, ivec3(FACE_LIQUID)));
-  vec3 velocity = mix(fallback, uintBitsToFloat(faces.xyz) + borrowed, greaterThanEqual(codes, minCodes));
+  vec3 borrowed = mix(vec3(0.0), localIncrement, not(findFaces(codes ^ 1, FACE_LIQUID)));
+  vec3 velocity = mix(fallback, uintBitsToFloat(faces.xyz) + borrowed, greaterThanEqual(vec3(codes), vec3(minCodes)));
   return applyUpperWalls(velocity, cell);
 }
 
@@ -64,9 +63,9 @@ mat4x3 fetchCorners(ivec3 cell, ivec3 a, ivec3 b, ivec3 minCodes, vec3 center, m
 
 // The second difference of three liquid faces in a row, scaled for one step, when one of them is on the surface.
 vec3 weighRipple(vec3 second, ivec3 codesA, ivec3 codesB, ivec3 codesC) {
-  vec3 isOnSurface = vec3(equal(min(codesA, min(codesB, codesC)), ivec3(FACE_LIQUID)));
-  vec3 speed = 0.1 * sqrt(length(gravityVector) * CELL_SIZE) + 0.1 * abs(second);
-  return isOnSurface * min(speed * readTimeStep() / CELL_SIZE, 0.03) * second;
+  bvec3 isOnSurface = equal(min(codesA, min(codesB, codesC)), ivec3(FACE_LIQUID));
+  vec3 speed = rippleSpeed + abs(second);
+  return mix(vec3(0.0), min(speed * (readTimeStep() * (0.1 / CELL_SIZE)), 0.03) * second, isOnSurface);
 }
 
 // Upwinding dissipates in proportion to the flow speed, but a cell-sized ripple moves at √(g·Δx) even in still liquid,
@@ -130,11 +129,11 @@ vec3 computeAdvection(ivec3 cell) {
     vec3 forwardThird = (farUpper - upper) - (upper - center) - second;
     vec3 backwardThird = second - (center - lower) + (lower - farLower);
     vec3 third = mix(backwardThird, forwardThird, lessThan(courant, vec3(0.0)));
-    change += courant * (0.5 * (lower - upper + courant * second) + (1.0 - courant * courant) * third / 6.0);
+    change += courant * (0.5 * (lower - upper + courant * second) + (1.0 - courant * courant) * third * (1.0 / 6.0));
     change += filterRipples(cell, ${step}, second - backwardThird, second, second + forwardThird);
     // A smooth extremum may lie between two samples, beyond them by up to 1/8 of the second difference.
-    undershoot += max(second + min(min(forwardThird, -backwardThird), 0.0), 0.0) / 8.0;
-    overshoot -= min(second + max(max(forwardThird, -backwardThird), 0.0), 0.0) / 8.0;
+    undershoot += max(second + min(min(forwardThird, -backwardThird), 0.0), 0.0);
+    overshoot -= min(second + max(max(forwardThird, -backwardThird), 0.0), 0.0);
     smallest = min(smallest, min(lower, upper));
     largest = max(largest, max(lower, upper));
   }`,
@@ -142,7 +141,7 @@ vec3 computeAdvection(ivec3 cell) {
   change += computeCrossTerm(center, xCourant, yCourant, xSides, ySides, xyCorners);
   change += computeCrossTerm(center, xCourant, zCourant, xSides, zSides, xzCorners);
   change += computeCrossTerm(center, yCourant, zCourant, ySides, zSides, yzCorners);
-  return clamp(change, smallest - center - undershoot, largest - center + overshoot) / readTimeStep();
+  return clamp(change, smallest - center - 0.125 * undershoot, largest - center + 0.125 * overshoot) * (1.0 / readTimeStep());
 }`,
 );
 
@@ -151,8 +150,7 @@ ${ADVECTION_GLSL}
 ${VISCOSITY_GLSL}
 out uvec4 faces;
 
-void main() {
-  ivec3 cell = getTileCell();
+void shadeTexel(ivec3 cell) {
   ivec3 codes = fetchFaceCodes(velocityField, cell);
   vec3 isFree = vec3(notEqual(codes, ivec3(FACE_SOLID)));
   vec3 acceleration = computeAdvection(cell) + computeFusedViscosity(cell);
@@ -160,5 +158,5 @@ void main() {
 }`;
 
 export function createVelocityAdvection(context: SolverContext): DrawTiles {
-  return context.createTilePass('advectVelocity', 'movingCells', FRAGMENT);
+  return context.createTilePass('advectVelocity', 'cells', FRAGMENT);
 }

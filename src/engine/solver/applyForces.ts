@@ -1,4 +1,4 @@
-import { STIR_RADIUS } from '../../model/physics';
+import { MAX_STIR_SPEED, STIR_RADIUS } from '../../model/physics';
 import { formatFloat, guardGlsl } from '../gpu/glsl';
 import type { DrawTiles, SolverContext } from './context';
 import { FACES_GLSL } from './grid/faces';
@@ -10,6 +10,7 @@ export const FORCES_GLSL = guardGlsl(
   /* glsl */ `
 ${SOURCES_GLSL}
 const float STIR_RATE = 30.0; // 1/s
+const float MAX_STIR_SPEED = ${formatFloat(MAX_STIR_SPEED)}; // m/s
 const float SWIRL_RATE = 5.0; // 1/s
 const float SWIRL_REACH = 0.55; // m
 
@@ -24,7 +25,8 @@ vec3 applyStir(int index, vec3 position, vec3 velocity) {
   float pathDistance = length(offset - path * clamp(dot(offset, path) / max(dot(path, path), 1e-12), 0.0, 1.0));
   float weight = 1.0 - smoothstep(0.3, 1.0, pathDistance / ${formatFloat(STIR_RADIUS)});
   float relaxation = computeRelaxation(STIR_RATE * weight, stirIntervals[index]);
-  return velocity + relaxation * (stirStrength * stirVelocities[index] - velocity);
+  vec3 target = stirVelocities[index] * (MAX_STIR_SPEED / max(length(stirVelocities[index]), MAX_STIR_SPEED));
+  return velocity + relaxation * (stirStrength * target - velocity);
 }
 
 // swirlGeometry is [centre x, centre z, radius, speed]. Only the motion around the axis is driven.
@@ -57,8 +59,7 @@ ${FACES_GLSL}
 ${FORCES_GLSL}
 out uvec4 faces;
 
-void main() {
-  ivec3 cell = getTileCell();
+void shadeTexel(ivec3 cell) {
   ivec3 codes = fetchFaceCodes(stageField, cell);
   vec3 velocity = fetchVelocity(stageField, cell);
   vec3 isFree = vec3(notEqual(codes, ivec3(FACE_SOLID)));

@@ -34,14 +34,7 @@ vec4 getSmallest(mat3x4 values) {
   return min(values[0], min(values[1], values[2]));
 }
 
-// 1 where the face toward gravity is fully open.
-vec4 maskOpenBelow(ivec3 base) {
-  int side = int(dot(getHeightAxis(), vec3(0.0, 2.0, 4.0) + step(0.0, downDirection)));
-  return step(0.99, fetchSideApertures(base, side));
-}
-
-void main() {
-  ivec3 base = getTileCell();
+void shadeTexel(ivec3 base) {
   mat3x4 center = fetchFractions(base);
   mat3x4 left = fetchFractions(base - STEP_X);
   mat3x4 right = fetchFractions(base + STEP_X);
@@ -65,8 +58,8 @@ void main() {
   smallest = getSmallest(mat3x4(smallest, min(leftBack, leftFront), min(rightBack, rightFront)));
   vec4 amount = abs(fetchColumnValues(nextFractionField, base, GRID_SIZE));
   vec4 isAttached = step(0.5, largest);
-  vec4 isMist = (1.0 - isAttached) * step(amount, vec4(MIST_FRACTION)) * maskOpenBelow(base);
-  isMist *= float(gravityVector != vec3(0.0) && floodedFlag == 0.0);
+  vec4 isMist = (1.0 - isAttached) * step(amount, vec4(MIST_FRACTION)) * step(0.99, fetchSideApertures(base, getDownSide()));
+  isMist *= sign(rippleSpeed) * (1.0 - floodedFlag);
   normalWords = uvec4((ivec4(isAttached) << ATTACHED_SHIFT) | (ivec4(isMist) << MIST_SHIFT));
   normalWords |= encodeNormalComponent(scale * normalX, 0);
   normalWords |= encodeNormalComponent(scale * normalY, 1);
@@ -85,5 +78,5 @@ void main() {
 
 /** Rebuilds the level set and the surface normals from `nextFractionField`. */
 export function createSurfaceBuilder(context: SolverContext): DrawTiles {
-  return context.createTilePass('buildSurface', 'columns', FRAGMENT);
+  return context.createTilePass('buildSurface', 'reachableColumns', FRAGMENT);
 }

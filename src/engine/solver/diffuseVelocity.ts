@@ -2,7 +2,6 @@ import type { RenderTarget } from '../gpu/target';
 import { createUniforms } from '../gpu/uniforms';
 import type { SolverContext } from './context';
 import { repeatForAxes } from './grid/cells';
-import { PRESSURE_GRADIENT_GLSL } from './projectVelocity';
 import { VISCOSITY_GLSL } from './viscosity';
 
 /**
@@ -11,21 +10,20 @@ import { VISCOSITY_GLSL } from './viscosity';
  */
 const SOURCE_FRAGMENT = /* glsl */ `
 ${VISCOSITY_GLSL}
-${PRESSURE_GRADIENT_GLSL}
 out uvec4 faces;
 
 // Row 0 is the increment in m/s. Row 1 is 1 where it is known: between two liquid cells, and on closed faces.
 mat2x3 predictIncrement(ivec3 cell) {
   ivec3 codes = fetchFaceCodes(velocityField, cell);
-  vec3 isInterior = maskFaces(codes, FACE_INTERIOR);
   vec3 isInside = max(vec3(lessThan(cell, ivec3(GRID_SIZE))), periodicAxes);
-  vec3 acceleration = previousAppliedGravity + computePressureAcceleration(pressureField, levelSetField, cell);
-  return mat2x3(isInside * isInterior * readTimeStep() * acceleration, isInterior + vec3(equal(codes, ivec3(FACE_SOLID))));
+  float scale = 2.0 * readTimeStep() / max(readPreviousTimeStep(), 1e-9);
+  vec3 isKnown = maskFaces(codes, FACE_INTERIOR) + vec3(equal(codes, ivec3(FACE_SOLID)));
+  return mat2x3(isInside * scale * decodeHalfIncrement(fetchCell(velocityField, cell)), isKnown);
 }
 
-mat2x3 linkToIncrement(ivec3 cell, int side, ivec3 offset, vec3 center) {
-  mat2x3 neighbor = predictIncrement(cell + offset);
-  return linkToSide(cell, side, neighbor[0], neighbor[1], center, 0.0);
+mat2x3 linkToIncrement(ivec3 neighbor, vec3 center) {
+  mat2x3 increment = predictIncrement(neighbor);
+  return linkTo(increment[1], increment[0], center);
 }
 
 // The sweeps pass no momentum through the free surface, which would resist rigid rotation. Zero shear stress needs
@@ -45,13 +43,11 @@ vec3 computeSurfaceFlux(ivec3 cell, ivec3 offset) {
   return isKnown * (maskFaces(fetchFaceCodes(velocityField, cell + offset), FACE_SOLID) - 1.0) * difference;
 }
 
-void main() {
-  ivec3 cell = getTileCell();
+void shadeTexel(ivec3 cell) {
   mat2x3 center = predictIncrement(cell);
-  mat2x3 stencil = linkToSolid(cell, center[0], 0.0);
+  mat2x3 stencil = linkToBoundaries(cell, center[0], 0.0);
   ${repeatForAxes(
-    (_, step, index) => `stencil += linkToIncrement(cell, ${2 * index}, -${step}, center[0]);
-  stencil += linkToIncrement(cell, ${2 * index + 1}, ${step}, center[0]);`,
+    (_, step) => `stencil += linkToIncrement(cell - ${step}, center[0]) + linkToIncrement(cell + ${step}, center[0]);`,
   )}
   vec3 flux = center[1] * stencil[0];
   ${repeatForAxes((_, step) => `flux += computeSurfaceFlux(cell, -${step}) + computeSurfaceFlux(cell, ${step});`)}
@@ -64,8 +60,7 @@ const SWEEP_FRAGMENT = /* glsl */ `
 ${VISCOSITY_GLSL}
 out uvec4 faces;
 
-void main() {
-  ivec3 cell = getTileCell();
+void shadeTexel(ivec3 cell) {
   ivec3 codes = fetchFaceCodes(stageField, cell);
   vec3 velocity = fetchVelocity(stageField, cell);
   mat2x3 stencil = getDiffusionNumber() * computeViscousStencil(stageField, cell);

@@ -1,4 +1,4 @@
-import { MAX_STIR_SPEED, type PhysicsParameters } from '../../model/physics';
+import { TANK_SIZE, type PhysicsParameters } from '../../model/physics';
 import { findPourEntry, getDownDirection } from '../../model/pour';
 import {
   isFlooded,
@@ -17,11 +17,10 @@ import { loadWalls } from './scene/walls';
 import { chooseSpecialization } from './specialization';
 import type { SolverUniforms } from './uniforms';
 
-/** Everything outside the GPU state that decides a step. A change makes a new object. */
+/** Everything outside the GPU state that decides a step, except the live stir. A change makes a new object. */
 export interface Inputs {
   readonly definition: SceneDefinition;
   readonly parameters: PhysicsParameters;
-  readonly stir: StirInput | null;
   readonly pour: PourInput | null;
   /** The first scripted command of each type that has not ended. */
   readonly commands: readonly TimedCommand[];
@@ -56,25 +55,26 @@ export function applyStreamSpeed({ definition, parameters: { streamSpeed } }: In
 }
 
 function loadInterval(uniform: ValueUniform, { startTime, endTime }: TimeInterval, index = 0): void {
-  uniform.setVector([startTime, endTime], 2 * index);
+  uniform.setScalar(startTime, 2 * index);
+  uniform.setScalar(endTime, 2 * index + 1);
 }
 
-function loadStir(uniforms: SolverUniforms, index: number, stir: (StirInput & TimeInterval) | null | undefined): void {
-  loadInterval(uniforms.stirIntervals, stir ?? NEVER, index);
+function loadStir(uniforms: SolverUniforms, index: number, stir: StirInput | null, interval: TimeInterval): void {
+  loadInterval(uniforms.stirIntervals, interval, index);
   if (!stir) return;
-  const speedFactor = MAX_STIR_SPEED / Math.max(computeLength(stir.velocity), MAX_STIR_SPEED);
   uniforms.stirStarts.setVector(stir.from, 3 * index);
   uniforms.stirEnds.setVector(stir.to, 3 * index);
-  uniforms.stirVelocities.setVector(scaleVector(stir.velocity, speedFactor), 3 * index);
+  uniforms.stirVelocities.setVector(stir.velocity, 3 * index);
 }
 
-function loadCommands(uniforms: SolverUniforms, { definition, parameters, stir, pour, commands }: Inputs): void {
-  loadStir(uniforms, 0, stir && { ...stir, ...ALWAYS });
-  loadStir(
-    uniforms,
-    1,
-    commands.find((command) => command.type === 'stir'),
-  );
+/** Allocates nothing, because the live stir changes in every step. */
+export function loadLiveStir(uniforms: SolverUniforms, stir: StirInput | null): void {
+  loadStir(uniforms, 0, stir, stir ? ALWAYS : NEVER);
+}
+
+function loadCommands(uniforms: SolverUniforms, { definition, parameters, pour, commands }: Inputs): void {
+  const stir = commands.find((command) => command.type === 'stir') ?? null;
+  loadStir(uniforms, 1, stir, stir ?? NEVER);
 
   const swirl = commands.find((command) => command.type === 'swirl');
   loadInterval(uniforms.swirlInterval, swirl ?? NEVER);
@@ -97,6 +97,7 @@ export function loadInputs(context: SolverContext, inputs: Inputs): void {
   uniforms.gravityVector.setVector(parameters.gravity);
   uniforms.appliedGravity.setVector(computeAppliedGravity(inputs));
   uniforms.downDirection.setVector(getDownDirection(parameters.gravity));
+  uniforms.rippleSpeed.setScalar(Math.sqrt((computeLength(parameters.gravity) * TANK_SIZE) / context.gridSize));
   uniforms.kinematicViscosity.setScalar(parameters.viscosity);
   uniforms.pressureFlag.setScalar(Number(parameters.pressureOn));
   uniforms.stirStrength.setScalar(parameters.stirStrength);

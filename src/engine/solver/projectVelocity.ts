@@ -1,7 +1,7 @@
 import { guardGlsl } from '../gpu/glsl';
 import type { DrawTiles, SolverContext } from './context';
 import { FACES_GLSL } from './grid/faces';
-import { SOLIDS_GLSL } from './scene/solids';
+import { CLOSED_FACES_GLSL } from './scene/closedFaces';
 import { SURFACE_GLSL } from './surface';
 
 /** −∇p/ρ, with p = 0 on the surface itself (the ghost-fluid method). Pressure fields hold p/ρ, and 0 in air. */
@@ -19,28 +19,28 @@ uvec3 fetchLowerWords(usampler2D field, ivec3 cell) {
 }
 
 // m/s² on the three faces of a cell.
-vec3 computePressureAcceleration(usampler2D pressures, usampler2D levels, ivec3 cell) {
-  vec4 lowerLevels = uintBitsToFloat(fetchLowerWords(levels, cell)).xyzz;
-  float level = fetchScalar(levels, cell);
+vec3 computePressureAcceleration(ivec3 cell) {
+  vec4 lowerLevels = uintBitsToFloat(fetchLowerWords(nextLevelSetField, cell)).xyzz;
+  float level = fetchScalar(nextLevelSetField, cell);
   vec3 ghostFactor = computeGhostFactor(min(lowerLevels, level), max(lowerLevels, level), getHeightAxis().xyzz).xyz;
-  return ghostFactor * (uintBitsToFloat(fetchLowerWords(pressures, cell)) - fetchScalar(pressures, cell)) / CELL_SIZE;
+  return ghostFactor * (uintBitsToFloat(fetchLowerWords(nextPressureField, cell)) - fetchScalar(nextPressureField, cell)) / CELL_SIZE;
 }`,
 );
 
 const FRAGMENT = /* glsl */ `
 ${FACES_GLSL}
-${SOLIDS_GLSL}
+${CLOSED_FACES_GLSL}
 ${PRESSURE_GRADIENT_GLSL}
 out uvec4 faces;
 
-void main() {
-  ivec3 cell = getTileCell();
-  vec3 acceleration = appliedGravity + computePressureAcceleration(nextPressureField, nextLevelSetField, cell);
+void shadeTexel(ivec3 cell) {
+  vec3 acceleration = appliedGravity + computePressureAcceleration(cell);
   vec3 velocity = fetchVelocity(stageField, cell);
   // Without pressure, liquid that joins a falling stream inherits its speed. Gravity then stops adding to it at the
   // speed of a fall across the whole tank.
   vec3 isBelowFallSpeed = step(velocity * sign(appliedGravity), sqrt(2.0 * abs(appliedGravity) * float(GRID_SIZE) * CELL_SIZE));
-  velocity += max(isBelowFallSpeed, pressureFlag) * readTimeStep() * acceleration;
+  vec3 isOpen = fetchOpenFaces(cell);
+  velocity = applyFixedFaces(velocity + isOpen * max(isBelowFallSpeed, pressureFlag) * readTimeStep() * acceleration, cell);
 
   uvec3 lowerWords = fetchLowerWords(nextLevelSetField, cell);
   uint ownWord = fetchWord(nextLevelSetField, cell, GRID_SIZE);
@@ -49,7 +49,6 @@ void main() {
   vec3 isOwnWet = vec3(int(ownWord & WET_FLAG));
   // A face whose upstream cell is empty carries no mass. Unless pressure holds it, it would accelerate without bound.
   vec3 carriesMass = mix(isOwnWet, isLowerWet, greaterThan(velocity, vec3(0.0)));
-  vec3 isOpen = fetchOpenFaces(cell);
   vec3 isLiquid = isOpen * min(liquidCount, 1.0) * max(carriesMass, pressureFlag);
   vec3 isSpray = isOpen * carriesMass * maskFaces(fetchFaceCodes(stageField, cell), FACE_SPRAY);
 
@@ -62,5 +61,5 @@ void main() {
 
 /** Adds gravity, subtracts the pressure gradient and classifies each face. */
 export function createProjection(context: SolverContext): DrawTiles {
-  return context.createTilePass('projectVelocity', 'cells', FRAGMENT);
+  return context.createTilePass('projectVelocity', 'nextCells', FRAGMENT);
 }

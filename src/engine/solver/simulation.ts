@@ -41,6 +41,8 @@ export class GpuSimulation implements Simulation, BoundSimulation {
     guessScale: 0,
   };
   inputs: Inputs;
+  stir: StirInput | null = null;
+  revision = 0;
   private script: ScriptPosition;
   private appliedGravity = ZERO_VECTOR;
   /** The applied gravity of the last step, or null when that step solved no pressure. */
@@ -57,7 +59,7 @@ export class GpuSimulation implements Simulation, BoundSimulation {
     this.state = createState(workspace.context);
     this.geometry = createGeometry(workspace.context);
     this.channels = new MeasurementChannels(workspace.context.device.readback, workspace.measurementPasses);
-    this.inputs = { definition, parameters, stir: null, pour: null, commands: [] };
+    this.inputs = { definition, parameters, pour: null, commands: [] };
     this.script = findScriptPosition(definition, -Infinity);
     this.reset(definition, parameters);
   }
@@ -78,13 +80,14 @@ export class GpuSimulation implements Simulation, BoundSimulation {
     this.resetCount++;
     this.issuedStepCount = 0;
     this.solvedGravity = null;
+    this.stir = null;
     this.hasFreeVolume = !isFlooded(definition);
     this.cycleCounts = chooseCycleCounts(definition);
     this.history.copyFrom(new ClockHistory());
     this.channels.cancelRequest();
 
     // The initial projection only makes the velocity divergence-free: no force or command acts in it.
-    this.inputs = { definition, parameters: { ...parameters, pressureOn: true }, stir: null, pour: null, commands: [] };
+    this.inputs = { definition, parameters: { ...parameters, pressureOn: true }, pour: null, commands: [] };
     this.workspace.initializeState(this);
 
     this.changeInputs({ parameters });
@@ -97,7 +100,8 @@ export class GpuSimulation implements Simulation, BoundSimulation {
   }
 
   setStir(stir: StirInput | null): void {
-    if (stir !== this.inputs.stir) this.changeInputs({ stir });
+    if (stir ?? this.stir) this.revision = this.workspace.createRevision();
+    this.stir = stir;
   }
 
   setPour(pour: PourInput | null): void {
@@ -165,7 +169,14 @@ export class GpuSimulation implements Simulation, BoundSimulation {
         workspace.copyState(state, this.state);
         this.history.copyFrom(history);
         this.channels.cancelRequest();
-        Object.assign(this, { script, solvedGravity, hasFreeVolume, issuedStepCount, resetCount: this.resetCount + 1 });
+        Object.assign(this, {
+          script,
+          solvedGravity,
+          hasFreeVolume,
+          issuedStepCount,
+          stir: null,
+          resetCount: this.resetCount + 1,
+        });
         this.changeInputs(inputs);
       },
       dispose: () => {
@@ -182,6 +193,7 @@ export class GpuSimulation implements Simulation, BoundSimulation {
 
   private changeInputs(changes: Partial<Inputs>): void {
     this.inputs = { ...this.inputs, ...changes };
+    this.revision = this.workspace.createRevision();
     this.appliedGravity = computeAppliedGravity(this.inputs);
   }
 
@@ -192,8 +204,8 @@ export class GpuSimulation implements Simulation, BoundSimulation {
   }
 
   private planStep(): void {
-    const { plan, history, issuedStepCount, solvedGravity } = this;
-    const { parameters, stir, pour } = this.inputs;
+    const { plan, history, issuedStepCount, solvedGravity, stir } = this;
+    const { parameters, pour } = this.inputs;
     const { gridSize } = this.workspace.context;
     const timeStep = history.getLaggedTimeStep(issuedStepCount);
     plan.movesLiquid = this.hasFreeVolume || !parameters.pressureOn;
@@ -208,6 +220,6 @@ export class GpuSimulation implements Simulation, BoundSimulation {
 
   private runTrialStep(): void {
     this.planStep();
-    this.workspace.runTrialStep(this, this.plan, this.solvedGravity ?? ZERO_VECTOR);
+    this.workspace.runTrialStep(this, this.plan);
   }
 }

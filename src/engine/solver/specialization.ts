@@ -4,10 +4,12 @@ import type { Vec3 } from '../../model/vector';
 /** Each is a special case of the one before: any scene, a plain tank, and a plain tank under gravity along −y. */
 export type Specialization = 'general' | 'plain' | 'upright';
 
-/** True for a scene with a free surface, no solids and six closed walls. */
+/** True for a scene with a free surface, no solids and six closed walls at rest. */
 export function isPlainTank(definition: SceneDefinition): boolean {
-  const isPeriodic = Object.values(definition.walls ?? {}).some(({ type }) => type === 'periodic');
-  return !isPeriodic && !isFlooded(definition) && !definition.solids?.length;
+  const hasPlainWalls = Object.values(definition.walls ?? {}).every(
+    ({ type }) => type === 'noSlip' || type === 'freeSlip',
+  );
+  return hasPlainWalls && !isFlooded(definition) && !definition.solids?.length;
 }
 
 export function chooseSpecialization(definition: SceneDefinition, gravity: Vec3): Specialization {
@@ -29,8 +31,14 @@ const PLAIN_GLSL = /* glsl */ `
 export const SPECIALIZATION_GLSL: Record<Specialization, string> = {
   general: '',
   plain: PLAIN_GLSL,
-  upright: `${PLAIN_GLSL}#define downDirection vec3(0.0, -1.0, 0.0)\n`,
+  upright: `${PLAIN_GLSL}#define downDirection vec3(0.0, -1.0, 0.0)\n#define pourWallNormal downDirection\n`,
 };
 
 /** The passes whose cost depends on the direction of gravity. The others have no upright program of their own. */
-export const UPRIGHT_PASS_NAMES = ['advectFraction', 'buildSurface', 'computeResidual', 'projectVelocity'];
+export const UPRIGHT_PASS_NAMES = [
+  'advectFraction',
+  'buildSurface',
+  'advectVelocity',
+  'computeResidual',
+  'projectVelocity',
+];

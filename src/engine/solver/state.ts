@@ -1,9 +1,8 @@
 import type { RenderTarget } from '../gpu/target';
 import { CLOCK_TEXEL_COUNT } from './advanceClock';
 import type { SolverContext } from './context';
-import { createCellTarget } from './grid/cells';
+import { createCellTarget, type CellTarget } from './grid/cells';
 import { createColumnPairTarget, createColumnTarget, type ColumnPairTarget } from './grid/columns';
-import { createBlockTarget } from './grid/tiles';
 import type { SolverUniforms } from './uniforms';
 
 export interface LiquidState {
@@ -13,10 +12,10 @@ export interface LiquidState {
 }
 
 export interface MotionState {
-  readonly velocity: RenderTarget;
+  /** With the block summaries. */
+  readonly velocity: CellTarget;
   /** The solved pressure and the next step's guess. */
   readonly pressure: ColumnPairTarget;
-  readonly blocks: RenderTarget;
   readonly clock: RenderTarget;
 }
 
@@ -32,14 +31,13 @@ export function createState({ device, gridSize }: SolverContext): State {
     motion: {
       velocity: createCellTarget(device, gridSize),
       pressure: createColumnPairTarget(device, gridSize),
-      blocks: createBlockTarget(device, gridSize, 'RGBA32UI'),
       clock: device.createTarget(CLOCK_TEXEL_COUNT, 1, 'RGBA32UI'),
     },
   };
 }
 
 export function listStateTargets({ liquid, motion }: State): RenderTarget[] {
-  return [liquid.fraction, liquid.surface, motion.velocity, motion.pressure, motion.blocks, motion.clock];
+  return [liquid.fraction, liquid.surface, motion.velocity, motion.pressure, motion.clock];
 }
 
 export function bindState(uniforms: SolverUniforms, { liquid, motion }: State): void {
@@ -48,7 +46,7 @@ export function bindState(uniforms: SolverUniforms, { liquid, motion }: State): 
   uniforms.normalField.texture = liquid.surface.secondTexture;
   uniforms.velocityField.texture = motion.velocity.texture;
   uniforms.pressureField.texture = motion.pressure.texture;
-  uniforms.blockField.texture = motion.blocks.texture;
+  uniforms.summaryBlocks.texture = motion.velocity.texture;
   uniforms.clockField.texture = motion.clock.texture;
 }
 
@@ -58,5 +56,5 @@ export function bindNextState(uniforms: SolverUniforms, liquid: LiquidState, mot
   uniforms.nextNormalField.texture = liquid.surface.secondTexture;
   uniforms.nextVelocityField.texture = motion.velocity.texture;
   uniforms.nextPressureField.texture = motion.pressure.texture;
-  uniforms.nextBlockField.texture = motion.blocks.texture;
+  uniforms.nextSummaryBlocks.texture = motion.velocity.texture;
 }

@@ -7,6 +7,7 @@ import { createForcing } from './applyForces';
 import { createSurfaceBuilder } from './buildSurface';
 import type { SolverContext } from './context';
 import { createDiffusion } from './diffuseVelocity';
+import { createOccupancyFinder } from './findOccupancy';
 import { createCellTarget } from './grid/cells';
 import { createColumnTarget } from './grid/columns';
 import { createPressureSolver } from './pressure/solvePressure';
@@ -31,6 +32,7 @@ export function createStepper(context: SolverContext): Stepper {
   const fillTank = createTankFiller(context);
   const advectFraction = createFractionAdvection(context);
   const buildSurface = createSurfaceBuilder(context);
+  const findOccupancy = createOccupancyFinder(context);
   const advectVelocity = createVelocityAdvection(context);
   const applyForces = createForcing(context);
   const diffuseVelocity = createDiffusion(context);
@@ -45,6 +47,7 @@ export function createStepper(context: SolverContext): Stepper {
   const currentFraction = createColumnTarget(device, gridSize);
   uniforms.currentFractionField.texture = currentFraction.texture;
   uniforms.undiffusedField.texture = undiffused.texture;
+  uniforms.occupancyBlocks.texture = undiffused.texture;
   uniforms.diffusedField.texture = diffused.texture;
 
   /** Projects `stageField`, applies the boundary conditions and chooses the next dt. */
@@ -60,7 +63,7 @@ export function createStepper(context: SolverContext): Stepper {
     projectVelocity(scratch);
     uniforms.stageField.texture = scratch.texture;
     applyBoundaries(motion.velocity);
-    clockStage.summarizeBlocks(motion.blocks);
+    clockStage.summarizeBlocks(motion.velocity.blocks);
     clockStage.advanceClock(motion.clock);
   }
 
@@ -74,6 +77,7 @@ export function createStepper(context: SolverContext): Stepper {
       advectVelocity(plan.hasForces ? scratch : undiffused);
       uniforms.stageField.texture = scratch.texture;
       if (plan.hasForces) applyForces(undiffused);
+      findOccupancy(undiffused.blocks);
       uniforms.stageField.texture = undiffused.texture;
       if (plan.sweepCount > 0) diffuseVelocity(plan.sweepCount, diffused, scratch, next.motion.velocity);
       finishStep(state, next, geometry, plan.cycleCount, plan.guessScale);
@@ -86,7 +90,7 @@ export function createStepper(context: SolverContext): Stepper {
     computeInitialState(state, next, geometry, definition) {
       // The projection needs a dt: a clock over empty blocks gives the largest one.
       bindNextState(uniforms, next.liquid, next.motion);
-      device.clearTarget(next.motion.blocks);
+      device.clearTarget(next.motion.velocity);
       device.clearTarget(state.motion.pressure);
       uniforms.clockField.texture = next.motion.clock.texture;
       clockStage.advanceClock(state.motion.clock);
@@ -95,6 +99,7 @@ export function createStepper(context: SolverContext): Stepper {
       buildGeometry(definition.solids ?? [], geometry);
       fillTank(definition, next.liquid.fraction, undiffused);
       buildSurface(next.liquid.surface);
+      findOccupancy(undiffused.blocks);
       uniforms.stageField.texture = undiffused.texture;
       const hasInflow = Object.values(definition.walls ?? {}).some((wall) => wall.type === 'inflow');
       finishStep(state, next, geometry, definition.initialVelocity || hasInflow ? COLD_CYCLE_COUNT : 0, 0);

@@ -20,7 +20,7 @@ export const COLD_CYCLE_COUNT = 16;
 /** Above this g·dt²/Δx, the divergence that one cycle leaves makes waves grow. */
 const MAX_SINGLE_CYCLE_FALL = 0.016;
 /** For the same reason, a step gets further cycles for each multiple of this g·dt²/Δx, rounded. */
-const FALL_PER_INCREMENT = 0.2;
+const FALL_PER_INCREMENT = 0.15;
 /** Below this ν·dt/Δx², one sweep leaves about 1% of the viscous increment unresolved. */
 const MAX_FUSED_DIFFUSION_NUMBER = 0.002;
 const DIFFUSION_TOLERANCE = 0.01;
@@ -40,7 +40,7 @@ export interface CycleCounts {
  * guess is only partly extrapolated, so a free surface needs more cycles to keep its waves from growing.
  */
 export function chooseCycleCounts(definition: SceneDefinition): CycleCounts {
-  if (isPlainTank(definition)) return { shortStep: 1, longStep: 2, increment: 2 };
+  if (isPlainTank(definition)) return { shortStep: 1, longStep: 2, increment: 1 };
   if (isFlooded(definition)) return { shortStep: 2, longStep: 2, increment: 0 };
   return { shortStep: 2, longStep: 4, increment: 2 };
 }
@@ -49,7 +49,7 @@ export function chooseCycleCounts(definition: SceneDefinition): CycleCounts {
 export function countCycles(counts: CycleCounts, gravity: Vec3, timeStep: number, gridSize: GridSize): number {
   const fall = (Math.max(computeLength(gravity), EARTH_GRAVITY) * timeStep ** 2 * gridSize) / TANK_SIZE;
   if (fall <= MAX_SINGLE_CYCLE_FALL) return counts.shortStep;
-  return counts.longStep + counts.increment * Math.round(fall / FALL_PER_INCREMENT);
+  return counts.longStep + counts.increment * Math.floor(fall / FALL_PER_INCREMENT);
 }
 
 /** Chebyshev sweeps that bring the error of the implicit diffusion below DIFFUSION_TOLERANCE of its increment. */

@@ -27,7 +27,7 @@ vec4 decodeFlags(uvec4 words, int shift) {
 
 mat3x4 decodeNormals(uvec4 words) {
   ivec4 bits = ivec4(words);
-  return mat3x4(vec4((bits << 22) >> 22), vec4((bits << 12) >> 22), vec4((bits << 2) >> 22)) / 511.0;
+  return mat3x4(vec4((bits << 22) >> 22), vec4((bits << 12) >> 22), vec4((bits << 2) >> 22)) * (1.0 / 511.0);
 }
 
 vec3 fetchNormal(usampler2D field, ivec3 cell) {
@@ -38,6 +38,11 @@ vec3 fetchNormal(usampler2D field, ivec3 cell) {
 vec3 getHeightAxis() {
   vec3 steepness = abs(downDirection);
   return vec3(steepness.y >= max(steepness.x, steepness.z) ? STEP_Y : steepness.x >= steepness.z ? STEP_X : STEP_Z);
+}
+
+// The side of a cell that faces along gravity on that axis.
+int getDownSide() {
+  return int(dot(getHeightAxis(), vec3(0.0, 2.0, 4.0) + step(0.0, downDirection)));
 }
 
 // The change of level over one cell along each axis, for a level surface: 1 along the height axis.

@@ -8,7 +8,7 @@ const UNIFORM_TYPES = {
   levelSetField: 'usampler2D',
   normalField: 'usampler2D',
   pressureField: 'usampler2D',
-  blockField: 'usampler2D',
+  summaryBlocks: 'usampler2D',
   clockField: 'usampler2D',
   // The state at the end of the step.
   nextVelocityField: 'usampler2D',
@@ -16,7 +16,8 @@ const UNIFORM_TYPES = {
   nextLevelSetField: 'usampler2D',
   nextNormalField: 'usampler2D',
   nextPressureField: 'usampler2D',
-  nextBlockField: 'usampler2D',
+  nextSummaryBlocks: 'usampler2D',
+  occupancyBlocks: 'usampler2D',
   // The output of the previous stage, and the velocity before and after diffusion.
   stageField: 'usampler2D',
   undiffusedField: 'usampler2D',
@@ -36,7 +37,9 @@ const UNIFORM_TYPES = {
   solidVelocities: `vec4[${MAX_SHAPE_COUNT}]`,
   solidRotations: `vec3[${MAX_SHAPE_COUNT}]`,
   periodicAxes: 'vec3',
-  wallVelocities: 'vec4[6]',
+  wallVelocities: 'vec3[6]',
+  /** One bit per side. */
+  frictionWalls: 'float',
   inflowSpeeds: 'vec3[2]',
   outflowWalls: 'vec3[2]',
   inflowPulse: 'vec2',
@@ -45,10 +48,11 @@ const UNIFORM_TYPES = {
 
   // The parameters.
   gravityVector: 'vec3',
-  /** The part of gravity that the projection must balance, in this step and in the previous one. */
+  /** The part of gravity that the projection must balance. */
   appliedGravity: 'vec3',
-  previousAppliedGravity: 'vec3',
   downDirection: 'vec3',
+  /** √(g·Δx), in m/s: about the speed of a cell-sized wave. */
+  rippleSpeed: 'float',
   kinematicViscosity: 'float',
   pressureFlag: 'float',
   /** 1 when one diffusion sweep suffices and runs inside the advection pass. */

@@ -20,33 +20,33 @@ mat2x3 linkTo(vec3 weight, vec3 neighbor, vec3 center) {
   return mat2x3(weight * (neighbor - center), weight);
 }
 
-// boundaryScale is 1 for a velocity, and 0 for an increment, which vanishes on every boundary.
-mat2x3 linkToSide(ivec3 cell, int side, vec3 neighbor, vec3 isLinked, vec3 center, float boundaryScale) {
-  int index = cell[side >> 1];
-  bool isOnWall = index == (side & 1) * (GRID_SIZE - 1) && periodicAxes[side >> 1] == 0.0;
-  bvec3 isTangential = bvec3(ivec3(isOnWall) & ivec3(notEqual(ivec3(side >> 1), ivec3(0, 1, 2))));
-  vec4 wall = wallVelocities[side]; // The wall is half a cell away.
-  vec3 weight = mix(isLinked, vec3(2.0 * wall.w), isTangential);
-  return linkTo(weight, mix(neighbor, boundaryScale * wall.xyz, isTangential), center);
-}
-
-// Closed faces act from one cell away; this adds the rest for a solid that is nearer.
-mat2x3 linkToSolid(ivec3 cell, vec3 center, float boundaryScale) {
+// A wall is half a cell from the faces along it. Closed faces act from one cell away, and a solid that is nearer adds the
+// rest. boundaryScale is 1 for a velocity, and 0 for an increment, which vanishes on every boundary.
+mat2x3 linkToBoundaries(ivec3 cell, vec3 center, float boundaryScale) {
   vec4 motion = fetchSolidMotion(cell);
-  return linkTo(motion.w * (1.0 / fetchSolidDistances(cell) - 1.0), boundaryScale * motion.xyz, center);
+  mat2x3 stencil = linkTo(motion.w * (1.0 / fetchSolidDistances(cell) - 1.0), boundaryScale * motion.xyz, center);
+  ${repeatForAxes(
+    (axis, step, index) => /* glsl */ `{
+    int touchedWalls = int(cell.${axis} == 0) | (int(cell.${axis} == GRID_SIZE - 1) << 1);
+    float weight = ((int(frictionWalls) >> ${2 * index}) & touchedWalls) != 0 ? 2.0 : 0.0;
+    vec3 wallVelocity = IS_PLAIN_TANK ? vec3(0.0) : cell.${axis} == 0 ? wallVelocities[${2 * index}] : wallVelocities[${2 * index + 1}];
+    stencil += linkTo(weight * vec3(1 - ${step}), boundaryScale * wallVelocity, center);
+  }`,
+  )}
+  return stencil;
 }
 
-mat2x3 linkToVelocity(usampler2D field, ivec3 cell, int side, ivec3 offset, vec3 center) {
-  vec3 isLinked = maskFaces(fetchFaceCodes(field, cell + offset), FACE_SOLID);
-  return linkToSide(cell, side, fetchVelocity(field, cell + offset), isLinked, center, 1.0);
+// Beyond a wall the fetch returns the cell itself, so a face along the wall has no flux through it.
+mat2x3 linkToVelocity(usampler2D field, ivec3 neighbor, vec3 center) {
+  return linkTo(maskFaces(fetchFaceCodes(field, neighbor), FACE_SOLID), fetchVelocity(field, neighbor), center);
 }
 
 mat2x3 computeViscousStencil(usampler2D field, ivec3 cell) {
   vec3 center = fetchVelocity(field, cell);
-  mat2x3 stencil = linkToSolid(cell, center, 1.0);
+  mat2x3 stencil = linkToBoundaries(cell, center, 1.0);
   ${repeatForAxes(
-    (_, step, index) => `stencil += linkToVelocity(field, cell, ${2 * index}, -${step}, center);
-  stencil += linkToVelocity(field, cell, ${2 * index + 1}, ${step}, center);`,
+    (_, step) =>
+      `stencil += linkToVelocity(field, cell - ${step}, center) + linkToVelocity(field, cell + ${step}, center);`,
   )}
   return stencil;
 }

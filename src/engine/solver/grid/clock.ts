@@ -25,7 +25,7 @@ ivec2 getRecordTexel(float stepCount) {
 
 // s.
 float readPreviousTimeStep() {
-  return completedStepCount > 0.0 ? uintBitsToFloat(texelFetch(clockField, getRecordTexel(completedStepCount), 0).x) : 0.0;
+  return sign(completedStepCount) * uintBitsToFloat(texelFetch(clockField, getRecordTexel(completedStepCount), 0).x);
 }
 
 // The share of the tank that lies below the surface, submerged solids included.

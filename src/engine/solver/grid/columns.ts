@@ -37,21 +37,34 @@ ivec4 getColumnIndices(ivec3 base, int axisIndex) {
   return base[axisIndex] + int(axisIndex == 1) * COLUMN_OFFSETS;
 }
 
+vec2 getColumnTexelSize(int size) {
+  return 1.0 / vec2(size * ((size + 3) >> 2), size);
+}
+
 // The column that contains a cell.
 uvec4 fetchColumn(usampler2D field, ivec3 cell, int size) {
   ivec3 wrapped = wrapCell(cell, size);
-  return texelFetch(field, ivec2(wrapped.x + size * (wrapped.y >> 2), wrapped.z), 0);
+  vec2 texelSize = getColumnTexelSize(size);
+  vec2 sliceOrigin = vec2(wrapped.y >> 2, 0) * (float(size) * texelSize) + 0.5 * texelSize;
+  return textureLod(field, sliceOrigin + vec2(wrapped.xz) * texelSize, 0.0);
 }
 
 vec4 fetchColumnValues(usampler2D field, ivec3 cell, int size) {
   return uintBitsToFloat(fetchColumn(field, cell, size));
 }
 
-uint fetchWord(usampler2D field, ivec3 cell, int size) {
-  uvec4 words = fetchColumn(field, cell, size);
-  int height = wrapCell(cell, size).y;
+uvec4 selectWords(uvec4 whenFalse, uvec4 whenTrue, bvec4 condition) {
+  uvec4 mask = uvec4(-ivec4(condition));
+  return (whenFalse & ~mask) | (whenTrue & mask);
+}
+
+uint getCellWord(uvec4 words, int height) {
   uvec2 pair = (height & 2) == 0 ? words.xy : words.zw;
   return (height & 1) == 0 ? pair.x : pair.y;
+}
+
+uint fetchWord(usampler2D field, ivec3 cell, int size) {
+  return getCellWord(fetchColumn(field, cell, size), wrapCell(cell, size).y);
 }
 
 float fetchScalar(usampler2D field, ivec3 cell) {
@@ -64,7 +77,7 @@ uvec4 fetchCellsBelow(usampler2D field, ivec3 base, int size) {
 
 uvec4 fetchCellsAbove(usampler2D field, ivec3 base, int size) {
   uint top = fetchWord(field, ivec3(base.x, min(base.y + 4, size), base.z), size);
-  uvec3 insideMask = uvec3((base.y + COLUMN_OFFSETS.yzw - size) >> 31);
+  uvec3 insideMask = uvec3((size & 3) == 0 ? ivec3(-1) : (base.y + COLUMN_OFFSETS.yzw - size) >> 31);
   return uvec4((fetchColumn(field, base, size).yzw & insideMask) | (top & ~insideMask), top);
 }
 

@@ -31,9 +31,13 @@ float decodeIncrementUnit(int exponent) {
   return exponent == 0 ? 0.0 : intBitsToFloat((exponent + INCREMENT_EXPONENT_BIAS) << 23);
 }
 
-// 1 for each face whose code is at least minCode.
+// True for each face whose code is at least minCode.
+bvec3 findFaces(ivec3 codes, int minCode) {
+  return greaterThanEqual(vec3(codes), vec3(minCode));
+}
+
 vec3 maskFaces(ivec3 codes, int minCode) {
-  return vec3(greaterThanEqual(codes, ivec3(minCode)));
+  return vec3(findFaces(codes, minCode));
 }
 
 ivec3 selectCodes(ivec3 whenFalse, ivec3 whenTrue, bvec3 condition) {
@@ -44,7 +48,7 @@ ivec3 selectCodes(ivec3 whenFalse, ivec3 whenTrue, bvec3 condition) {
 vec3 decodeHalfIncrement(uvec4 faces) {
   ivec3 codes = decodeFaceCodes(faces);
   float unit = decodeIncrementUnit(int(faces.w >> INCREMENT_EXPONENT_SHIFT));
-  return maskFaces(codes, FACE_INTERIOR) * vec3(codes - ZERO_INCREMENT_CODE) * unit;
+  return mix(vec3(0.0), (vec3(codes) - float(ZERO_INCREMENT_CODE)) * unit, findFaces(codes, FACE_INTERIOR));
 }
 
 vec3 decodeVelocity(uvec4 faces) {
@@ -60,10 +64,10 @@ uvec4 encodeFaces(vec3 velocity, ivec3 codes) {
 // halfIncrement must be 0 on faces that are not interior.
 uvec4 encodeMidpointFaces(vec3 velocity, vec3 halfIncrement, ivec3 codes) {
   vec3 magnitude = abs(halfIncrement);
-  float smallestUnit = max(magnitude.x, max(magnitude.y, magnitude.z)) / 252.0;
+  float smallestUnit = max(magnitude.x, max(magnitude.y, magnitude.z)) * (1.0 / 252.0);
   int exponent = clamp((floatBitsToInt(smallestUnit) >> 23) + 1 - INCREMENT_EXPONENT_BIAS, 1, 31);
   float unit = decodeIncrementUnit(exponent);
-  vec3 mantissa = clamp(floor(halfIncrement / unit + 0.5), -252.0, 252.0);
+  vec3 mantissa = clamp(floor(halfIncrement * (1.0 / unit) + 0.5), -252.0, 252.0);
   bvec3 isInterior = greaterThanEqual(codes, ivec3(FACE_INTERIOR));
   ivec3 mantissaCodes = selectCodes(codes, ivec3(mantissa) + ZERO_INCREMENT_CODE, isInterior);
   uvec4 faces = encodeFaces(velocity + mantissa * unit, mantissaCodes);
@@ -92,7 +96,7 @@ vec3 fetchCenterVelocity(usampler2D field, ivec3 cell) {
   return 0.5 * (fetchVelocity(field, cell) + fetchUpperVelocity(field, cell));
 }
 
-// One vec4 per axis for four vertically adjacent cells. Faces on a wall are meaningless: their aperture is 0.
+// One vec4 per axis for the cells of a column. Faces on an upper wall are meaningless: their aperture is 0.
 mat3x4 fetchColumnVelocity(usampler2D field, ivec3 base) {
   return transpose(mat4x3(
     decodeVelocity(fetchCell(field, base)),
@@ -100,5 +104,13 @@ mat3x4 fetchColumnVelocity(usampler2D field, ivec3 base) {
     decodeVelocity(fetchCell(field, base + 2 * STEP_Y)),
     decodeVelocity(fetchCell(field, base + 3 * STEP_Y))
   ));
+}
+
+// The same for the next cell along an axis, after each cell of the column.
+mat3x4 fetchNextColumnVelocity(usampler2D field, ivec3 base, ivec3 axis) {
+  if (axis != STEP_Y) return fetchColumnVelocity(field, base + axis);
+  mat3x4 own = fetchColumnVelocity(field, base);
+  vec3 top = decodeVelocity(fetchCell(field, base + 4 * STEP_Y));
+  return mat3x4(own[0].yzw, top.x, own[1].yzw, top.y, own[2].yzw, top.z);
 }`,
 );

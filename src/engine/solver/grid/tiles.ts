@@ -1,140 +1,112 @@
-import { POUR_RADIUS, type GridSize } from '../../../model/physics';
-import type { Device } from '../../gpu/device';
-import { formatFloat, guardGlsl } from '../../gpu/glsl';
-import type { RenderTarget, TargetFormats } from '../../gpu/target';
+import type { GridSize } from '../../../model/physics';
+import type { PassDefinition } from '../../gpu/pass';
 import { CLOCK_GLSL } from './clock';
+import { COLUMNS_GLSL } from './columns';
+import { TILE_MASKS_GLSL } from './tileMasks';
 
-/** A tile is 8 × 8 texels: one layer of cells in a cell target, or four layers in a column target. */
-const TILE_LAYOUTS = {
-  cells: { layerCount: 1, condition: 'hasLayer(findActiveLayers(origin & -BLOCK_SIZE), origin)' },
-  /** Only where a face has a velocity already. */
-  movingCells: { layerCount: 1, condition: 'hasLayer(fetchOccupancy(origin), origin)' },
-  columns: { layerCount: 4, condition: 'isColumnTileActive(origin)' },
-  /** Leaves out the columns that hold only spray and mist. */
-  liquidColumns: { layerCount: 4, condition: 'isBlockRequired(origin) || hasLiquid(fetchOccupancy(origin))' },
+/** A tile is a box of cells that is drawn as one square point. */
+export interface TileLayout {
+  /** The layout of the target. Coarse columns are those of a grid of half the size. */
+  readonly texels: keyof typeof TILE_SHAPES;
+  /** GLSL: the tile's bit in its block's mask. */
+  readonly maskBit: string;
+  /** Uses the masks at the end of the step instead of those at its start. */
+  readonly usesNextMask: boolean;
+}
+
+/** `size` is in cells of the fine grid, and `pointSize` in texels. In the GLSL, `cell` is the tile's first cell. */
+const TILE_SHAPES = {
+  cells: {
+    size: [4, 2, 8],
+    pointSize: 8,
+    firstTexel: 'getLayerTexel(cell.y) + ivec2(2, 1) * cell.xz',
+    texelSize: 'CELL_TEXEL_SIZE',
+    texelCell: 'cell + ivec3(offset.x >> 1, offset.x & 1, offset.y)',
+  },
+  columns: {
+    size: [8, 4, 8],
+    pointSize: 8,
+    firstTexel: 'cell.xz + ivec2(GRID_SIZE * cell.y / 4, 0)',
+    texelSize: 'getColumnTexelSize(GRID_SIZE)',
+    texelCell: 'cell + ivec3(offset.x, 0, offset.y)',
+  },
+  coarseColumns: {
+    size: [8, 8, 8],
+    pointSize: 4,
+    firstTexel: 'cell.xz / 2 + ivec2(GRID_SIZE * cell.y / 16, 0)',
+    texelSize: 'getColumnTexelSize(GRID_SIZE / 2)',
+    texelCell: '(cell >> 1) + ivec3(offset.x, 0, offset.y)',
+  },
 } as const;
 
-export type TileLayout = keyof typeof TILE_LAYOUTS;
+const CELL_TILE_BIT = '(1u << (((cell.x >> 2) & 1) | (cell.y & 2)))';
 
-export function countTiles(gridSize: GridSize, layout: TileLayout): number {
-  return gridSize ** 3 / (64 * TILE_LAYOUTS[layout].layerCount);
-}
+export const TILE_LAYOUTS = {
+  /** Where a face has a velocity already, or the pour gives it one. */
+  cells: { texels: 'cells', maskBit: CELL_TILE_BIT, usesNextMask: false },
+  nextCells: { texels: 'cells', maskBit: CELL_TILE_BIT, usesNextMask: true },
+  reachableColumns: { texels: 'columns', maskBit: 'REACHABLE_TILE', usesNextMask: false },
+  liquidColumns: { texels: 'columns', maskBit: 'LIQUID_TILE', usesNextMask: true },
+  coarseLiquidColumns: { texels: 'coarseColumns', maskBit: 'LIQUID_TILE', usesNextMask: true },
+} as const satisfies Record<string, TileLayout>;
 
-/** A target with one texel per block of 8 × 4 × 8 cells. */
-export function createBlockTarget(device: Device, gridSize: GridSize, ...formats: TargetFormats): RenderTarget {
-  return device.createTarget((gridSize / 8) ** 2, gridSize / 4, ...formats);
-}
-
-/**
- * Channel x of a block texel is its occupancy. Bits 0 to 19 are five groups of one bit per layer, set when a face is
- * not empty: anywhere, and on the block's −x, +x, −z and +z edges. Bits 20 to 26 are set when a cell holds liquid:
- * anywhere, and on the −x, +x, −z, +z, −y and +y edges. Bit 27 is set when a face is within one cell of the liquid.
- */
-export const BLOCKS_GLSL = guardGlsl(
-  'BLOCKS_GLSL',
-  /* glsl */ `
-const ivec3 BLOCK_SIZE = ivec3(8, 4, 8);
-const ivec3 BLOCK_COUNT = GRID_SIZE / BLOCK_SIZE;
-const int BLOCKS_PER_LAYER = BLOCK_COUNT.x * BLOCK_COUNT.z;
-const int WET_SHIFT = 20;
-const int NEAR_LIQUID_SHIFT = 27;
-
-ivec3 getBlockOrigin(ivec2 texel) {
-  return BLOCK_SIZE * ivec3(texel.x % BLOCK_COUNT.x, texel.y, texel.x / BLOCK_COUNT.x);
-}
-
-// Cell 0 to 255 of a block.
-ivec3 getBlockCell(ivec3 origin, int index) {
-  return origin + ivec3(index & 7, index >> 6, (index >> 3) & 7);
-}
-
-uint fetchOccupancy(ivec3 cell) {
-  ivec3 block = wrapCell(cell, GRID_SIZE) >> ivec3(3, 2, 3);
-  return texelFetch(blockField, ivec2(block.x + BLOCK_COUNT.x * block.z, block.y), 0).x;
-}`,
-);
-
-/** Which parts of the block at `origin` liquid can reach in this step. */
-export const TILE_ACTIVITY_GLSL = guardGlsl(
-  'TILE_ACTIVITY_GLSL',
-  /* glsl */ `
-${BLOCKS_GLSL}
-${CLOCK_GLSL}
-
-bool isBlockRequired(ivec3 origin) {
-  vec3 nearest = clamp(pourEntry, vec3(origin) * CELL_SIZE, vec3(origin + BLOCK_SIZE) * CELL_SIZE);
-  float reach = 2.0 * (${formatFloat(POUR_RADIUS)} + CELL_SIZE);
-  bool isNearPour = computeActiveShare(pourInterval) > 0.0 && distance(nearest, pourEntry) < reach;
-  return isNearPour || resetFlag + floodedFlag > 0.0;
-}
-
-// The occupancy of an adjacent block, or 0 beyond a wall.
-uint fetchSideOccupancy(ivec3 origin, ivec3 direction) {
-  ivec3 neighbor = origin + BLOCK_SIZE * direction;
-  return (wrapCell(neighbor, GRID_SIZE) & -BLOCK_SIZE) == origin ? 0u : fetchOccupancy(neighbor);
-}
-
-// One bit per layer, set when a face within one cell of the layer is not empty.
-uint findActiveLayers(ivec3 origin) {
-  uint own = fetchOccupancy(origin) & 15u;
-  uint bits = own | (own << 1) | (own >> 1);
-  bits |= (fetchSideOccupancy(origin, STEP_X) >> 4) | (fetchSideOccupancy(origin, -STEP_X) >> 8);
-  bits |= (fetchSideOccupancy(origin, STEP_Z) >> 12) | (fetchSideOccupancy(origin, -STEP_Z) >> 16);
-  bits |= (fetchSideOccupancy(origin, STEP_Y) << 3) | ((fetchSideOccupancy(origin, -STEP_Y) >> 3) & 1u);
-  return isBlockRequired(origin) ? 15u : bits & 15u;
-}
-
-// True when a cell within one cell of the block holds liquid.
-bool isColumnTileActive(ivec3 origin) {
-  uint bits = fetchOccupancy(origin);
-  bits |= (fetchSideOccupancy(origin, STEP_X) >> 1) | (fetchSideOccupancy(origin, -STEP_X) >> 2);
-  bits |= (fetchSideOccupancy(origin, STEP_Z) >> 3) | (fetchSideOccupancy(origin, -STEP_Z) >> 4);
-  bits |= (fetchSideOccupancy(origin, STEP_Y) >> 5) | (fetchSideOccupancy(origin, -STEP_Y) >> 6);
-  return isBlockRequired(origin) || ((bits >> WET_SHIFT) & 1u) != 0u;
-}`,
-);
-
-/** Draws each tile as a point, and moves it outside the viewport unless it is active. */
-export function createTileVertex(layout: TileLayout): string {
-  const { layerCount, condition } = TILE_LAYOUTS[layout];
-  const isCellLayout = layerCount === 1;
+/** A tile that is neither shaded nor erased moves behind the far plane. `maskAge` selects the mask to erase. */
+function createTileVertex({ texels, maskBit, usesNextMask }: TileLayout): string {
+  const { size, pointSize, firstTexel, texelSize } = TILE_SHAPES[texels];
   return /* glsl */ `
-${TILE_ACTIVITY_GLSL}
+${TILE_MASKS_GLSL}
+${COLUMNS_GLSL}
+const ivec3 TILE_SIZE = ivec3(${size.join()});
+const ivec3 TILE_COUNT = GRID_SIZE / TILE_SIZE;
 flat out vec4 tileOrigin;
 flat out vec4 tileClock;
 
-bool hasLayer(uint layerBits, ivec3 origin) {
-  return ((layerBits >> (origin.y & 3)) & 1u) != 0u;
-}
-
-bool hasLiquid(uint occupancy) {
-  return ((occupancy >> WET_SHIFT) & (occupancy >> NEAR_LIQUID_SHIFT)) != 0u;
+// The masks of the tiles to shade and to erase.
+uvec2 fetchMasks(ivec3 origin) {
+  uint erasedMask = (fetchTileMask(origin) << TILE_MASK_WIDTH) >> (TILE_MASK_WIDTH * (1 + int(maskAge)));
+  return uvec2(${usesNextMask ? 'fetchNextTileMask' : 'fetchTileMask'}(origin), erasedMask);
 }
 
 void main() {
-  ivec3 origin = getBlockOrigin(ivec2(gl_VertexID % BLOCKS_PER_LAYER, 0));
-  int layer = gl_VertexID / BLOCKS_PER_LAYER;
-  origin.y = layer * ${layerCount};
-  ivec2 slice = ${isCellLayout ? 'ivec2(layer & 7, layer >> 3)' : 'ivec2(layer, 0)'};
-  ivec2 sliceCount = ${isCellLayout ? 'ivec2(8, GRID_SIZE / 8)' : 'ivec2(GRID_SIZE / 4, 1)'};
-  vec2 center = vec2(origin.xz + 4 + GRID_SIZE * slice) / vec2(GRID_SIZE * sliceCount);
-  bool isActive = ${condition};
-  gl_Position = vec4(isActive ? 2.0 * center - 1.0 : vec2(-4.0), 0.0, 1.0);
-  gl_PointSize = 8.0;
-  tileOrigin = vec4(origin, 0.0);
+  ivec3 cell = TILE_SIZE * (gl_VertexID / ivec3(1, TILE_COUNT.x * TILE_COUNT.z, TILE_COUNT.x) % TILE_COUNT);
+  uvec2 masks = fetchMasks(cell & -BLOCK_SIZE)${texels === 'coarseColumns' ? ' | fetchMasks(cell + 4 * STEP_Y)' : ''};
+  bvec2 isDrawn = bvec2(masks & ${maskBit});
+  vec2 center = vec2(${firstTexel} + ${pointSize / 2}) * ${texelSize};
+  gl_Position = vec4(2.0 * center - 1.0, any(isDrawn) ? 0.0 : 4.0, 1.0);
+  gl_PointSize = ${pointSize}.0;
+  tileOrigin = vec4(cell, isDrawn.x);
   tileClock = CLOCK_STATE;
 }`;
 }
 
-export const TILE_FRAGMENT_GLSL = /* glsl */ `
+function createTileFragment({ texels }: TileLayout, glsl: string): string {
+  const { pointSize, texelCell } = TILE_SHAPES[texels];
+  const outputNames = Array.from(glsl.matchAll(/\bout uvec4 (\w+);/g), ([, name]) => name);
+  return /* glsl */ `
 flat in vec4 tileOrigin;
 flat in vec4 tileClock;
 #define CLOCK_STATE tileClock
 ${CLOCK_GLSL}
+${glsl}
 
-// The fragment's cell, or the base of its column.
-ivec3 getTileCell() {
-  ivec2 offset = ivec2(gl_FragCoord.xy) & 7;
-  return ivec3(tileOrigin.xyz) + ivec3(offset.x, 0, offset.y);
+void main() {
+  ivec2 offset = ivec2(gl_FragCoord.xy) & ${pointSize - 1};
+  ivec3 cell = ivec3(tileOrigin.xyz);
+  if (tileOrigin.w > 0.0) shadeTexel(${texelCell});
+  else ${outputNames.join(' = ')} = uvec4(0);
+}`;
 }
-`;
+
+/** `glsl` declares its outputs and defines `shadeTexel`, which receives the cell or the base of the column. */
+export function createTileShaders(
+  gridSize: GridSize,
+  layout: TileLayout,
+  glsl: string,
+): Pick<PassDefinition, 'vertex' | 'fragment' | 'vertexCount' | 'primitive'> {
+  return {
+    vertex: createTileVertex(layout),
+    fragment: createTileFragment(layout, glsl),
+    vertexCount: TILE_SHAPES[layout.texels].size.reduce((count, edge) => (count * gridSize) / edge, 1),
+    primitive: 'POINTS',
+  };
+}

@@ -10,10 +10,11 @@ export function listCoarseSizes(gridSize: GridSize): number[] {
 
 const UNIFORM_TYPES = {
   levelSize: 'float',
-  levelResiduals: 'usampler2D',
-  levelCoefficients: 'usampler2D',
+  levelSystem: 'usampler2D',
   levelApertures: 'usampler2D',
-  levelErrors: 'usampler2D',
+  coarserSystem: 'usampler2D',
+  coarserApertures: 'usampler2D',
+  coarserErrors: 'usampler2D',
   pressureGuess: 'usampler2D',
   guessScale: 'float',
   firstCycleFlag: 'float',
@@ -31,9 +32,10 @@ export function createLevelUniforms(): LevelUniforms {
 export type LevelKind = 'fine' | 'coarse';
 
 /**
- * The operator of the bound level. A coefficient word holds the cell's liquid fraction in its low 16 bits. Its high 16
- * bits are the upper half of a float: the surface's Dirichlet coefficient on the fine level, and the surface area
- * inside the cell on a coarse one.
+ * The linear system of a level, in one word per cell. Bits 0 to 5 are the liquid fraction. Bits 6 to 13 are a small
+ * float: the surface's Dirichlet coefficient on the fine level, and the surface area inside the cell on a coarse one.
+ * The rest is the upper part of a float: the error after the first Jacobi sweep. That sweep starts from 0, so its result
+ * is the residual over a divisor, and needs no pass of its own.
  */
 export function createLevelGlsl(kind: LevelKind): string {
   return guardGlsl(
@@ -42,68 +44,82 @@ export function createLevelGlsl(kind: LevelKind): string {
 ${SOLIDS_GLSL}
 #define LEVEL_SIZE ${kind === 'fine' ? 'GRID_SIZE' : 'int(levelSize)'}
 const bool IS_FINE_LEVEL = ${kind === 'fine'};
+// The weights of the Jacobi sweeps before and after the coarser level's correction.
+const vec2 FINE_SWEEP_WEIGHTS = vec2(1.5, 0.6);
+const vec2 COARSE_SWEEP_WEIGHTS = vec2(2.8, 0.95);
+const uint FRACTION_MASK = 63u;
+const uint LIQUID_BIT = 32u;
+const uint ERROR_MASK = 0xffffc000u;
+const float SURFACE_OFFSET = 0.0625;
 
-uvec4 encodeCoefficients(vec4 fraction, vec4 surface) {
-  return (floatBitsToUint(surface) & 0xffff0000u) | uvec4(ivec4(32768.0 * fraction));
+ivec4 decodeFractionCode(uvec4 words) {
+  return ivec4(words & FRACTION_MASK);
 }
 
-vec4 decodeFraction(uvec4 coefficients) {
-  return vec4(ivec4(coefficients & 0xffffu)) / 32768.0;
+// values in liquid cells, and 0 in the others.
+vec4 maskLiquid(uvec4 words, vec4 values) {
+  return mix(values, vec4(0.0), equal(words & LIQUID_BIT, uvec4(0)));
 }
 
-vec4 decodeSurface(uvec4 coefficients) {
-  return uintBitsToFloat(coefficients & 0xffff0000u);
+vec4 decodeSurface(uvec4 words) {
+  return uintBitsToFloat(((words & 0x3fc0u) << 13) + floatBitsToUint(SURFACE_OFFSET)) - SURFACE_OFFSET;
 }
 
-vec4 maskLiquid(uvec4 coefficients) {
-  return step(0.5, decodeFraction(coefficients));
+vec4 decodeFirstError(uvec4 words) {
+  return uintBitsToFloat(words & ERROR_MASK);
+}
+
+// The part of the diagonal that ties a cell to p = 0. On a coarse level, surface hidden inside the cell counts too.
+vec4 decodeDirichlet(uvec4 words, bool isFine) {
+  vec4 surface = decodeSurface(words);
+  if (isFine) return surface;
+  vec4 fraction = vec4(decodeFractionCode(words | LIQUID_BIT)) / float(FRACTION_MASK);
+  return 1.2 * max(surface, sqrt(surface)) / (fraction - 0.4);
 }
 
 // Closed faces keep a small weight, which extends the error smoothly into solids for prolongation.
-vec4 fetchLinkWeights(ivec3 base, int side) {
-  if (IS_FINE_LEVEL) return max(fetchSideApertures(base, side), 1e-3);
-  return max(decodeApertures(fetchColumn(levelApertures, base, LEVEL_SIZE), side), 1e-3);
+vec4 fetchLinkWeights(usampler2D apertures, ivec3 base, int side, int size) {
+  return max(fetchLevelApertures(apertures, base, side, size), IS_PLAIN_TANK ? 0.0 : 1e-3);
+}
+
+vec4 sumLinkWeights(usampler2D apertures, ivec3 base, int size) {
+  vec4 sum = vec4(0.0);
+  for (int side = 0; side < 6; side++) sum += fetchLinkWeights(apertures, base, side, size);
+  return sum;
 }
 
 // A coarse cell that is nearly closed would answer its residual with a large error, which prolongation then spreads to
 // open neighbours. It takes a share in proportion to its apertures.
-vec4 fetchSweepResidual(ivec3 base) {
-  vec4 openness = vec4(0.0);
-  for (int side = 0; side < 6; side++) openness += fetchLinkWeights(base, side) / 3.0;
-  return fetchColumnValues(levelResiduals, base, LEVEL_SIZE) * (IS_FINE_LEVEL ? vec4(1.0) : min(openness, 1.0));
+vec4 computeResidualShare(vec4 weightSum, bool isFine) {
+  return isFine || IS_PLAIN_TANK ? vec4(1.0) : min(weightSum / 3.0, 1.0);
 }
 
-// The part of the diagonal that ties a cell to p = 0. On a coarse level, surface hidden inside the cell counts too.
-vec4 computeDirichlet(ivec3 base) {
-  uvec4 own = fetchColumn(levelCoefficients, base, LEVEL_SIZE);
-  vec4 surface = decodeSurface(own);
-  if (IS_FINE_LEVEL) return surface;
-  uvec4 sides[6];
-  fetchSides(levelCoefficients, base, LEVEL_SIZE, sides);
+vec4 computeFirstDivisor(uvec4 words, vec4 weightSum, bool isFine) {
+  return weightSum / (isFine ? FINE_SWEEP_WEIGHTS : COARSE_SWEEP_WEIGHTS).x + decodeDirichlet(words, isFine);
+}
+
+// The cell's share of its residual.
+vec4 decodeResidual(uvec4 words, vec4 weightSum, bool isFine) {
+  return decodeFirstError(words) * computeFirstDivisor(words, weightSum, isFine);
+}
+
+uvec4 encodeSystem(vec4 residual, vec4 surface, ivec4 fractionCode, vec4 weightSum, bool isFine) {
+  ivec4 surfaceCode = (floatBitsToInt(surface + SURFACE_OFFSET) - floatBitsToInt(SURFACE_OFFSET) + (1 << 18)) >> 19;
+  uvec4 words = uvec4((min(surfaceCode, 255) << 6) | fractionCode);
+  vec4 error = residual * computeResidualShare(weightSum, isFine) / computeFirstDivisor(words, weightSum, isFine);
+  return words | ((floatBitsToUint(maskLiquid(words, error)) + (~ERROR_MASK >> 1)) & ERROR_MASK);
+}
+
+// The sum of the link weights to liquid neighbours.
+vec4 sumLiquidWeights(ivec3 base, uvec4 sides[6]) {
   vec4 sum = vec4(0.0);
-  ${unrollLoop(
-    'side',
-    6,
-    /* glsl */ `
-    vec4 liquidShare = max(decodeFraction(own) - 0.5 + decodeFraction(sides[side]), 0.02);
-    sum += (1.0 - maskLiquid(sides[side])) * fetchLinkWeights(base, side) / liquidShare;`,
-  )}
-  return max(sum, 2.0 * max(surface, sqrt(surface)));
+  ${unrollLoop('side', 6, 'sum += maskLiquid(sides[side], fetchLinkWeights(levelApertures, base, side, LEVEL_SIZE));')}
+  return sum;
 }
 
-// Returns the inverse diagonal, which is 0 outside the liquid, and the weight of each liquid neighbour.
-vec4 buildStencil(ivec3 base, out vec4 weights[6]) {
-  uvec4 sides[6];
-  fetchSides(levelCoefficients, base, LEVEL_SIZE, sides);
-  vec4 diagonal = computeDirichlet(base);
-  ${unrollLoop(
-    'side',
-    6,
-    /* glsl */ `
-    weights[side] = maskLiquid(sides[side]) * fetchLinkWeights(base, side);
-    diagonal += weights[side];`,
-  )}
-  return maskLiquid(fetchColumn(levelCoefficients, base, LEVEL_SIZE)) / max(diagonal, 1e-3);
+// The surface can lie in a coarse cell's air neighbour, so each of those ties it to p = 0 as well.
+vec4 computeDirichlet(uvec4 words, vec4 airWeightSum, bool isFine) {
+  return isFine ? decodeDirichlet(words, true) : max(decodeDirichlet(words, false), airWeightSum);
 }`,
   );
 }

@@ -24,18 +24,16 @@ bvec4 canSeparate(ivec3 base) {
 }`,
 );
 
-/** The residual of Δx²·∇²(p/ρ) = Δx²·(∇·u − source)/dt for the guess, and the fine level's coefficients. */
+/** The fine level's system: the residual of Δx²·∇²(p/ρ) = Δx²·(∇·u − source)/dt for the guess, and its coefficients. */
 export const RESIDUAL_FRAGMENT = /* glsl */ `
 ${createLevelGlsl('fine')}
 ${GUESS_GLSL}
 ${FACES_GLSL}
 ${SOURCES_GLSL}
 ${SURFACE_GLSL}
-layout(location = 0) out uvec4 residualWords;
-layout(location = 1) out uvec4 coefficientWords;
+out uvec4 systemWords;
 
-void main() {
-  ivec3 base = getTileCell();
+void shadeTexel(ivec3 base) {
   uvec4 levelWords = fetchColumn(nextLevelSetField, base, GRID_SIZE);
   vec4 level = uintBitsToFloat(levelWords);
   vec4 fraction = fetchColumnValues(nextFractionField, base, GRID_SIZE);
@@ -46,7 +44,7 @@ void main() {
   ${repeatForAxes(
     (_, step, index) => /* glsl */ `
   imbalance += fetchSideApertures(base, ${2 * index}) * (fetchColumnVelocity(stageField, base)[${index}] + readTimeStep() * appliedGravity[${index}])
-    - fetchSideApertures(base, ${2 * index + 1}) * (fetchColumnVelocity(stageField, base + ${step})[${index}] + readTimeStep() * appliedGravity[${index}]);`,
+    - fetchSideApertures(base, ${2 * index + 1}) * (fetchNextColumnVelocity(stageField, base, ${step})[${index}] + readTimeStep() * appliedGravity[${index}]);`,
   )}
 
   vec4 guess = transformGuess(fetchColumn(pressureGuess, base, GRID_SIZE));
@@ -73,7 +71,8 @@ void main() {
   // A cell separates when solving its own equation would make its pressure negative. It is then tied to p = 0.
   vec4 isSeparating = vec4(canSeparate(base)) * vec4(lessThan((liquidLinks + dirichlet) * guess + residual, vec4(0.0)));
   dirichlet += 4.0 * isSeparating;
-  residualWords = floatBitsToUint(isLiquid * mix(residual, -dirichlet * guess, isSeparating));
+  residual = mix(residual, -dirichlet * guess, isSeparating);
   vec4 liquidShare = floodedFlag > 0.0 ? isLiquid : clamp(fraction, 0.5 * isLiquid, max(isLiquid, 0.499));
-  coefficientWords = encodeCoefficients(liquidShare, isLiquid * dirichlet);
+  ivec4 fractionCode = ivec4(float(FRACTION_MASK) * liquidShare + 0.5);
+  systemWords = encodeSystem(residual, isLiquid * dirichlet, fractionCode, sumLinkWeights(apertureField, base, GRID_SIZE), true);
 }`;

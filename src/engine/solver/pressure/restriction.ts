@@ -1,32 +1,53 @@
+import { unrollLoop } from '../../gpu/glsl';
 import { createLevelGlsl, type LevelKind } from './levels';
 
-/** Sums the bound level into the next coarser one. The surface absorbs part of the residual of a cell next to it. */
-export function createRestrictionFragment(kind: LevelKind): string {
+/** Sums what the first sweep leaves of the bound level's residual into the next coarser level. */
+function createRestrictionGlsl(kind: LevelKind): string {
+  const addChild = 'addChild(getChildBase(base, childIndex), childIndex);';
   return /* glsl */ `
 ${createLevelGlsl(kind)}
-layout(location = 0) out uvec4 residualWords;
-layout(location = 1) out uvec4 coefficientWords;
+// The exact factor is ½. The coarse sweeps over-correct slightly, which a smaller one offsets.
+const float RESIDUAL_FACTOR = IS_FINE_LEVEL ? 0.5 : 0.46;
+// The surface absorbs part of the residual of a cell next to it.
+const float SURFACE_ABSORPTION = 0.3;
+out uvec4 systemWords;
+
+vec4 residualSum = vec4(0.0);
+vec4 fractionSum = vec4(0.0);
+vec4 areaSum = vec4(0.0);
 
 vec4 sumIntoParent(vec4 values, int childIndex) {
   return alignWithParent(values.xz + values.yw, childIndex);
 }
 
-void main() {
-  ivec3 base = getColumnBase(gl_FragCoord.xy, LEVEL_SIZE >> 1);
-  vec4 residual = vec4(0.0);
-  vec4 fraction = vec4(0.0);
-  vec4 area = vec4(0.0);
-  for (int childIndex = 0; childIndex < 8; childIndex++) {
-    ivec3 child = getChildBase(base, childIndex);
-    uvec4 coefficients = fetchColumn(levelCoefficients, child, LEVEL_SIZE);
-    vec4 childResidual = fetchColumnValues(levelResiduals, child, LEVEL_SIZE) / (1.0 + 0.5 * computeDirichlet(child));
-    vec4 surface = decodeSurface(coefficients);
-    residual += sumIntoParent(childResidual, childIndex) / 2.0;
-    area += sumIntoParent(IS_FINE_LEVEL ? min(surface, 1.0) : surface, childIndex) / 4.0;
-    fraction += sumIntoParent(decodeFraction(coefficients), childIndex) / 8.0;
-  }
-  fraction *= vec4(lessThan(base.y + COLUMN_OFFSETS, ivec4(LEVEL_SIZE >> 1)));
-  residualWords = floatBitsToUint(step(0.5, fraction) * residual);
-  coefficientWords = encodeCoefficients(fraction, area);
+void addChild(ivec3 child, int childIndex) {
+  uvec4 words = fetchColumn(levelSystem, child, LEVEL_SIZE);
+  uvec4 sides[6];
+  fetchSides(levelSystem, child, LEVEL_SIZE, sides);
+  vec4 weightSum = sumLinkWeights(levelApertures, child, LEVEL_SIZE);
+  vec4 liquidWeightSum = sumLiquidWeights(child, sides);
+  vec4 dirichlet = computeDirichlet(words, weightSum - liquidWeightSum, IS_FINE_LEVEL);
+  vec4 residual = decodeResidual(words, weightSum, IS_FINE_LEVEL) / computeResidualShare(weightSum, IS_FINE_LEVEL);
+  residual -= (liquidWeightSum + dirichlet) * decodeFirstError(words);
+  ${unrollLoop('side', 6, 'residual += fetchLinkWeights(levelApertures, child, side, LEVEL_SIZE) * decodeFirstError(sides[side]);')}
+  residualSum += sumIntoParent(maskLiquid(words, residual) / (1.0 + SURFACE_ABSORPTION * dirichlet), childIndex);
+  areaSum += sumIntoParent(IS_FINE_LEVEL ? min(dirichlet, 1.0) : decodeSurface(words), childIndex);
+  fractionSum += sumIntoParent(vec4(decodeFractionCode(words)), childIndex);
+}
+
+void shadeTexel(ivec3 base) {
+  int size = LEVEL_SIZE >> 1;
+  ${kind === 'fine' ? unrollLoop('childIndex', 8, addChild) : `for (int childIndex = 0; childIndex < 8; childIndex++) ${addChild}`}
+  ivec4 fractionCode = ivec4(fractionSum / 8.0 + 0.5) * ivec4(lessThan(base.y + COLUMN_OFFSETS, ivec4(size)));
+  systemWords = encodeSystem(RESIDUAL_FACTOR * residualSum, areaSum / 4.0, fractionCode, sumLinkWeights(coarserApertures, base, size), false);
 }`;
 }
+
+export const FINE_RESTRICTION_GLSL = createRestrictionGlsl('fine');
+
+export const COARSE_RESTRICTION_FRAGMENT = /* glsl */ `
+${createRestrictionGlsl('coarse')}
+
+void main() {
+  shadeTexel(getColumnBase(gl_FragCoord.xy, LEVEL_SIZE >> 1));
+}`;

@@ -5,13 +5,8 @@ import type { Geometry } from '../scene/buildGeometry';
 import { createCoarsestFragment } from './coarsest';
 import { createLevelUniforms, listCoarseSizes } from './levels';
 import { RESIDUAL_FRAGMENT } from './residual';
-import { createRestrictionFragment } from './restriction';
-import {
-  COARSE_SMOOTHING_FRAGMENT,
-  CORRECTION_FRAGMENT,
-  createProlongationFragment,
-  SMALL_LEVEL_FRAGMENT,
-} from './smoothing';
+import { COARSE_RESTRICTION_FRAGMENT, FINE_RESTRICTION_GLSL } from './restriction';
+import { COARSE_CORRECTION_FRAGMENT, PRESSURE_CORRECTION_FRAGMENT } from './correction';
 
 /**
  * The next step sees this step's error twice: in the guess and in the leftover divergence. After a single cycle, keeping
@@ -24,15 +19,12 @@ const SINGLE_CYCLE_GAIN = 0.6;
  * them grow. A plain tank has none, and extrapolates all of it.
  */
 const SAFE_TREND_SHARE = 0.4;
-const MAX_SMALL_LEVEL_SIZE = 12;
 
 interface Level {
   readonly size: number;
   /** Index into `Geometry.coarse`; −1 for the fine level. */
   readonly coarseIndex: number;
-  /** Residuals and coefficients. */
-  readonly system: ColumnPairTarget;
-  readonly firstSweep: RenderTarget;
+  readonly system: RenderTarget;
   readonly coarser: CoarseLevel | null;
 }
 
@@ -49,7 +41,7 @@ export type SolvePressure = (
   guessScale: number,
 ) => void;
 
-/** Geometric multigrid: V-cycles with no sweep on the way down and two on the way up. */
+/** Geometric multigrid: V-cycles with one Jacobi sweep before the coarser level's correction and one after it. */
 export function createPressureSolver(context: SolverContext): SolvePressure {
   const { device, gridSize } = context;
   const coarseSizes = listCoarseSizes(gridSize);
@@ -58,8 +50,7 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
     return {
       size,
       coarseIndex,
-      system: createColumnPairTarget(device, size),
-      firstSweep: createColumnTarget(device, size),
+      system: createColumnTarget(device, size),
       coarser: coarserSize
         ? { ...createLevel(coarserSize, coarseIndex + 1), error: createColumnTarget(device, coarserSize) }
         : null,
@@ -70,50 +61,38 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
 
   const uniforms = createLevelUniforms();
   const drawResidual = context.createTilePass('computeResidual', 'liquidColumns', RESIDUAL_FRAGMENT, uniforms);
-  const restrictFine = context.createPass('restrictFine', createRestrictionFragment('fine'), uniforms);
-  const restrictCoarse = context.createPass('restrictCoarse', createRestrictionFragment('coarse'), uniforms);
-  const solveCoarsest = context.createPass('solveCoarsest', createCoarsestFragment(Math.min(...coarseSizes)), uniforms);
-  const solveSmallLevel = context.createPass('solveSmallLevel', SMALL_LEVEL_FRAGMENT, uniforms);
-  const prolongCoarse = context.createPass('prolongCoarse', createProlongationFragment('coarse'), uniforms);
-  const smoothCoarse = context.createPass('smoothCoarse', COARSE_SMOOTHING_FRAGMENT, uniforms);
-  const drawFineError = context.createTilePass(
-    'prolongFine',
-    'liquidColumns',
-    createProlongationFragment('fine'),
+  const restrictFine = context.createTilePass('restrictFine', 'coarseLiquidColumns', FINE_RESTRICTION_GLSL, uniforms);
+  const restrictCoarse = context.createGridPass('restrictCoarse', COARSE_RESTRICTION_FRAGMENT, uniforms);
+  const solveCoarsest = context.createGridPass(
+    'solveCoarsest',
+    createCoarsestFragment(Math.min(...coarseSizes)),
     uniforms,
   );
-  const drawCorrection = context.createTilePass('correctPressure', 'liquidColumns', CORRECTION_FRAGMENT, uniforms);
+  const correctCoarse = context.createGridPass('correctCoarse', COARSE_CORRECTION_FRAGMENT, uniforms);
+  const correctPressure = context.createTilePass(
+    'correctPressure',
+    'liquidColumns',
+    PRESSURE_CORRECTION_FRAGMENT,
+    uniforms,
+  );
 
-  function bindLevel(level: Level, geometry: Geometry): void {
+  function bindLevels(level: Level, coarser: CoarseLevel, { fine: fineGeometry, coarse }: Geometry): void {
     uniforms.levelSize.setScalar(level.size);
-    uniforms.levelResiduals.texture = level.system.texture;
-    uniforms.levelCoefficients.texture = level.system.secondTexture;
-    uniforms.levelApertures.texture = (geometry.coarse[level.coarseIndex] ?? geometry.fine).texture;
+    uniforms.levelSystem.texture = level.system.texture;
+    uniforms.levelApertures.texture = (coarse[level.coarseIndex] ?? fineGeometry).texture;
+    uniforms.coarserSystem.texture = coarser.system.texture;
+    uniforms.coarserApertures.texture = coarse[coarser.coarseIndex]?.texture ?? null;
+    uniforms.coarserErrors.texture = coarser.error.texture;
   }
 
-  function smoothLevel(level: CoarseLevel): void {
-    if (level.size <= MAX_SMALL_LEVEL_SIZE) {
-      solveSmallLevel.draw(level.error);
-      return;
-    }
-    prolongCoarse.draw(level.firstSweep);
-    uniforms.levelErrors.texture = level.firstSweep.texture;
-    smoothCoarse.draw(level.error);
-  }
-
-  /** Leaves `level` bound, with the error of the next coarser level in `levelErrors`. */
+  /** Leaves `level` and `coarser` bound. The coarsest level is solved by the pass that corrects the one above it. */
   function solveCoarser(level: Level, coarser: CoarseLevel, geometry: Geometry): void {
-    bindLevel(level, geometry);
-    (level === fine ? restrictFine : restrictCoarse).draw(coarser.system);
-    if (coarser.coarser) {
-      solveCoarser(coarser, coarser.coarser, geometry);
-      smoothLevel(coarser);
-    } else {
-      bindLevel(coarser, geometry);
-      solveCoarsest.draw(coarser.error);
-    }
-    bindLevel(level, geometry);
-    uniforms.levelErrors.texture = coarser.error.texture;
+    bindLevels(level, coarser, geometry);
+    (level === fine ? restrictFine : restrictCoarse)(coarser.system);
+    if (!coarser.coarser) return;
+    solveCoarser(coarser, coarser.coarser, geometry);
+    (coarser.coarser.coarser ? correctCoarse : solveCoarsest)(coarser.error);
+    bindLevels(level, coarser, geometry);
   }
 
   return (geometry, previous, output, cycleCount, guessScale) => {
@@ -128,9 +107,7 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
       uniforms.guessTrend.setScalar(cycle > 0 && cycle === cycleCount - 1 && guessScale > 0 ? trendShare : 0);
       drawResidual(fine.system);
       if (fine.coarser) solveCoarser(fine, fine.coarser, geometry);
-      drawFineError(fine.firstSweep);
-      uniforms.levelErrors.texture = fine.firstSweep.texture;
-      drawCorrection(target);
+      correctPressure(target);
       uniforms.pressureGuess.texture = target.secondTexture;
     }
   };

@@ -47,7 +47,7 @@ out uvec4 faces;
 
 void main() {
   const float PI = 3.14159265;
-  vec2 center = PI * CELL_SIZE * mod(gl_FragCoord.xy, float(GRID_SIZE));
+  vec2 center = PI * CELL_SIZE * (vec2(getTexelColumn(ivec2(gl_FragCoord.xy))) + 0.5);
   vec2 vortex = vortexSpeed * sin(center - 0.5 * PI * CELL_SIZE) * cos(center.yx);
   faces = encodeFaces(uniformVelocity + vec3(vortex.x, 0.0, -vortex.y), ivec3(FACE_SPRAY));
 }`;

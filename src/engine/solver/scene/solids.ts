@@ -15,9 +15,9 @@ export const SOLIDS_GLSL = guardGlsl(
   /* glsl */ `
 ${COLUMNS_GLSL}
 #ifdef PLAIN_TANK
-const bool MAY_HAVE_SOLIDS = false;
+const bool IS_PLAIN_TANK = true;
 #else
-const bool MAY_HAVE_SOLIDS = true;
+const bool IS_PLAIN_TANK = false;
 #endif
 
 vec4 decodeApertures(uvec4 words, int side) {
@@ -28,14 +28,18 @@ uvec4 encodeApertures(vec4 apertures, int side) {
   return uvec4(31.0 * apertures + 0.5) << (5 * side);
 }
 
+vec4 fetchLevelApertures(usampler2D apertures, ivec3 base, int side, int size) {
+  if (!IS_PLAIN_TANK) return decodeApertures(fetchColumn(apertures, base, size), side);
+  return vec4(notEqual(getColumnIndices(base, side >> 1), ivec4((side & 1) * (size - 1))));
+}
+
 vec4 fetchSideApertures(ivec3 base, int side) {
-  if (MAY_HAVE_SOLIDS) return decodeApertures(fetchColumn(apertureField, base, GRID_SIZE), side);
-  return vec4(notEqual(getColumnIndices(base, side >> 1), ivec4((side & 1) * (GRID_SIZE - 1))));
+  return fetchLevelApertures(apertureField, base, side, GRID_SIZE);
 }
 
 // The open share of each cell's cross-section along each axis: the mean aperture of the faces that are not on a wall.
 mat3x4 fetchSections(ivec3 base) {
-  if (!MAY_HAVE_SOLIDS) return mat3x4(vec4(1.0), vec4(1.0), vec4(1.0));
+  if (IS_PLAIN_TANK) return mat3x4(vec4(1.0), vec4(1.0), vec4(1.0));
   mat3x4 sections = mat3x4(0.0);
   ${unrollLoop(
     'axisIndex',
@@ -56,7 +60,7 @@ vec4 fetchCapacity(ivec3 base) {
 
 // Row 0 holds the −x, −y and −z faces of one cell, and row 1 the opposite ones.
 mat2x3 fetchApertures(ivec3 cell) {
-  if (!MAY_HAVE_SOLIDS) return mat2x3(greaterThan(cell, ivec3(0)), lessThan(cell, ivec3(GRID_SIZE - 1)));
+  if (IS_PLAIN_TANK) return mat2x3(greaterThan(cell, ivec3(0)), lessThan(cell, ivec3(GRID_SIZE - 1)));
   ivec3 pairs = ivec3(fetchWord(apertureField, cell, GRID_SIZE)) >> ivec3(0, 10, 20);
   return mat2x3(vec3(pairs & 31), vec3((pairs >> 5) & 31)) / 31.0;
 }
@@ -67,7 +71,7 @@ vec3 fetchOpenFaces(ivec3 cell) {
 }
 
 vec3 fetchSolidDistances(ivec3 cell) {
-  if (!MAY_HAVE_SOLIDS) return vec3(1.0);
+  if (IS_PLAIN_TANK) return vec3(1.0);
   int word = int(fetchWord(solidField, cell, GRID_SIZE));
   return vec3((ivec3(word) >> ivec3(0, 8, 16)) & 255) / 255.0;
 }
@@ -75,7 +79,7 @@ vec3 fetchSolidDistances(ivec3 cell) {
 // The nearest solid's velocity in m/s, and 1 when it has friction. A rigid motion's component does not vary along its
 // own axis, so the value at the cell centre holds on the faces.
 vec4 fetchSolidMotion(ivec3 cell) {
-  if (!MAY_HAVE_SOLIDS) return vec4(0.0);
+  if (IS_PLAIN_TANK) return vec4(0.0);
   int index = int(fetchWord(solidField, cell, GRID_SIZE) >> 24);
   return solidVelocities[index] + vec4(cross(solidRotations[index], getCellPosition(cell)), 0.0);
 }`,

@@ -44,12 +44,15 @@ export function loadWalls(uniforms: SolverUniforms, definition: SceneDefinition,
   uniforms.floodedFlag.setScalar(Number(staysFlooded));
   uniforms.sealedFlag.setScalar(Number(staysFlooded && !hasOutflow));
   uniforms.inflowPulse.setVector([0, 0]);
+  let frictionWalls = 0;
   AXES.forEach((axis, axisIndex) => {
     (['Min', 'Max'] as const).forEach((end, wallIndex) => {
       const wall = definition.walls?.[`${axis}${end}`] ?? DEFAULT_WALL;
       const hasFriction = wall.type === 'noSlip' || wall.type === 'moving' || wall.type === 'inflow';
       const velocity = wall.type === 'moving' ? wall.velocity : ZERO_VECTOR;
-      uniforms.wallVelocities.setVector([...velocity, Number(hasFriction)], 4 * (2 * axisIndex + wallIndex));
+      const side = 2 * axisIndex + wallIndex;
+      uniforms.wallVelocities.setVector(velocity, 3 * side);
+      frictionWalls |= Number(hasFriction) << side;
       uniforms.periodicAxes.setScalar(Number(wall.type === 'periodic'), axisIndex);
       uniforms.outflowWalls.setScalar(Number(wall.type === 'outflow'), 3 * wallIndex + axisIndex);
       uniforms.inflowSpeeds.setScalar(wall.type === 'inflow' ? wall.speed : 0, 3 * wallIndex + axisIndex);
@@ -58,4 +61,5 @@ export function loadWalls(uniforms: SolverUniforms, definition: SceneDefinition,
       }
     });
   });
+  uniforms.frictionWalls.setScalar(frictionWalls);
 }
