@@ -22,6 +22,7 @@ import { STILL_SOLID_CASES } from './stillSolid';
 import { STILL_TANK_CASES } from './stillTank';
 import { STIR_CASES } from './stir';
 import { TERM_BALANCE_CASES } from './termBalance';
+import { THIN_GAP_CASES } from './thinGap';
 import { TILTED_TANK_CASES } from './tiltedTank';
 import { TRY_IT_CASES } from './tryIt';
 import { VISCOUS_DECAY_CASES } from './viscousDecay';
@@ -34,6 +35,7 @@ export const VALIDATION_CASES: readonly ValidationCase[] = [
   ...INITIAL_VOLUME_CASES,
   ...CONSERVATION_CASES,
   ...FREE_FALL_CASES,
+  ...THIN_GAP_CASES,
   ...DAM_FRONT_CASES,
   ...SLOSHING_CASES,
   ...VISCOUS_DECAY_CASES,
