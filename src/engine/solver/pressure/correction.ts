@@ -65,8 +65,8 @@ vec4 correctError(ivec3 base) {
     'side',
     6,
     /* glsl */ `
-    vec4 weight = maskLiquid(sides[side], fetchLinkWeights(levelApertures, base, side, LEVEL_SIZE));
-    residual += weight * (sideErrors[side] + decodeFirstError(sides[side]));`,
+    vec4 sideError = maskLiquid(sides[side], sideErrors[side]) + decodeFirstError(sides[side]);
+    residual += fetchLinkWeights(levelApertures, base, side, LEVEL_SIZE) * sideError;`,
   )}
   float sweepWeight = (IS_FINE_LEVEL ? FINE_SWEEP_WEIGHTS : COARSE_SWEEP_WEIGHTS).y;
   return maskLiquid(words, error + residual / max(liquidWeightSum / sweepWeight + dirichlet, 1e-3));

@@ -65,6 +65,10 @@ vec4 decodeSurface(uvec4 words) {
   return uintBitsToFloat(((words & 0x3fc0u) << 13) + floatBitsToUint(SURFACE_OFFSET)) - SURFACE_OFFSET;
 }
 
+uvec4 encodeFirstError(vec4 error) {
+  return (floatBitsToUint(error) + (~ERROR_MASK >> 1)) & ERROR_MASK;
+}
+
 vec4 decodeFirstError(uvec4 words) {
   return uintBitsToFloat(words & ERROR_MASK);
 }
@@ -107,7 +111,7 @@ uvec4 encodeSystem(vec4 residual, vec4 surface, ivec4 fractionCode, vec4 weightS
   ivec4 surfaceCode = (floatBitsToInt(surface + SURFACE_OFFSET) - floatBitsToInt(SURFACE_OFFSET) + (1 << 18)) >> 19;
   uvec4 words = uvec4((min(surfaceCode, 255) << 6) | fractionCode);
   vec4 error = residual * computeResidualShare(weightSum, isFine) / computeFirstDivisor(words, weightSum, isFine);
-  return words | ((floatBitsToUint(maskLiquid(words, error)) + (~ERROR_MASK >> 1)) & ERROR_MASK);
+  return words | encodeFirstError(maskLiquid(words, error));
 }
 
 // The sum of the link weights to liquid neighbours.
@@ -117,9 +121,9 @@ vec4 sumLiquidWeights(ivec3 base, uvec4 sides[6]) {
   return sum;
 }
 
-// The surface can lie in a coarse cell's air neighbour, so each of those ties it to p = 0 as well.
+// Each air neighbour adds at least its link: it may be a separating cell, or hold a coarse level's surface.
 vec4 computeDirichlet(uvec4 words, vec4 airWeightSum, bool isFine) {
-  return isFine ? decodeDirichlet(words, true) : max(decodeDirichlet(words, false), airWeightSum);
+  return max(decodeDirichlet(words, isFine), airWeightSum);
 }`,
   );
 }

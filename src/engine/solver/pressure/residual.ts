@@ -68,11 +68,11 @@ void shadeTexel(ivec3 base) {
   residual -= dirichlet * guess;
 
   vec4 isLiquid = vec4(ivec4(levelWords >> 31));
-  // A cell separates when solving its own equation would make its pressure negative. It is then tied to p = 0.
-  vec4 isSeparating = vec4(canSeparate(base)) * vec4(lessThan((liquidLinks + dirichlet) * guess + residual, vec4(0.0)));
-  dirichlet += 4.0 * isSeparating;
-  residual = mix(residual, -dirichlet * guess, isSeparating);
   vec4 liquidShare = floodedFlag > 0.0 ? isLiquid : clamp(fraction, 0.5 * isLiquid, max(isLiquid, 0.499));
   ivec4 fractionCode = ivec4(float(FRACTION_MASK) * liquidShare + 0.5);
-  systemWords = encodeSystem(residual, isLiquid * dirichlet, fractionCode, sumLinkWeights(apertureField, base, GRID_SIZE), true);
+  uvec4 words = encodeSystem(residual, dirichlet, fractionCode, sumLinkWeights(apertureField, base, GRID_SIZE), true);
+  // A cell separates when solving its own equation would make its pressure negative. For this cycle it is then an air
+  // cell, whose error is known.
+  bvec4 isSeparating = lessThan(isLiquid * vec4(canSeparate(base)) * ((liquidLinks + dirichlet) * guess + residual), vec4(0.0));
+  systemWords = selectWords(words, encodeFirstError(-guess) | (LIQUID_BIT - 1u), isSeparating);
 }`;

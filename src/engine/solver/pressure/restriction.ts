@@ -31,7 +31,7 @@ void addChild(ivec3 child, int childIndex) {
   residual -= (liquidWeightSum + dirichlet) * decodeFirstError(words);
   ${unrollLoop('side', 6, 'residual += fetchLinkWeights(levelApertures, child, side, LEVEL_SIZE) * decodeFirstError(sides[side]);')}
   residualSum += sumIntoParent(maskLiquid(words, residual) / (1.0 + SURFACE_ABSORPTION * dirichlet), childIndex);
-  areaSum += sumIntoParent(IS_FINE_LEVEL ? min(dirichlet, 1.0) : decodeSurface(words), childIndex);
+  areaSum += sumIntoParent(IS_FINE_LEVEL ? maskLiquid(words, min(dirichlet, 1.0)) : decodeSurface(words), childIndex);
   fractionSum += sumIntoParent(vec4(decodeFractionCode(words)), childIndex);
 }
 
