@@ -51,7 +51,7 @@ vec3 computeFaceValue(int slot, ivec3 cell, vec3 offset) {
   int termIndex = slot == ${STIR_SLOT} ? ${TERM_KEYS.indexOf('advection')} : slot;
   vec3 term = computeFaceTerm(termIndex, wrapped);
   if (slot != ${STIR_SLOT}) return term;
-  return computeForcing(wrapped, fetchVelocity(velocityField, wrapped) + readTimeStep() * (term + computeFusedViscosity(wrapped)));
+  return computeForcing(wrapped, fetchVelocity(velocityField, wrapped) + readTimeStep() * (term + computeFusedViscousTerm(wrapped)));
 }
 
 // 1/s, after the trial step. Liquid that enters through a wall is not a divergence.
@@ -59,7 +59,10 @@ float computeDivergence(ivec3 cell) {
   mat2x3 apertures = fetchApertures(cell);
   vec3 outflow = apertures[1] * fetchUpperVelocity(nextVelocityField, cell);
   outflow -= apertures[0] * fetchVelocity(nextVelocityField, cell);
-  float sourceRate = computeColumnSourceRate(cell & ivec3(-1, -4, -1))[cell.y & 3];
+  ivec3 base = cell & ivec3(-1, -4, -1);
+  vec4 columnApertures[6];
+  fetchSideApertures(apertureField, base, GRID_SIZE, columnApertures);
+  float sourceRate = computeColumnSourceRate(base, columnApertures)[cell.y & 3];
   return ((outflow.x + outflow.y + outflow.z) / CELL_SIZE - sourceRate) / max(readOpenVolume(cell), 1e-3);
 }
 

@@ -14,18 +14,30 @@ ${ADVECTION_GLSL}
 ${VISCOSITY_GLSL}
 ${PRESSURE_GRADIENT_GLSL}
 
+vec3 computeAdvectionTerm(ivec3 cell) {
+  uvec4 sides[6];
+  uvec4 faces = fetchCellStencil(velocityField, cell, sides);
+  return computeAdvection(cell, faces, sides);
+}
+
+vec3 computeFusedViscousTerm(ivec3 cell) {
+  uvec4 sides[6];
+  uvec4 faces = fetchCellStencil(velocityField, cell, sides);
+  return computeFusedViscosity(cell, faces, sides);
+}
+
 vec3 computePressureTerm(ivec3 cell) {
-  return computePressureAcceleration(cell) + (appliedGravity - gravityVector);
+  return computePressureAcceleration(cell, fetchFaceWords(nextLevelSetField, cell)) + (appliedGravity - gravityVector);
 }
 
 vec3 computeViscousTerm(ivec3 cell) {
-  if (fusedDiffusionFlag > 0.0) return computeFusedViscosity(cell);
+  if (fusedDiffusionFlag > 0.0) return computeFusedViscousTerm(cell);
   return (fetchVelocity(diffusedField, cell) - fetchVelocity(undiffusedField, cell)) / readTimeStep();
 }
 
 // m/s² on the three faces of a cell.
 vec3 computeFaceTerm(int termIndex, ivec3 cell) {
-  if (termIndex == ${TERM_KEYS.indexOf('advection')}) return computeAdvection(cell);
+  if (termIndex == ${TERM_KEYS.indexOf('advection')}) return computeAdvectionTerm(cell);
   if (termIndex == ${TERM_KEYS.indexOf('pressure')}) return computePressureTerm(cell);
   if (termIndex == ${TERM_KEYS.indexOf('viscosity')}) return computeViscousTerm(cell);
   if (termIndex == ${TERM_KEYS.indexOf('gravity')}) return gravityVector;

@@ -1,9 +1,10 @@
 import { COURANT_NUMBER, MAX_TIME_STEP } from '../../model/physics';
-import { formatFloat, unrollLoop } from '../gpu/glsl';
+import { formatFloat } from '../gpu/glsl';
 import type { DrawRegion, RenderTarget } from '../gpu/target';
 import { MAX_STEPS_PER_FRAME } from '../simulationTypes';
 import type { SolverContext } from './context';
 import { BLOCKS_GLSL } from './grid/blocks';
+import { repeatForAxes } from './grid/cells';
 import { CLOCK_GLSL } from './grid/clock';
 import { FACES_GLSL } from './grid/faces';
 import { TILE_MASKS_GLSL } from './grid/tileMasks';
@@ -30,6 +31,21 @@ ivec2 findHighestBits(uvec2 values) {
   return (floatBitsToInt(vec2(values)) >> 23) - 127;
 }
 
+// At the centres of the cells of a column. A liquid cell is never on an outflow wall.
+vec4 computeSquaredSpeeds(ivec3 base) {
+  mat3x4 lower = fetchColumnVelocity(stageField, base);
+  vec4 sum = vec4(0.0);
+  ${repeatForAxes(
+    (axis, step, index) => /* glsl */ `{
+    vec4 isOnWall = (1.0 - periodicAxes.${axis}) * vec4(equal(getColumnIndices(base, ${index}), ivec4(GRID_SIZE - 1)));
+    vec4 upper = mix(fetchNextColumnVelocity(stageField, base, ${step}, lower)[${index}], vec4(-getInflowSpeeds(1).${axis}), bvec4(isOnWall));
+    vec4 center = 0.5 * (lower[${index}] + upper);
+    sum += center * center;
+  }`,
+  )}
+  return sum;
+}
+
 void main() {
   ivec3 origin = getBlockOrigin(ivec2(gl_FragCoord.xy));
   uvec2 liquidBits = (fetchOccupancy(origin).ww >> uvec2(0, 8)) & 255u;
@@ -41,19 +57,9 @@ void main() {
     ivec3 base = origin + ivec3(offset.x, 0, offset.y);
     offset = offset.x < last.x ? offset + ivec2(1, 0) : ivec2(first.x, offset.y + 1);
     vec4 level = fetchColumnValues(nextLevelSetField, base, GRID_SIZE);
-    vec4 capacity = fetchCapacity(base);
-    ${unrollLoop(
-      'layer',
-      4,
-      /* glsl */ `
-      vec3 velocity = 0.5 * (fetchVelocity(stageField, base + layer * STEP_Y) + vec3(
-        fetchVelocity(stageField, base + ivec3(1, layer, 0)).x,
-        fetchVelocity(stageField, base + ivec3(0, layer + 1, 0)).y,
-        fetchVelocity(stageField, base + ivec3(0, layer, 1)).z
-      ));
-      bool isLiquid = all(bvec2(capacity[layer] > 0.0, level[layer] < 0.0));
-      speedBits = max(speedBits, isLiquid ? floatBitsToUint(dot(velocity, velocity)) : 0u);`,
-    )}
+    vec4 isLiquid = sign(fetchCapacity(base)) * vec4(lessThan(level, vec4(0.0)));
+    uvec4 bits = floatBitsToUint(mix(vec4(0.0), computeSquaredSpeeds(base), bvec4(isLiquid)));
+    speedBits = max(speedBits, max(max(bits.x, bits.y), max(bits.z, bits.w)));
     if (sealedFlag > 0.0) pressureSum += fetchColumnValues(nextPressureField, base, GRID_SIZE);
   }
   uint tileMasks = fetchNextTileMask(origin) | (fetchTileMask(origin) << TILE_MASK_WIDTH);

@@ -15,10 +15,7 @@ ${SOURCES_GLSL}
 const float SMALLEST_FRACTION = 1e-5;
 out uvec4 fractionWords;
 
-// s. A sudden drop of dt would exceed the Courant limit, hence the bound.
-float getDriftTime() {
-  return 0.5 * min(readPreviousTimeStep(), 2.0 * readTimeStep()) + stepShare * readTimeStep();
-}
+float cellsPerSpeed = 0.0;
 
 // The area of the unit square behind a line whose normal has the components a and b, both positive. offset is the line's
 // distance from the centre, times the length of the normal.
@@ -44,11 +41,13 @@ vec4 computeCutOffset(vec4 area, vec4 a, vec4 b) {
 vec4 computeSlabVolume(vec4 fraction, mat3x4 normal, int axisIndex, mat3x4 displacement) {
   vec4 direction = mix(vec4(-1.0), vec4(1.0), greaterThan(displacement[axisIndex], vec4(0.0)));
   vec4 width = abs(displacement[axisIndex]);
-  vec3 across = vec3(notEqual(ivec3(axisIndex), ivec3(0, 1, 2)));
+  int first = (axisIndex + 1) % 3;
+  int second = (axisIndex + 2) % 3;
   vec4 alongWeight = abs(normal[axisIndex]) + 1e-4;
-  vec4 acrossWeight = sqrt(matrixCompMult(normal, normal) * across) + 1e-4;
+  vec4 acrossWeight = sqrt(normal[first] * normal[first] + normal[second] * normal[second]) + 1e-4;
   // The plane moves sideways during the step, and the slab's centre is not the cell's.
-  vec4 shift = matrixCompMult(normal, displacement) * across - normal[axisIndex] * (direction - displacement[axisIndex]);
+  vec4 shift = normal[first] * displacement[first] + normal[second] * displacement[second];
+  shift -= normal[axisIndex] * (direction - displacement[axisIndex]);
   vec4 offset = computeCutOffset(fraction, alongWeight, acrossWeight) + 0.5 * shift;
   vec4 area = computeCutArea(offset, alongWeight * width + 1e-12, acrossWeight);
   return direction * min(max(width * area, width - (1.0 - fraction)), fraction);
@@ -74,7 +73,6 @@ vec4 computeConjugateShare(mat3x4 velocity) {
 // Cell volumes that cross four faces, toward the upper cells. lower and upper hold the fractions and the levels on the
 // two sides.
 vec4 computeFlux(int axisIndex, mat3x4 velocity, mat2x4 lower, mat2x4 upper, uvec4 lowerWords, uvec4 upperWords) {
-  float cellsPerSpeed = getDriftTime() / CELL_SIZE;
   mat3x4 displacement = velocity * cellsPerSpeed;
   // Spray just above the surface would hover in the extrapolated velocity: it sinks at the speed of a short fall.
   vec4 towardSurface = decodeFlags(upperWords, ATTACHED_SHIFT) - decodeFlags(lowerWords, ATTACHED_SHIFT);
@@ -86,13 +84,16 @@ vec4 computeFlux(int axisIndex, mat3x4 velocity, mat2x4 lower, mat2x4 upper, uve
   bvec4 isForward = greaterThan(courant, vec4(0.0));
   vec4 fraction = mix(upper[0], lower[0], isForward);
   uvec4 words = selectWords(upperWords, lowerWords, isForward);
-  vec4 planar = computeSlabVolume(fraction, decodeNormals(words), axisIndex, displacement);
   vec4 mixedness = decodeFlags(words, ATTACHED_SHIFT) * (0.5 - abs(fraction - 0.5));
-  vec4 flux = mix(fraction * courant, planar, greaterThan(mixedness, vec4(SMALLEST_FRACTION)));
+  bvec4 isMixed = greaterThan(mixedness, vec4(SMALLEST_FRACTION));
+  vec4 flux = fraction * courant;
+  if (any(isMixed)) flux = mix(flux, computeSlabVolume(fraction, decodeNormals(words), axisIndex, displacement), isMixed);
+#ifndef UPRIGHT_TANK
   if (getLargestLevel() > 0.5) {
     vec4 conjugateShare = decodeFlags(lowerWords & upperWords, ATTACHED_SHIFT) * computeConjugateShare(velocity);
     flux = mix(flux, courant * computeConjugateArea(lower[1], upper[1], axisIndex), conjugateShare);
   }
+#endif
 
   // Mist moves one whole cell per step. Carried by the flow it would diffuse through the air, and no tile could be skipped.
   bool isFallingForward = downDirection[axisIndex] > 0.0;
@@ -101,18 +102,18 @@ vec4 computeFlux(int axisIndex, mat3x4 velocity, mat2x4 lower, mat2x4 upper, uve
 }
 
 void shadeTexel(ivec3 base) {
-  vec4 fraction = fetchColumnValues(fractionField, base, GRID_SIZE);
-  mat2x4 ownCells = mat2x4(fraction, fetchColumnValues(levelSetField, base, GRID_SIZE));
-  uvec4 normal = fetchColumn(normalField, base, GRID_SIZE);
-  uvec4 sideFractions[6];
-  uvec4 sideNormals[6];
-  uvec4 sideLevels[6];
-  fetchSides(levelSetField, base, GRID_SIZE, sideLevels);
-  fetchSides(fractionField, base, GRID_SIZE, sideFractions);
-  fetchSides(normalField, base, GRID_SIZE, sideNormals);
+  uvec4 sideFractions[6], sideLevels[6], sideNormals[6];
+  vec4 apertures[6];
+  vec4 fraction = uintBitsToFloat(fetchColumnStencil(fractionField, base, GRID_SIZE, sideFractions));
+  mat2x4 ownCells = mat2x4(fraction, uintBitsToFloat(fetchColumnStencil(levelSetField, base, GRID_SIZE, sideLevels)));
+  uvec4 normal = fetchColumnStencil(normalField, base, GRID_SIZE, sideNormals);
+  mat3x4 velocity = fetchColumnVelocity(velocityField, base);
+  fetchSideApertures(apertureField, base, GRID_SIZE, apertures);
 
-  vec4 capacity = fetchCapacity(base);
-  vec4 gain = getDriftTime() * computeColumnSourceRate(base);
+  // s. A sudden drop of dt would exceed the Courant limit, hence the bound.
+  float driftTime = 0.5 * min(readPreviousTimeStep(), 2.0 * readTimeStep()) + stepShare * readTimeStep();
+  cellsPerSpeed = driftTime / CELL_SIZE;
+  vec4 gain = driftTime * computeColumnSourceRate(base, apertures);
   // Inside a solid the level continues horizontally, and an outflow cell copies the cell upstream, or refills it.
   vec4 continuation = vec4(0.0);
   vec4 upstream = vec4(0.0);
@@ -123,10 +124,10 @@ void shadeTexel(ivec3 base) {
     vec4 upper = uintBitsToFloat(sideFractions[${2 * index + 1}]);
     mat2x4 lowerCells = mat2x4(lower, uintBitsToFloat(sideLevels[${2 * index}]));
     mat2x4 upperCells = mat2x4(upper, uintBitsToFloat(sideLevels[${2 * index + 1}]));
-    vec4 inflow = computeFlux(${index}, fetchColumnVelocity(velocityField, base), lowerCells, ownCells, sideNormals[${2 * index}], normal);
-    vec4 outflow = computeFlux(${index}, fetchNextColumnVelocity(velocityField, base, ${step}), ownCells, upperCells, normal, sideNormals[${2 * index + 1}]);
+    vec4 inflow = computeFlux(${index}, velocity, lowerCells, ownCells, sideNormals[${2 * index}], normal);
+    vec4 outflow = computeFlux(${index}, fetchNextColumnVelocity(velocityField, base, ${step}, velocity), ownCells, upperCells, normal, sideNormals[${2 * index + 1}]);
     ${axis === 'y' ? 'outflow.xyz = inflow.yzw;' : ''}
-    gain += fetchSideApertures(base, ${2 * index}) * inflow - fetchSideApertures(base, ${2 * index + 1}) * outflow;
+    gain += apertures[${2 * index}] * inflow - apertures[${2 * index + 1}] * outflow;
     continuation += 0.2 * (1.0 - downDirection.${axis} * downDirection.${axis}) * (lower + upper - 2.0 * fraction);
     ivec4 indices = getColumnIndices(base, ${index});
     vec4 isLowerOutflow = outflowWalls[0].${axis} * vec4(equal(indices, ivec4(0)));
@@ -135,6 +136,7 @@ void shadeTexel(ivec3 base) {
     outflowCount += isLowerOutflow + isUpperOutflow;
   }`,
   )}
+  vec4 capacity = computeCapacity(base, apertures);
   vec4 next = fraction + gain / max(capacity, 1e-3);
   next = mix(next, clamp(fraction + continuation, 0.0, 1.0), lessThan(capacity, vec4(1e-3)));
   next = mix(next, max(upstream / max(outflowCount, 1.0), pressureFlag), bvec4(outflowCount));

@@ -1,4 +1,4 @@
-import { guardGlsl } from '../gpu/glsl';
+import { guardGlsl, unrollLoop } from '../gpu/glsl';
 import type { DrawTiles, SolverContext } from './context';
 import { repeatForAxes } from './grid/cells';
 import { FACES_GLSL } from './grid/faces';
@@ -14,31 +14,33 @@ ${FACES_GLSL}
 vec3 localIncrement = vec3(0.0);
 
 // The half increment of each face, and 1 where it has one.
-mat2x3 fetchIncrement(ivec3 cell) {
-  uvec4 faces = fetchCell(velocityField, cell);
+mat2x3 weighIncrement(uvec4 faces) {
   return mat2x3(decodeHalfIncrement(faces), maskFaces(decodeFaceCodes(faces), FACE_INTERIOR));
 }
 
 // Only interior faces store a half increment. The others borrow it, up to what gravity can add, or a body in free fall
 // would be sheared. Borrowing more would slow a spreading front, whose velocity is extrapolated as a constant. The bound
 // has both signs: a one-sided one makes waves grow.
-vec3 estimateIncrement(ivec3 cell) {
-  mat2x3 own = fetchIncrement(cell);
+vec3 estimateIncrement(uvec4 faces, uvec4 sides[6]) {
+  mat2x3 own = weighIncrement(faces);
   mat2x3 sum = mat2x3(0.0);
-  ${repeatForAxes((_, step) => `sum += fetchIncrement(cell - ${step}) + fetchIncrement(cell + ${step});`)}
+  ${unrollLoop('side', 6, 'sum += weighIncrement(sides[side]);')}
   vec3 bound = readTimeStep() * abs(appliedGravity);
   vec3 isAlongGravity = abs(sign(downDirection)); // A constant in an upright tank.
   return isAlongGravity * clamp(mix(sum[0] / max(sum[1], 1.0), own[0], bvec3(own[1])), -bound, bound);
 }
 
-// Faces whose code is below minCodes hold no usable velocity, and take the fallback.
-vec3 fetchMidpointVelocity(ivec3 cell, ivec3 minCodes, vec3 fallback) {
-  uvec4 faces = fetchCell(velocityField, cell);
+// For the faces of cell + offset. Those whose code is below minCodes hold no usable velocity, and take the fallback.
+vec3 getMidpointVelocity(uvec4 faces, ivec3 cell, ivec3 offset, ivec3 minCodes, vec3 fallback) {
   ivec3 codes = decodeFaceCodes(faces);
   // FACE_SOLID ^ 1 is FACE_LIQUID, so this selects every status but FACE_SOLID.
   vec3 borrowed = mix(vec3(0.0), localIncrement, not(findFaces(codes ^ 1, FACE_LIQUID)));
   vec3 velocity = mix(fallback, uintBitsToFloat(faces.xyz) + borrowed, greaterThanEqual(vec3(codes), vec3(minCodes)));
-  return applyUpperWalls(velocity, cell);
+  return mix(velocity, applyUpperWalls(velocity, cell + offset), greaterThan(offset, ivec3(0)));
+}
+
+vec3 fetchMidpointVelocity(ivec3 cell, ivec3 offset, ivec3 minCodes, vec3 fallback) {
+  return getMidpointVelocity(fetchCell(velocityField, cell + offset), cell, offset, minCodes, fallback);
 }
 
 // The mixed difference of two axes, on the upwind side of both.
@@ -54,41 +56,36 @@ vec3 computeCrossTerm(vec3 center, vec3 courantA, vec3 courantB, mat2x3 sidesA, 
 // The order is (−a, −b), (+a, −b), (−a, +b), (+a, +b).
 mat4x3 fetchCorners(ivec3 cell, ivec3 a, ivec3 b, ivec3 minCodes, vec3 center, mat2x3 sidesA, mat2x3 sidesB) {
   return mat4x3(
-    fetchMidpointVelocity(cell - a - b, minCodes, sidesA[0] + sidesB[0] - center),
-    fetchMidpointVelocity(cell + a - b, minCodes, sidesA[1] + sidesB[0] - center),
-    fetchMidpointVelocity(cell - a + b, minCodes, sidesA[0] + sidesB[1] - center),
-    fetchMidpointVelocity(cell + a + b, minCodes, sidesA[1] + sidesB[1] - center)
+    fetchMidpointVelocity(cell, -a - b, minCodes, sidesA[0] + sidesB[0] - center),
+    fetchMidpointVelocity(cell, a - b, minCodes, sidesA[1] + sidesB[0] - center),
+    fetchMidpointVelocity(cell, b - a, minCodes, sidesA[0] + sidesB[1] - center),
+    fetchMidpointVelocity(cell, a + b, minCodes, sidesA[1] + sidesB[1] - center)
   );
 }
 
 // The second difference of three liquid faces in a row, scaled for one step, when one of them is on the surface.
-vec3 weighRipple(vec3 second, ivec3 codesA, ivec3 codesB, ivec3 codesC) {
-  bvec3 isOnSurface = equal(min(codesA, min(codesB, codesC)), ivec3(FACE_LIQUID));
+vec3 weighRipple(vec3 second, uvec4 facesA, uvec4 facesB, uvec4 facesC) {
+  bvec3 isOnSurface = equal(min(decodeFaceCodes(facesA), min(decodeFaceCodes(facesB), decodeFaceCodes(facesC))), ivec3(FACE_LIQUID));
   vec3 speed = rippleSpeed + abs(second);
   return mix(vec3(0.0), min(speed * (readTimeStep() * (0.1 / CELL_SIZE)), 0.03) * second, isOnSurface);
 }
 
 // Upwinding dissipates in proportion to the flow speed, but a cell-sized ripple moves at √(g·Δx) even in still liquid,
 // and would grow on a surface that crosses the grid obliquely. This fourth difference is 0 for any linear field.
-vec3 filterRipples(ivec3 cell, ivec3 axis, vec3 lowerSecond, vec3 second, vec3 upperSecond) {
-  ivec3 own = fetchFaceCodes(velocityField, cell);
-  ivec3 lower = fetchFaceCodes(velocityField, cell - axis);
-  ivec3 upper = fetchFaceCodes(velocityField, cell + axis);
-  vec3 change = 2.0 * weighRipple(second, lower, own, upper);
-  change -= weighRipple(lowerSecond, fetchFaceCodes(velocityField, cell - 2 * axis), lower, own);
-  return change - weighRipple(upperSecond, own, upper, fetchFaceCodes(velocityField, cell + 2 * axis));
+vec3 filterRipples(uvec4 row[5], vec3 lowerSecond, vec3 second, vec3 upperSecond) {
+  vec3 change = 2.0 * weighRipple(second, row[1], row[2], row[3]);
+  return change - weighRipple(lowerSecond, row[0], row[1], row[2]) - weighRipple(upperSecond, row[2], row[3], row[4]);
 }
 
 // m/s² on the three faces of a cell.
-vec3 computeAdvection(ivec3 cell) {
-  uvec4 faces = fetchCell(velocityField, cell);
-  localIncrement = estimateIncrement(cell);
-  vec3 center = fetchMidpointVelocity(cell, ivec3(FACE_EMPTY), vec3(0.0));
+vec3 computeAdvection(ivec3 cell, uvec4 faces, uvec4 sides[6]) {
+  localIncrement = estimateIncrement(faces, sides);
+  vec3 center = getMidpointVelocity(faces, cell, ivec3(0), ivec3(FACE_EMPTY), vec3(0.0));
   ivec3 minCodes = clamp(decodeFaceCodes(faces), FACE_SPRAY, FACE_EXTRAPOLATED); // Liquid ignores spray.
   ${repeatForAxes(
-    (axis, step) => `mat2x3 ${axis}Sides = mat2x3(
-    fetchMidpointVelocity(cell - ${step}, minCodes, center),
-    fetchMidpointVelocity(cell + ${step}, minCodes, center)
+    (axis, step, index) => `mat2x3 ${axis}Sides = mat2x3(
+    getMidpointVelocity(sides[${2 * index}], cell, -${step}, minCodes, center),
+    getMidpointVelocity(sides[${2 * index + 1}], cell, ${step}, minCodes, center)
   );`,
   )}
   mat4x3 xyCorners = fetchCorners(cell, STEP_X, STEP_Y, minCodes, center, xSides, ySides);
@@ -112,14 +109,20 @@ vec3 computeAdvection(ivec3 cell) {
   vec3 undershoot = vec3(0.0);
   vec3 overshoot = vec3(0.0);
   ${repeatForAxes(
-    (axis, step) => /* glsl */ `
+    (axis, step, index) => /* glsl */ `
   vec3 ${axis}Courant = clamp(cellsPerSpeed * (0.25 * ${axis}Sums + departureChange.${axis}), -0.6, 0.6);
   {
     vec3 courant = ${axis}Courant;
     vec3 lower = ${axis}Sides[0];
     vec3 upper = ${axis}Sides[1];
-    vec3 farLower = fetchMidpointVelocity(cell - 2 * ${step}, minCodes, lower);
-    vec3 farUpper = fetchMidpointVelocity(cell + 2 * ${step}, minCodes, upper);
+    uvec4 row[5];
+    row[0] = fetchCell(velocityField, cell - 2 * ${step});
+    row[1] = sides[${2 * index}];
+    row[2] = faces;
+    row[3] = sides[${2 * index + 1}];
+    row[4] = fetchCell(velocityField, cell + 2 * ${step});
+    vec3 farLower = getMidpointVelocity(row[0], cell, -2 * ${step}, minCodes, lower);
+    vec3 farUpper = getMidpointVelocity(row[4], cell, 2 * ${step}, minCodes, upper);
     // Beyond a wall, the normal component continues linearly and the others are mirrored.
     vec3 isAtWall = (1.0 - periodicAxes.${axis}) * vec3(equal(ivec3(cell.${axis}), ivec3(0, 1, GRID_SIZE - 1)));
     vec3 isNormal = vec3(${step});
@@ -130,7 +133,7 @@ vec3 computeAdvection(ivec3 cell) {
     vec3 backwardThird = second - (center - lower) + (lower - farLower);
     vec3 third = mix(backwardThird, forwardThird, lessThan(courant, vec3(0.0)));
     change += courant * (0.5 * (lower - upper + courant * second) + (1.0 - courant * courant) * third * (1.0 / 6.0));
-    change += filterRipples(cell, ${step}, second - backwardThird, second, second + forwardThird);
+    change += filterRipples(row, second - backwardThird, second, second + forwardThird);
     // A smooth extremum may lie between two samples, beyond them by up to 1/8 of the second difference.
     undershoot += max(second + min(min(forwardThird, -backwardThird), 0.0), 0.0);
     overshoot -= min(second + max(max(forwardThird, -backwardThird), 0.0), 0.0);
@@ -151,10 +154,13 @@ ${VISCOSITY_GLSL}
 out uvec4 faces;
 
 void shadeTexel(ivec3 cell) {
-  ivec3 codes = fetchFaceCodes(velocityField, cell);
+  uvec4 sides[6];
+  uvec4 own = fetchCellStencil(velocityField, cell, sides);
+  ivec3 codes = decodeFaceCodes(own);
+  if (codes == ivec3(FACE_EMPTY)) return;
   vec3 isFree = vec3(notEqual(codes, ivec3(FACE_SOLID)));
-  vec3 acceleration = computeAdvection(cell) + computeFusedViscosity(cell);
-  faces = encodeFaces(fetchVelocity(velocityField, cell) + isFree * readTimeStep() * acceleration, codes);
+  vec3 acceleration = computeFusedViscosity(cell, own, sides) + computeAdvection(cell, own, sides);
+  faces = encodeFaces(decodeVelocity(own) + isFree * readTimeStep() * acceleration, codes);
 }`;
 
 export function createVelocityAdvection(context: SolverContext): DrawTiles {

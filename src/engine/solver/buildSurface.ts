@@ -13,17 +13,15 @@ const float MIST_FRACTION = 0.02;
 layout(location = 0) out uvec4 levelWords;
 layout(location = 1) out uvec4 normalWords;
 
-vec4 clampFraction(uvec4 words) {
-  return clamp(uintBitsToFloat(words), 0.0, 1.0);
+vec4 fetchClampedFraction(ivec3 base) {
+  return clamp(fetchColumnValues(nextFractionField, base, GRID_SIZE), 0.0, 1.0);
 }
 
 // The fractions below, in and above each cell of a column.
 mat3x4 fetchFractions(ivec3 base) {
-  return mat3x4(
-    clampFraction(fetchCellsBelow(nextFractionField, base, GRID_SIZE)),
-    clampFraction(fetchColumn(nextFractionField, base, GRID_SIZE)),
-    clampFraction(fetchCellsAbove(nextFractionField, base, GRID_SIZE))
-  );
+  vec4 own = fetchClampedFraction(base);
+  vec2 ends = clamp(vec2(fetchScalar(nextFractionField, base - STEP_Y), fetchScalar(nextFractionField, base + 4 * STEP_Y)), 0.0, 1.0);
+  return mat3x4(vec4(ends.x, own.xyz), own, vec4(own.yzw, ends.y));
 }
 
 vec4 getLargest(mat3x4 values) {
@@ -40,10 +38,10 @@ void shadeTexel(ivec3 base) {
   mat3x4 right = fetchFractions(base + STEP_X);
   mat3x4 back = fetchFractions(base - STEP_Z);
   mat3x4 front = fetchFractions(base + STEP_Z);
-  vec4 leftBack = fetchFractions(base - STEP_X - STEP_Z)[1];
-  vec4 leftFront = fetchFractions(base - STEP_X + STEP_Z)[1];
-  vec4 rightBack = fetchFractions(base + STEP_X - STEP_Z)[1];
-  vec4 rightFront = fetchFractions(base + STEP_X + STEP_Z)[1];
+  vec4 leftBack = fetchClampedFraction(base - STEP_X - STEP_Z);
+  vec4 leftFront = fetchClampedFraction(base - STEP_X + STEP_Z);
+  vec4 rightBack = fetchClampedFraction(base + STEP_X - STEP_Z);
+  vec4 rightFront = fetchClampedFraction(base + STEP_X + STEP_Z);
 
   const vec3 SMOOTHING = vec3(1.0, 2.0, 1.0);
   vec4 normalX = (left - right) * SMOOTHING + (leftBack - rightBack) + (leftFront - rightFront);
@@ -58,7 +56,8 @@ void shadeTexel(ivec3 base) {
   smallest = getSmallest(mat3x4(smallest, min(leftBack, leftFront), min(rightBack, rightFront)));
   vec4 amount = abs(fetchColumnValues(nextFractionField, base, GRID_SIZE));
   vec4 isAttached = step(0.5, largest);
-  vec4 isMist = (1.0 - isAttached) * step(amount, vec4(MIST_FRACTION)) * step(0.99, fetchSideApertures(base, getDownSide()));
+  vec4 isMist = (1.0 - isAttached) * step(amount, vec4(MIST_FRACTION));
+  isMist *= step(0.99, getSideApertures(fetchColumn(apertureField, base, GRID_SIZE), base, GRID_SIZE, getDownSide()));
   isMist *= sign(rippleSpeed) * (1.0 - floodedFlag);
   normalWords = uvec4((ivec4(isAttached) << ATTACHED_SHIFT) | (ivec4(isMist) << MIST_SHIFT));
   normalWords |= encodeNormalComponent(scale * normalX, 0);

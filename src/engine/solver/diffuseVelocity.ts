@@ -61,9 +61,11 @@ ${VISCOSITY_GLSL}
 out uvec4 faces;
 
 void shadeTexel(ivec3 cell) {
-  ivec3 codes = fetchFaceCodes(stageField, cell);
-  vec3 velocity = fetchVelocity(stageField, cell);
-  mat2x3 stencil = getDiffusionNumber() * computeViscousStencil(stageField, cell);
+  uvec4 sides[6];
+  uvec4 own = fetchCellStencil(stageField, cell, sides);
+  ivec3 codes = decodeFaceCodes(own);
+  vec3 velocity = decodeVelocity(own);
+  mat2x3 stencil = getDiffusionNumber() * computeViscousStencil(cell, own, sides);
   vec3 residual = fetchVelocity(diffusionSource, cell) - velocity + stencil[0];
   float spectralRadius = 6.0 * getDiffusionNumber() / (1.0 + 6.0 * getDiffusionNumber());
   vec3 correction = residual / ((1.0 + stencil[1]) * (1.0 - spectralRadius * chebyshevNode));

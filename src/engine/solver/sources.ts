@@ -35,13 +35,14 @@ vec3 computeSourceRates(ivec3 cell) {
 }
 
 // A solid that covers a wall blocks the source.
-vec4 computeColumnSourceRate(ivec3 base) {
+vec4 computeColumnSourceRate(ivec3 base, vec4 apertures[6]) {
+  if (computePourShare() + dot(inflowSpeeds[0] + inflowSpeeds[1], vec3(1.0)) == 0.0) return vec4(0.0);
   mat3x4 rates = transpose(mat4x3(
     computeSourceRates(base),
     computeSourceRates(base + STEP_Y),
     computeSourceRates(base + 2 * STEP_Y),
     computeSourceRates(base + 3 * STEP_Y)
   ));
-  return matrixCompMult(rates, fetchSections(base)) * vec3(1.0);
+  return matrixCompMult(rates, computeSections(base, apertures)) * vec3(1.0);
 }`,
 );

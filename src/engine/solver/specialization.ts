@@ -31,7 +31,7 @@ const PLAIN_GLSL = /* glsl */ `
 export const SPECIALIZATION_GLSL: Record<Specialization, string> = {
   general: '',
   plain: PLAIN_GLSL,
-  upright: `${PLAIN_GLSL}#define downDirection vec3(0.0, -1.0, 0.0)\n#define pourWallNormal downDirection\n`,
+  upright: `${PLAIN_GLSL}#define UPRIGHT_TANK\n#define downDirection vec3(0.0, -1.0, 0.0)\n#define pourWallNormal downDirection\n`,
 };
 
 /** The passes whose cost depends on the direction of gravity. The others have no upright program of their own. */

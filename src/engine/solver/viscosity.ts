@@ -36,24 +36,25 @@ mat2x3 linkToBoundaries(ivec3 cell, vec3 center, float boundaryScale) {
   return stencil;
 }
 
-// Beyond a wall the fetch returns the cell itself, so a face along the wall has no flux through it.
-mat2x3 linkToVelocity(usampler2D field, ivec3 neighbor, vec3 center) {
-  return linkTo(maskFaces(fetchFaceCodes(field, neighbor), FACE_SOLID), fetchVelocity(field, neighbor), center);
+mat2x3 linkToFaces(uvec4 faces, vec3 velocity, vec3 center) {
+  return linkTo(maskFaces(decodeFaceCodes(faces), FACE_SOLID), velocity, center);
 }
 
-mat2x3 computeViscousStencil(usampler2D field, ivec3 cell) {
-  vec3 center = fetchVelocity(field, cell);
+// The side beyond a wall is the cell itself, so a face along the wall has no flux through it.
+mat2x3 computeViscousStencil(ivec3 cell, uvec4 faces, uvec4 sides[6]) {
+  vec3 center = decodeVelocity(faces);
   mat2x3 stencil = linkToBoundaries(cell, center, 1.0);
   ${repeatForAxes(
-    (_, step) =>
-      `stencil += linkToVelocity(field, cell - ${step}, center) + linkToVelocity(field, cell + ${step}, center);`,
+    (_, step, index) => /* glsl */ `
+  stencil += linkToFaces(sides[${2 * index}], decodeVelocity(sides[${2 * index}]), center)
+    + linkToFaces(sides[${2 * index + 1}], applyUpperWalls(decodeVelocity(sides[${2 * index + 1}]), (cell + 1) * ${step}), center);`,
   )}
   return stencil;
 }
 
 // m/s². One Jacobi sweep of the implicit system, which is converged at a small diffusion number.
-vec3 computeFusedViscosity(ivec3 cell) {
-  mat2x3 stencil = computeViscousStencil(velocityField, cell);
+vec3 computeFusedViscosity(ivec3 cell, uvec4 faces, uvec4 sides[6]) {
+  mat2x3 stencil = computeViscousStencil(cell, faces, sides);
   vec3 laplacian = stencil[0] / ((1.0 + getDiffusionNumber() * stencil[1]) * (CELL_SIZE * CELL_SIZE));
   return fusedDiffusionFlag * kinematicViscosity * laplacian;
 }`,

@@ -38,9 +38,15 @@ const ivec3 STEP_Y = ivec3(0, 1, 0);
 const ivec3 STEP_Z = ivec3(0, 0, 1);
 const ivec2 CELL_IMAGE_SIZE = ivec2(8 * GRID_SIZE, GRID_SIZE * GRID_SIZE / 8);
 const vec2 CELL_TEXEL_SIZE = 1.0 / vec2(CELL_IMAGE_SIZE + ivec2(0, ${getBlockImageSize(gridSize)[1]}));
+#ifdef PLAIN_TANK
+const bool IS_PLAIN_TANK = true;
+#else
+const bool IS_PLAIN_TANK = false;
+#endif
 
 // Wraps along periodic axes and clamps along the others.
 ivec3 wrapCell(ivec3 cell, int size) {
+  if (IS_PLAIN_TANK) return clamp(cell, 0, size - 1);
   ivec3 period = size * ivec3(periodicAxes);
   ivec3 belowMask = cell >> 31;
   ivec3 aboveMask = (size - 1 - cell) >> 31;

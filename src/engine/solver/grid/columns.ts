@@ -1,7 +1,6 @@
 import type { Device } from '../../gpu/device';
 import { guardGlsl } from '../../gpu/glsl';
 import type { RenderTarget, Texture } from '../../gpu/target';
-import { repeatForAxes } from './cells';
 
 /** A column target with two color attachments. */
 export interface ColumnPairTarget extends RenderTarget {
@@ -71,24 +70,23 @@ float fetchScalar(usampler2D field, ivec3 cell) {
   return uintBitsToFloat(fetchWord(field, cell, GRID_SIZE));
 }
 
-uvec4 fetchCellsBelow(usampler2D field, ivec3 base, int size) {
-  return uvec4(fetchWord(field, base - STEP_Y, size), fetchColumn(field, base, size).xyz);
-}
-
-uvec4 fetchCellsAbove(usampler2D field, ivec3 base, int size) {
+// own is the column at base.
+uvec4 fetchCellsAbove(usampler2D field, ivec3 base, int size, uvec4 own) {
   uint top = fetchWord(field, ivec3(base.x, min(base.y + 4, size), base.z), size);
-  uvec3 insideMask = uvec3((size & 3) == 0 ? ivec3(-1) : (base.y + COLUMN_OFFSETS.yzw - size) >> 31);
-  return uvec4((fetchColumn(field, base, size).yzw & insideMask) | (top & ~insideMask), top);
+  if ((size & 3) == 0) return uvec4(own.yzw, top);
+  return selectWords(uvec4(top), own.yzww, lessThan(COLUMN_OFFSETS, ivec4(min(size - base.y, 4) - 1)));
 }
 
-void fetchSides(usampler2D field, ivec3 base, int size, out uvec4 sides[6]) {
-  ${repeatForAxes((axis, step, index) =>
-    axis === 'y'
-      ? `sides[2] = fetchCellsBelow(field, base, size);
-         sides[3] = fetchCellsAbove(field, base, size);`
-      : `sides[${2 * index}] = fetchColumn(field, base - ${step}, size);
-         sides[${2 * index + 1}] = fetchColumn(field, base + ${step}, size);`,
-  )}
+// Returns the column itself.
+uvec4 fetchColumnStencil(usampler2D field, ivec3 base, int size, out uvec4 sides[6]) {
+  uvec4 own = fetchColumn(field, base, size);
+  sides[0] = fetchColumn(field, base - STEP_X, size);
+  sides[1] = fetchColumn(field, base + STEP_X, size);
+  sides[2] = uvec4(fetchWord(field, base - STEP_Y, size), own.xyz);
+  sides[3] = fetchCellsAbove(field, base, size, own);
+  sides[4] = fetchColumn(field, base - STEP_Z, size);
+  sides[5] = fetchColumn(field, base + STEP_Z, size);
+  return own;
 }
 
 // One of the eight columns of the finer level that a coarse column covers.

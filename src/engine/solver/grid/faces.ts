@@ -1,5 +1,6 @@
 import { guardGlsl } from '../../gpu/glsl';
 import { WALLS_GLSL } from '../scene/walls';
+import { repeatForAxes } from './cells';
 
 /**
  * A velocity texel describes the −x, −y and −z faces of its cell. Channels xyz hold the midpoint velocity, which is
@@ -78,6 +79,15 @@ ivec3 fetchFaceCodes(usampler2D field, ivec3 cell) {
   return decodeFaceCodes(fetchCell(field, cell));
 }
 
+// Returns the cell's own faces.
+uvec4 fetchCellStencil(usampler2D field, ivec3 cell, out uvec4 sides[6]) {
+  ${repeatForAxes(
+    (_, step, index) => `sides[${2 * index}] = fetchCell(field, cell - ${step});
+  sides[${2 * index + 1}] = fetchCell(field, cell + ${step});`,
+  )}
+  return fetchCell(field, cell);
+}
+
 // m/s.
 vec3 fetchVelocity(usampler2D field, ivec3 cell) {
   return applyUpperWalls(decodeVelocity(fetchCell(field, cell)), cell);
@@ -106,10 +116,9 @@ mat3x4 fetchColumnVelocity(usampler2D field, ivec3 base) {
   ));
 }
 
-// The same for the next cell along an axis, after each cell of the column.
-mat3x4 fetchNextColumnVelocity(usampler2D field, ivec3 base, ivec3 axis) {
+// The same for the next cell along an axis, after each cell of the column whose velocity is own.
+mat3x4 fetchNextColumnVelocity(usampler2D field, ivec3 base, ivec3 axis, mat3x4 own) {
   if (axis != STEP_Y) return fetchColumnVelocity(field, base + axis);
-  mat3x4 own = fetchColumnVelocity(field, base);
   vec3 top = decodeVelocity(fetchCell(field, base + 4 * STEP_Y));
   return mat3x4(own[0].yzw, top.x, own[1].yzw, top.y, own[2].yzw, top.z);
 }`,

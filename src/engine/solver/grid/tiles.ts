@@ -92,12 +92,12 @@ ${glsl}
 void main() {
   ivec2 offset = ivec2(gl_FragCoord.xy) & ${pointSize - 1};
   ivec3 cell = ivec3(tileOrigin.xyz);
+  ${outputNames.join(' = ')} = uvec4(0);
   if (tileOrigin.w > 0.0) shadeTexel(${texelCell});
-  else ${outputNames.join(' = ')} = uvec4(0);
 }`;
 }
 
-/** `glsl` declares its outputs and defines `shadeTexel`, which receives the cell or the base of the column. */
+/** `glsl` declares its outputs and defines `shadeTexel`, which receives the cell or the base of the column. The outputs start at 0. */
 export function createTileShaders(
   gridSize: GridSize,
   layout: TileLayout,

@@ -15,6 +15,8 @@ const UNIFORM_TYPES = {
   coarserSystem: 'usampler2D',
   coarserApertures: 'usampler2D',
   coarserErrors: 'usampler2D',
+  coarsestSystem: 'usampler2D',
+  coarsestApertures: 'usampler2D',
   pressureGuess: 'usampler2D',
   guessScale: 'float',
   firstCycleFlag: 'float',
@@ -82,13 +84,13 @@ vec4 decodeDirichlet(uvec4 words, bool isFine) {
 }
 
 // Closed faces keep a small weight, which extends the error smoothly into solids for prolongation.
-vec4 fetchLinkWeights(usampler2D apertures, ivec3 base, int side, int size) {
-  return max(fetchLevelApertures(apertures, base, side, size), IS_PLAIN_TANK ? 0.0 : 1e-3);
+vec4 getLinkWeight(vec4 aperture) {
+  return IS_PLAIN_TANK ? aperture : max(aperture, 1e-3);
 }
 
-vec4 sumLinkWeights(usampler2D apertures, ivec3 base, int size) {
+vec4 sumLinkWeights(vec4 apertures[6]) {
   vec4 sum = vec4(0.0);
-  for (int side = 0; side < 6; side++) sum += fetchLinkWeights(apertures, base, side, size);
+  ${unrollLoop('side', 6, 'sum += getLinkWeight(apertures[side]);')}
   return sum;
 }
 
@@ -115,9 +117,9 @@ uvec4 encodeSystem(vec4 residual, vec4 surface, ivec4 fractionCode, vec4 weightS
 }
 
 // The sum of the link weights to liquid neighbours.
-vec4 sumLiquidWeights(ivec3 base, uvec4 sides[6]) {
+vec4 sumLiquidWeights(vec4 apertures[6], uvec4 sides[6]) {
   vec4 sum = vec4(0.0);
-  ${unrollLoop('side', 6, 'sum += maskLiquid(sides[side], fetchLinkWeights(levelApertures, base, side, LEVEL_SIZE));')}
+  ${unrollLoop('side', 6, 'sum += maskLiquid(sides[side], getLinkWeight(apertures[side]));')}
   return sum;
 }
 

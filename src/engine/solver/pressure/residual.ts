@@ -17,9 +17,9 @@ vec4 transformGuess(uvec4 words) {
 }
 
 // Liquid separates from a wall or solid rather than pulling on it, so p ≥ 0 in the cells that touch one.
-bvec4 canSeparate(ivec3 base) {
+bvec4 canSeparate(vec4 apertures[6]) {
   vec4 narrowest = vec4(1.0);
-  for (int side = 0; side < 6; side++) narrowest = min(narrowest, fetchSideApertures(base, side));
+  ${unrollLoop('side', 6, 'narrowest = min(narrowest, apertures[side]);')}
   return lessThan(narrowest + floodedFlag, vec4(0.99));
 }`,
 );
@@ -34,24 +34,28 @@ ${SURFACE_GLSL}
 out uvec4 systemWords;
 
 void shadeTexel(ivec3 base) {
-  uvec4 levelWords = fetchColumn(nextLevelSetField, base, GRID_SIZE);
+  uvec4 sideLevels[6], sideGuesses[6];
+  uvec4 levelWords = fetchColumnStencil(nextLevelSetField, base, GRID_SIZE, sideLevels);
   vec4 level = uintBitsToFloat(levelWords);
   vec4 fraction = fetchColumnValues(nextFractionField, base, GRID_SIZE);
-  vec4 capacity = fetchCapacity(base);
+  vec4 isLiquid = vec4(ivec4(levelWords >> 31));
+  vec4 liquidShare = floodedFlag > 0.0 ? isLiquid : clamp(fraction, 0.5 * isLiquid, max(isLiquid, 0.499));
+  ivec4 fractionCode = ivec4(float(FRACTION_MASK) * liquidShare + 0.5);
+  systemWords = uvec4(fractionCode);
+  if (isLiquid == vec4(0.0)) return;
 
+  vec4 apertures[6];
+  fetchSideApertures(apertureField, base, GRID_SIZE, apertures);
+  mat3x4 velocity = fetchColumnVelocity(stageField, base);
   // m/s: what must leave the cell, minus what does.
-  vec4 imbalance = CELL_SIZE * (capacity * computeVolumeCorrection(fraction, levelWords) + computeColumnSourceRate(base));
+  vec4 imbalance = CELL_SIZE * (computeCapacity(base, apertures) * computeVolumeCorrection(fraction, levelWords) + computeColumnSourceRate(base, apertures));
   ${repeatForAxes(
     (_, step, index) => /* glsl */ `
-  imbalance += fetchSideApertures(base, ${2 * index}) * (fetchColumnVelocity(stageField, base)[${index}] + readTimeStep() * appliedGravity[${index}])
-    - fetchSideApertures(base, ${2 * index + 1}) * (fetchNextColumnVelocity(stageField, base, ${step})[${index}] + readTimeStep() * appliedGravity[${index}]);`,
+  imbalance += apertures[${2 * index}] * (velocity[${index}] + readTimeStep() * appliedGravity[${index}])
+    - apertures[${2 * index + 1}] * (fetchNextColumnVelocity(stageField, base, ${step}, velocity)[${index}] + readTimeStep() * appliedGravity[${index}]);`,
   )}
 
-  vec4 guess = transformGuess(fetchColumn(pressureGuess, base, GRID_SIZE));
-  uvec4 sideGuesses[6];
-  uvec4 sideLevels[6];
-  fetchSides(pressureGuess, base, GRID_SIZE, sideGuesses);
-  fetchSides(nextLevelSetField, base, GRID_SIZE, sideLevels);
+  vec4 guess = transformGuess(fetchColumnStencil(pressureGuess, base, GRID_SIZE, sideGuesses));
   vec4 residual = imbalance * CELL_SIZE / readTimeStep();
   vec4 dirichlet = vec4(0.0);
   vec4 liquidLinks = vec4(0.0);
@@ -59,20 +63,17 @@ void shadeTexel(ivec3 base) {
     'side',
     6,
     /* glsl */ `
-    vec4 aperture = fetchSideApertures(base, side);
+    vec4 aperture = apertures[side];
     vec4 liquidAperture = aperture * vec4(ivec4(sideLevels[side] >> 31));
     liquidLinks += liquidAperture;
     residual += liquidAperture * (transformGuess(sideGuesses[side]) - guess);
-    dirichlet += (aperture - liquidAperture) * computeGhostFactor(level, uintBitsToFloat(sideLevels[side]), vec4(getHeightAxis()[side >> 1]));`,
+    if (isLiquid * (aperture - liquidAperture) != vec4(0.0)) dirichlet += (aperture - liquidAperture) * computeGhostFactor(level, uintBitsToFloat(sideLevels[side]), vec4(getHeightAxis()[side >> 1]));`,
   )}
   residual -= dirichlet * guess;
 
-  vec4 isLiquid = vec4(ivec4(levelWords >> 31));
-  vec4 liquidShare = floodedFlag > 0.0 ? isLiquid : clamp(fraction, 0.5 * isLiquid, max(isLiquid, 0.499));
-  ivec4 fractionCode = ivec4(float(FRACTION_MASK) * liquidShare + 0.5);
-  uvec4 words = encodeSystem(residual, dirichlet, fractionCode, sumLinkWeights(apertureField, base, GRID_SIZE), true);
+  uvec4 words = encodeSystem(residual, dirichlet, fractionCode, sumLinkWeights(apertures), true);
   // A cell separates when solving its own equation would make its pressure negative. For this cycle it is then an air
   // cell, whose error is known.
-  bvec4 isSeparating = lessThan(isLiquid * vec4(canSeparate(base)) * ((liquidLinks + dirichlet) * guess + residual), vec4(0.0));
+  bvec4 isSeparating = lessThan(isLiquid * vec4(canSeparate(apertures)) * ((liquidLinks + dirichlet) * guess + residual), vec4(0.0));
   systemWords = selectWords(words, encodeFirstError(-guess) | (LIQUID_BIT - 1u), isSeparating);
 }`;

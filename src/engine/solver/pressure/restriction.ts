@@ -21,15 +21,16 @@ vec4 sumIntoParent(vec4 values, int childIndex) {
 }
 
 void addChild(ivec3 child, int childIndex) {
-  uvec4 words = fetchColumn(levelSystem, child, LEVEL_SIZE);
   uvec4 sides[6];
-  fetchSides(levelSystem, child, LEVEL_SIZE, sides);
-  vec4 weightSum = sumLinkWeights(levelApertures, child, LEVEL_SIZE);
-  vec4 liquidWeightSum = sumLiquidWeights(child, sides);
+  vec4 apertures[6];
+  uvec4 words = fetchColumnStencil(levelSystem, child, LEVEL_SIZE, sides);
+  fetchSideApertures(levelApertures, child, LEVEL_SIZE, apertures);
+  vec4 weightSum = sumLinkWeights(apertures);
+  vec4 liquidWeightSum = sumLiquidWeights(apertures, sides);
   vec4 dirichlet = computeDirichlet(words, weightSum - liquidWeightSum, IS_FINE_LEVEL);
   vec4 residual = decodeResidual(words, weightSum, IS_FINE_LEVEL) / computeResidualShare(weightSum, IS_FINE_LEVEL);
   residual -= (liquidWeightSum + dirichlet) * decodeFirstError(words);
-  ${unrollLoop('side', 6, 'residual += fetchLinkWeights(levelApertures, child, side, LEVEL_SIZE) * decodeFirstError(sides[side]);')}
+  ${unrollLoop('side', 6, 'residual += getLinkWeight(apertures[side]) * decodeFirstError(sides[side]);')}
   residualSum += sumIntoParent(maskLiquid(words, residual) / (1.0 + SURFACE_ABSORPTION * dirichlet), childIndex);
   areaSum += sumIntoParent(IS_FINE_LEVEL ? maskLiquid(words, min(dirichlet, 1.0)) : decodeSurface(words), childIndex);
   fractionSum += sumIntoParent(vec4(decodeFractionCode(words)), childIndex);
@@ -39,7 +40,9 @@ void shadeTexel(ivec3 base) {
   int size = LEVEL_SIZE >> 1;
   ${kind === 'fine' ? unrollLoop('childIndex', 8, addChild) : `for (int childIndex = 0; childIndex < 8; childIndex++) ${addChild}`}
   ivec4 fractionCode = ivec4(fractionSum / 8.0 + 0.5) * ivec4(lessThan(base.y + COLUMN_OFFSETS, ivec4(size)));
-  systemWords = encodeSystem(RESIDUAL_FACTOR * residualSum, areaSum / 4.0, fractionCode, sumLinkWeights(coarserApertures, base, size), false);
+  vec4 apertures[6];
+  fetchSideApertures(coarserApertures, base, size, apertures);
+  systemWords = encodeSystem(RESIDUAL_FACTOR * residualSum, areaSum / 4.0, fractionCode, sumLinkWeights(apertures), false);
 }`;
 }
 

@@ -2,7 +2,7 @@ import type { RenderTarget } from '../../gpu/target';
 import type { SolverContext } from '../context';
 import { createColumnPairTarget, createColumnTarget, type ColumnPairTarget } from '../grid/columns';
 import type { Geometry } from '../scene/buildGeometry';
-import { createCoarsestFragment } from './coarsest';
+import { createCoarsestFragment, MAX_SINGLE_PASS_SIZE } from './coarsest';
 import { createLevelUniforms, listCoarseSizes } from './levels';
 import { RESIDUAL_FRAGMENT } from './residual';
 import { COARSE_RESTRICTION_FRAGMENT, FINE_RESTRICTION_GLSL } from './restriction';
@@ -85,13 +85,18 @@ export function createPressureSolver(context: SolverContext): SolvePressure {
     uniforms.coarserErrors.texture = coarser.error.texture;
   }
 
-  /** Leaves `level` and `coarser` bound. The coarsest level is solved by the pass that corrects the one above it. */
+  /** Leaves `level` and `coarser` bound. One pass finds the errors of all levels up to MAX_SINGLE_PASS_SIZE. */
   function solveCoarser(level: Level, coarser: CoarseLevel, geometry: Geometry): void {
     bindLevels(level, coarser, geometry);
     (level === fine ? restrictFine : restrictCoarse)(coarser.system);
-    if (!coarser.coarser) return;
+    if (!coarser.coarser) {
+      uniforms.coarsestSystem.texture = uniforms.coarserSystem.texture;
+      uniforms.coarsestApertures.texture = uniforms.coarserApertures.texture;
+      return;
+    }
     solveCoarser(coarser, coarser.coarser, geometry);
-    (coarser.coarser.coarser ? correctCoarse : solveCoarsest)(coarser.error);
+    if (coarser.size > MAX_SINGLE_PASS_SIZE) correctCoarse(coarser.error);
+    else if (level.size > MAX_SINGLE_PASS_SIZE) solveCoarsest(coarser.error);
     bindLevels(level, coarser, geometry);
   }
 

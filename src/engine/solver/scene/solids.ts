@@ -14,11 +14,6 @@ export const SOLIDS_GLSL = guardGlsl(
   'SOLIDS_GLSL',
   /* glsl */ `
 ${COLUMNS_GLSL}
-#ifdef PLAIN_TANK
-const bool IS_PLAIN_TANK = true;
-#else
-const bool IS_PLAIN_TANK = false;
-#endif
 
 vec4 decodeApertures(uvec4 words, int side) {
   return vec4((ivec4(words) >> (5 * side)) & 31) * (1.0 / 31.0);
@@ -28,17 +23,19 @@ uvec4 encodeApertures(vec4 apertures, int side) {
   return uvec4(31.0 * apertures + 0.5) << (5 * side);
 }
 
-vec4 fetchLevelApertures(usampler2D apertures, ivec3 base, int side, int size) {
-  if (!IS_PLAIN_TANK) return decodeApertures(fetchColumn(apertures, base, size), side);
+// words are those of the column at base, on a grid of the given size.
+vec4 getSideApertures(uvec4 words, ivec3 base, int size, int side) {
+  if (!IS_PLAIN_TANK) return decodeApertures(words, side);
   return vec4(notEqual(getColumnIndices(base, side >> 1), ivec4((side & 1) * (size - 1))));
 }
 
-vec4 fetchSideApertures(ivec3 base, int side) {
-  return fetchLevelApertures(apertureField, base, side, GRID_SIZE);
+void fetchSideApertures(usampler2D field, ivec3 base, int size, out vec4 apertures[6]) {
+  uvec4 words = fetchColumn(field, base, size);
+  ${unrollLoop('side', 6, 'apertures[side] = getSideApertures(words, base, size, side);')}
 }
 
 // The open share of each cell's cross-section along each axis: the mean aperture of the faces that are not on a wall.
-mat3x4 fetchSections(ivec3 base) {
+mat3x4 computeSections(ivec3 base, vec4 apertures[6]) {
   if (IS_PLAIN_TANK) return mat3x4(vec4(1.0), vec4(1.0), vec4(1.0));
   mat3x4 sections = mat3x4(0.0);
   ${unrollLoop(
@@ -47,15 +44,21 @@ mat3x4 fetchSections(ivec3 base) {
     /* glsl */ `
     ivec4 indices = getColumnIndices(base, axisIndex);
     vec4 isOnWall = (1.0 - periodicAxes[axisIndex]) * vec4(equal(min(indices, GRID_SIZE - 1 - indices), ivec4(0)));
-    sections[axisIndex] = (0.5 + 0.5 * isOnWall) * (fetchSideApertures(base, 2 * axisIndex) + fetchSideApertures(base, 2 * axisIndex + 1));`,
+    sections[axisIndex] = (0.5 + 0.5 * isOnWall) * (apertures[2 * axisIndex] + apertures[2 * axisIndex + 1]);`,
   )}
   return sections;
 }
 
 // The share of each cell that liquid can fill. At least half its widest aperture, so that a step cannot overfill it.
-vec4 fetchCapacity(ivec3 base) {
-  mat3x4 sections = fetchSections(base);
+vec4 computeCapacity(ivec3 base, vec4 apertures[6]) {
+  mat3x4 sections = computeSections(base, apertures);
   return max(sections[0], max(sections[1], sections[2]));
+}
+
+vec4 fetchCapacity(ivec3 base) {
+  vec4 apertures[6];
+  fetchSideApertures(apertureField, base, GRID_SIZE, apertures);
+  return computeCapacity(base, apertures);
 }
 
 // Row 0 holds the −x, −y and −z faces of one cell, and row 1 the opposite ones.
