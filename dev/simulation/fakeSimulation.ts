@@ -28,7 +28,6 @@ export class FakeSimulation implements Simulation {
   /** Values that the following measurements report. */
   overrides: Partial<Measurements> = {};
   private stir: StirInput | null = null;
-  private stirArgument: StirInput | null = null;
   private pour: PourInput | null = null;
   private time = 0;
   private request: { detail: MeasurementDetail; time: number; stepCount: number; probeCount: number } | null = null;
@@ -47,7 +46,7 @@ export class FakeSimulation implements Simulation {
   reset(definition: SceneDefinition, parameters: PhysicsParameters): void {
     Object.assign(this, { definition, parameters, steps: [], overrides: {}, time: 0, request: null });
     Object.assign(this.clock, { time: 0, stepCount: 0, isFinite: true });
-    this.stir = this.stirArgument = this.pour = null;
+    this.stir = this.pour = null;
     this.resetCount++;
   }
 
@@ -56,8 +55,6 @@ export class FakeSimulation implements Simulation {
   }
 
   setStir(stir: StirInput | null): void {
-    if (stir === this.stirArgument) return;
-    this.stirArgument = stir;
     this.stir = stir && { from: [...stir.from], to: [...stir.to], velocity: stir.velocity };
   }
 
@@ -109,13 +106,13 @@ export class FakeSimulation implements Simulation {
   }
 
   saveSnapshot(): Snapshot {
-    const { parameters, stir, stirArgument, pour, time } = this;
+    const { parameters, pour, time } = this;
     const [clock, steps] = [{ ...this.clock }, [...this.steps]];
     this.snapshotCount++;
     return {
       clock,
       restore: () => {
-        Object.assign(this, { parameters, stir, stirArgument, pour, time, steps: [...steps], request: null });
+        Object.assign(this, { parameters, stir: null, pour, time, steps: [...steps], request: null });
         Object.assign(this.clock, clock);
         this.resetCount++;
       },

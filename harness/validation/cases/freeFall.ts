@@ -1,6 +1,7 @@
 import { EARTH_GRAVITY } from '../../../src/model/physics';
 import type { Shape } from '../../../src/model/sceneDefinition';
-import { checkRelativeError, type Check } from '../../../src/validation/check';
+import { createRange } from '../../../src/model/series';
+import { checkRelativeError, checkWorstError, type Check } from '../../../src/validation/check';
 import { defineCases, type ValidationContext } from '../validationCase';
 
 interface Variant {
@@ -21,7 +22,23 @@ async function checkFreeFall(context: ValidationContext, { body }: Variant): Pro
   ];
 }
 
-export const FREE_FALL_CASES = defineCases('Free fall', checkFreeFall, [
-  { name: 'ball', body: { shape: 'sphere', center: [0.5, 0.75, 0.5], radius: 0.18 }, isQuick: true },
-  { name: 'layer from the ceiling', body: { shape: 'box', min: [0, 0.75, 0], max: [1, 1, 1] }, isQuick: true },
-]);
+/** The vorticity on the surface reads the velocities that are extrapolated around each edge of the body. */
+async function checkFallVorticity(context: ValidationContext, { body }: Variant): Promise<Check[]> {
+  const samples = await context.simulateCase({
+    scene: { liquid: [body] },
+    gravity: [6, -6, 0],
+    sampleTimes: createRange(0.016, 0.1, 0.016),
+  });
+  const errors = samples.map(({ ranges, maxSpeed }) => ranges.vorticity.max / (maxSpeed * context.gridSize));
+  return [checkWorstError('Vorticity × Δx, over the speed', errors, 1)];
+}
+
+export const FREE_FALL_CASES = [
+  ...defineCases('Free fall', checkFreeFall, [
+    { name: 'ball', body: { shape: 'sphere', center: [0.5, 0.75, 0.5], radius: 0.18 }, isQuick: true },
+    { name: 'layer from the ceiling', body: { shape: 'box', min: [0, 0.75, 0], max: [1, 1, 1] }, isQuick: true },
+  ]),
+  ...defineCases('Free fall', checkFallVorticity, [
+    { name: 'cube, obliquely', body: { shape: 'box', min: [0.25, 0.5, 0.25], max: [0.5, 0.75, 0.5] }, isQuick: true },
+  ]),
+];

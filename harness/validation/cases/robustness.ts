@@ -35,6 +35,13 @@ function createRotatingGravity(depth: number, rotationTime: number): Variant {
 export const ROBUSTNESS_CASES = defineCases('Robustness', checkRobustness, [
   { name: 'rotating gravity for 1 s', ...createRotatingGravity(0.15, 1), isQuick: true },
   { name: 'rotating gravity for 20 s', ...createRotatingGravity(0.4, 20) },
+  {
+    name: 'mist when gravity turns',
+    scene: { liquid: [{ shape: 'box', min: [0.4998, 0.3, 0.3], max: [0.5, 0.7, 0.7] }] },
+    events: [{ time: 0.01, gravity: [9.81, 0, 0] }],
+    duration: 0.1,
+    isQuick: true,
+  },
   { name: 'zero gravity, swirl', scene: 'stir', gravity: createGravity(0), duration: 10 },
   {
     name: 'zero gravity, splash',

@@ -72,7 +72,9 @@ export class Pass {
       uploadValues(gl, value);
     }
     for (let unit = 0, sampler = samplers[0]; sampler; sampler = samplers[++unit]) {
-      bindings.bindTexture(unit, sampler.texture);
+      // A driver can keep a sampler that `main` never reads. Bound to an attachment, it would be a feedback loop.
+      const { texture } = sampler;
+      bindings.bindTexture(unit, texture && region.textures?.includes(texture) ? null : texture);
     }
     bindings.setBlendMode(definition.blendMode ?? 'none');
     bindings.bindRegion(region);

@@ -17,6 +17,8 @@ export interface Viewport {
 /** Where a pass draws. A null `framebuffer` is the view. */
 export interface DrawRegion extends Viewport {
   readonly framebuffer: WebGLFramebuffer | null;
+  /** The color attachments. */
+  readonly textures?: readonly Texture[];
 }
 
 export interface RenderTarget extends DrawRegion {

@@ -47,16 +47,33 @@ vec3 sampleVelocity(vec3 position) {
   return velocity;
 }
 
-// 1/s. One-sided on a wall.
-vec3 differentiateVelocity(ivec3 cell, ivec3 axis) {
-  vec3 hasWalls = vec3(axis) * (1.0 - periodicAxes);
-  float spacing = (2.0 - sumWallValues(cell, hasWalls, hasWalls)) * CELL_SIZE;
-  return (fetchCenterVelocity(velocityField, cell + axis) - fetchCenterVelocity(velocityField, cell - axis)) / spacing;
+// The velocity at a cell's centre, and 1 for each component whose two faces move with the liquid.
+mat2x3 fetchKnownVelocity(ivec3 cell) {
+  uvec4 lower = fetchCell(velocityField, cell);
+  vec3 sum = decodeVelocity(lower);
+  ivec3 codes = decodeFaceCodes(lower);
+  ${repeatForAxes(
+    (axis, step) => /* glsl */ `{
+    uvec4 upper = fetchCell(velocityField, cell + ${step});
+    sum.${axis} += applyUpperWalls(decodeVelocity(upper), cell + ${step}).${axis};
+    codes.${axis} = min(codes.${axis}, decodeFaceCodes(upper).${axis});
+  }`,
+  )}
+  return mat2x3(0.5 * sum, float(isCellInTank(cell)) * maskFaces(codes, FACE_EXTRAPOLATED));
+}
+
+// 1/s. One-sided on a wall and on the surface.
+vec3 differentiateVelocity(ivec3 cell, ivec3 axis, mat2x3 own) {
+  mat2x3 lower = fetchKnownVelocity(cell - axis);
+  mat2x3 upper = fetchKnownVelocity(cell + axis);
+  vec3 difference = upper[1] * (upper[0] - own[0]) + lower[1] * (own[0] - lower[0]);
+  return own[1] * difference / (max(lower[1] + upper[1], 1.0) * CELL_SIZE);
 }
 
 vec3 readVorticity(ivec3 cell) {
   ivec3 wrapped = wrapCell(cell, GRID_SIZE);
-  ${repeatForAxes((axis, step) => `vec3 ${axis}Slope = differentiateVelocity(wrapped, ${step});`)}
+  mat2x3 own = fetchKnownVelocity(wrapped);
+  ${repeatForAxes((axis, step) => `vec3 ${axis}Slope = differentiateVelocity(wrapped, ${step}, own);`)}
   return vec3(ySlope.z - zSlope.y, zSlope.x - xSlope.z, xSlope.y - ySlope.x);
 }
 

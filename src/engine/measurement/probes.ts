@@ -92,9 +92,8 @@ void main() {
     faceSum += weight * computeFaceValue(slot, cell, offset);
     faceWeight += weight;
 
-    bool isInside = (1.0 - periodicAxes) * vec3(cell - wrapped) == vec3(0.0);
     uint levelWord = fetchWord(nextLevelSetField, cell, GRID_SIZE);
-    float liquidWeight = computeWeight(offset) * readOpenVolume(cell) * float(isInside && levelWord >> 31 == 1u);
+    float liquidWeight = computeWeight(offset) * readOpenVolume(cell) * float(isCellInTank(cell) && levelWord >> 31 == 1u);
     float correction = computeVolumeCorrection(vec4(fetchScalar(nextFractionField, cell)), uvec4(levelWord)).x;
     scalarSum += liquidWeight * vec3(fetchScalar(nextPressureField, cell), computeDivergence(wrapped), pressureFlag * correction);
     offsetSum += liquidWeight * offset;

@@ -17,7 +17,7 @@ import { SOLIDS_GLSL } from './scene/solids';
 export const CLOCK_TEXEL_COUNT = 1 + MAX_STEPS_PER_FRAME;
 
 /**
- * A block's summary is [tile mask, largest squared speed, sum of fractions, sum of pressures]. The speeds come from the
+ * A block's summary is [tile masks, largest squared speed, sum of fractions, sum of pressures]. The speeds come from the
  * projected `stageField`, whose values on the faces of a liquid cell are final.
  */
 const BLOCKS_FRAGMENT = /* glsl */ `
@@ -62,8 +62,7 @@ void main() {
     speedBits = max(speedBits, max(max(bits.x, bits.y), max(bits.z, bits.w)));
     if (sealedFlag > 0.0) pressureSum += fetchColumnValues(nextPressureField, base, GRID_SIZE);
   }
-  uint tileMasks = fetchNextTileMask(origin) | (fetchTileMask(origin) << TILE_MASK_WIDTH);
-  block = uvec4(tileMasks, speedBits, fetchOccupancy(origin).z, floatBitsToUint(dot(pressureSum, vec4(1.0))));
+  block = uvec4(encodeNextTileMasks(origin), speedBits, fetchOccupancy(origin).z, floatBitsToUint(dot(pressureSum, vec4(1.0))));
 }`;
 
 const CLOCK_FRAGMENT = /* glsl */ `

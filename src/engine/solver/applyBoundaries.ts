@@ -16,7 +16,7 @@ out uvec4 faces;
 const float SPRAY_WEIGHT = 1e-12;
 
 // The weighted velocity of each face, and its weight.
-mat2x3 tallyFaces(ivec3 cell, float axisWeight) {
+mat2x3 weighFaces(ivec3 cell, float axisWeight) {
   uvec4 neighbor = fetchCell(stageField, cell);
   ivec3 codes = decodeFaceCodes(neighbor);
   vec3 weight = mix(vec3(0.0), vec3(SPRAY_WEIGHT * axisWeight), findFaces(codes, FACE_SPRAY));
@@ -33,10 +33,10 @@ void shadeTexel(ivec3 cell) {
   // Neighbours along the surface count least: they would shift its velocity profile sideways.
   vec3 normal = fetchNormal(nextNormalField, cell);
   vec3 weights = 1.0 + 100.0 * normal * normal;
-  mat2x3 tally = mat2x3(0.0);
-  ${repeatForAxes((axis, step) => `tally += tallyFaces(cell - ${step}, weights.${axis}) + tallyFaces(cell + ${step}, weights.${axis});`)}
-  vec3 mean = tally[0] / max(tally[1], SPRAY_WEIGHT);
-  bvec3 isNearLiquid = greaterThan(tally[1], vec3(0.5));
+  mat2x3 weightedSum = mat2x3(0.0);
+  ${repeatForAxes((axis, step) => `weightedSum += weighFaces(cell - ${step}, weights.${axis}) + weighFaces(cell + ${step}, weights.${axis});`)}
+  vec3 mean = weightedSum[0] / max(weightedSum[1], SPRAY_WEIGHT);
+  bvec3 isNearLiquid = greaterThan(weightedSum[1], vec3(0.5));
 
   // Spray does not shorten the time step, so it is held to the Courant limit.
   vec3 spray = mix(mean, uintBitsToFloat(projected.xyz), equal(projectedCodes, ivec3(FACE_SPRAY)));

@@ -11,7 +11,7 @@ import { createSolverUniforms, type SolverUniforms } from './uniforms';
 /** A state keeps the tile masks of this many steps before its own. */
 const MAX_MASK_AGE = 2;
 
-/** Shades the tiles near liquid, and leaves 0 in the rest of `target`. */
+/** Shades the tiles near liquid, and leaves 0 in the other tiles of `target`. */
 export type DrawTiles = (target: RenderTarget) => void;
 
 export type DrawGrid = (region: DrawRegion) => void;
@@ -80,6 +80,7 @@ export function createSolverContext(device: Device, gridSize: GridSize): SolverC
         const stepCount = uniforms.completedStepCount.values[0] ?? 0;
         const age = stepCount - (context.drawnMaskSteps.get(target) ?? -Infinity);
         if (age > MAX_MASK_AGE) device.clearTarget(target);
+        // Age −1 is the mask at the end of this step, which leaves nothing to erase.
         maskAge.setScalar(age > MAX_MASK_AGE ? -1 : age);
         context.drawnMaskSteps.set(target, stepCount + Number(layout.usesNextMask));
         drawTiles(target);

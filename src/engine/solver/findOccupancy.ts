@@ -14,20 +14,18 @@ out uvec4 occupancy;
 
 // The tiles that the cells of a row give a velocity to: the last of the block toward −x, the block's two, and the first
 // of the next. A wet cell's upper face belongs to the next cell, and the liquid's velocity extends one cell further.
-uvec4 findRowTiles(uint row) {
+uint findRowTiles(uint row) {
   uint liquid = (row & LIQUID_CELLS) << 4;
   uint cells = ((row & WET_CELLS) >> 4) | liquid | (liquid >> 1) | (liquid << 1);
-  return min((cells | (cells << 1)) & uvec4(0xf, 0xf0, 0xf00, 0xf000), 1u);
+  uvec4 tiles = min((cells | (cells << 1)) & uvec4(0xf, 0xf0, 0xf00, 0xf000), 1u) << COLUMN_OFFSETS;
+  return tiles.x | tiles.y | tiles.z | tiles.w;
 }
 
-// The same for the rows of four layers, by the same rule along y. Bit 0 is the lower tile, and bit 2 the upper one.
-uvec4 findLayerTiles(uvec4 rows) {
+// The same rule along y, for the rows of four layers.
+uint findTileGrid(uvec4 rows) {
   uvec4 liquid = rows & LIQUID_CELLS;
-  return findRowTiles(rows.x | rows.y | liquid.z) | (findRowTiles(liquid.x | rows.y | rows.z | rows.w) << 2);
-}
-
-uint getBlockTiles(uvec4 tiles) {
-  return tiles.y | (tiles.z << 1);
+  uint grid = findRowTiles(liquid.x) | (findRowTiles(rows.x | rows.y | liquid.z) << 4);
+  return grid | (findRowTiles(liquid.x | rows.y | rows.z | rows.w) << 8) | (findRowTiles(liquid.z | rows.w) << 12);
 }
 
 uint mergeRows(uvec4 rows) {
@@ -35,9 +33,8 @@ uint mergeRows(uvec4 rows) {
 }
 
 // Mist leaves a block only by falling.
-uint encodeSideMask(int side, uint cellTiles, uint edgeCells) {
-  bool canLeave = (edgeCells & (side == getDownSide() ? NONZERO_CELLS : WET_CELLS)) != 0u;
-  return (cellTiles | (canLeave ? REACHABLE_TILE : 0u)) << (SIDE_MASK_WIDTH * side);
+uint encodeExitSide(int side, uint edgeCells) {
+  return min(edgeCells & (side == getDownSide() ? NONZERO_CELLS : WET_CELLS), 1u) << side;
 }
 
 void main() {
@@ -56,19 +53,22 @@ void main() {
     }
     own |= rows;
     back |= rows & (z == 0 ? ~0u : 0u);
-    front |= rows & (z == 7 ? ~0u : z == 6 ? LIQUID_CELLS : 0u);
+    front |= rows & (z == BLOCK_SIZE.z - 1 ? ~0u : z == BLOCK_SIZE.z - 2 ? LIQUID_CELLS : 0u);
     liquidRows |= min(mergeRows(rows) & LIQUID_CELLS, 1u) << z;
   }
 
-  uvec4 tiles = findLayerTiles(own);
+  uint grid = findTileGrid(own);
   uint cells = mergeRows(own);
-  uint mask = getBlockTiles(tiles) | ((cells & NONZERO_CELLS) != 0u ? REACHABLE_TILE : 0u) | (liquidRows != 0u ? LIQUID_TILE : 0u);
-  uint sideMasks = encodeSideMask(0, tiles.x << 1, cells & FIRST_CELL) | encodeSideMask(1, tiles.w, cells & (FIRST_CELL << 7));
-  sideMasks |= encodeSideMask(2, getBlockTiles(findRowTiles(own.x & LIQUID_CELLS)) << 2, own.x);
-  sideMasks |= encodeSideMask(3, getBlockTiles(findRowTiles((own.z & LIQUID_CELLS) | own.w)), own.w);
-  sideMasks |= encodeSideMask(4, getBlockTiles(findLayerTiles(back & LIQUID_CELLS)), mergeRows(back));
-  sideMasks |= encodeSideMask(5, getBlockTiles(findLayerTiles(front)), mergeRows(front));
-  occupancy = uvec4(mask, sideMasks, floatBitsToUint(dot(fractionSum, vec4(1.0))), (cells & LIQUID_CELLS) | (liquidRows << 8));
+  uint mask = getCellTiles(grid) | ((cells & NONZERO_CELLS) != 0u ? REACHABLE_TILE : 0u) | (liquidRows != 0u ? LIQUID_TILE : 0u);
+  uint exitSides = encodeExitSide(0, cells & FIRST_CELL) | encodeExitSide(1, cells & (FIRST_CELL << (BLOCK_SIZE.x - 1)));
+  exitSides |= encodeExitSide(2, own.x) | encodeExitSide(3, own.w);
+  exitSides |= encodeExitSide(4, mergeRows(back)) | encodeExitSide(5, mergeRows(front));
+  occupancy = uvec4(
+    exitSides | (mask << 8) | (grid << 16),
+    findTileGrid(back & LIQUID_CELLS) | (findTileGrid(front) << 16),
+    floatBitsToUint(dot(fractionSum, vec4(1.0))),
+    (cells & LIQUID_CELLS) | (liquidRows << 8)
+  );
 }`;
 
 /** Writes the occupancy of each block after the step: the tiles that the rest of the step must shade. */

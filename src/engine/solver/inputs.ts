@@ -26,6 +26,8 @@ export interface Inputs {
   readonly commands: readonly TimedCommand[];
 }
 
+const LIVE_STIR_INDEX = 0;
+const SCRIPTED_STIR_INDEX = 1;
 const ALWAYS: TimeInterval = { startTime: -1, endTime: 1e9 };
 const NEVER: TimeInterval = { startTime: -1, endTime: -1 };
 
@@ -69,12 +71,12 @@ function loadStir(uniforms: SolverUniforms, index: number, stir: StirInput | nul
 
 /** Allocates nothing, because the live stir changes in every step. */
 export function loadLiveStir(uniforms: SolverUniforms, stir: StirInput | null): void {
-  loadStir(uniforms, 0, stir, stir ? ALWAYS : NEVER);
+  loadStir(uniforms, LIVE_STIR_INDEX, stir, stir ? ALWAYS : NEVER);
 }
 
 function loadCommands(uniforms: SolverUniforms, { definition, parameters, pour, commands }: Inputs): void {
   const stir = commands.find((command) => command.type === 'stir') ?? null;
-  loadStir(uniforms, 1, stir, stir ?? NEVER);
+  loadStir(uniforms, SCRIPTED_STIR_INDEX, stir, stir ?? NEVER);
 
   const swirl = commands.find((command) => command.type === 'swirl');
   loadInterval(uniforms.swirlInterval, swirl ?? NEVER);

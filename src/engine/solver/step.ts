@@ -84,6 +84,8 @@ export function createStepper(context: SolverContext): Stepper {
     },
 
     synchronizeFraction() {
+      // The last draw may have had other inputs, and so other tiles.
+      context.drawnMaskSteps.delete(currentFraction);
       advectFraction(currentFraction, 0);
     },
 

@@ -19,7 +19,7 @@ export interface StepPlan {
 export const COLD_CYCLE_COUNT = 16;
 /** Above this g·dt²/Δx, the divergence that one cycle leaves makes waves grow. */
 const MAX_SINGLE_CYCLE_FALL = 0.016;
-/** For the same reason, a step gets further cycles for each multiple of this g·dt²/Δx, rounded. */
+/** For the same reason, a step gets further cycles for each whole multiple of this g·dt²/Δx. */
 const FALL_PER_INCREMENT = 0.15;
 /** Below this ν·dt/Δx², one sweep leaves about 1% of the viscous increment unresolved. */
 const MAX_FUSED_DIFFUSION_NUMBER = 0.002;
@@ -35,10 +35,7 @@ export interface CycleCounts {
   readonly increment: number;
 }
 
-/**
- * A cycle can over-correct. An extrapolated guess amplifies that unless an even count cancels it. Around solids the
- * guess is only partly extrapolated, so a free surface needs more cycles to keep its waves from growing.
- */
+/** Around solids the guess is only partly extrapolated, so a free surface needs more cycles to keep its waves from growing. */
 export function chooseCycleCounts(definition: SceneDefinition): CycleCounts {
   if (isPlainTank(definition)) return { shortStep: 1, longStep: 2, increment: 1 };
   if (isFlooded(definition)) return { shortStep: 2, longStep: 2, increment: 0 };

@@ -1,5 +1,6 @@
 import { guardGlsl } from '../gpu/glsl';
 import { COLUMNS_GLSL } from './grid/columns';
+import { HEIGHT_AXIS_GLSL } from './grid/heightAxis';
 
 /**
  * A word of the level set is the cell centre's height, in cells, above the level plane that holds the cell's
@@ -9,6 +10,7 @@ export const SURFACE_GLSL = guardGlsl(
   'SURFACE_GLSL',
   /* glsl */ `
 ${COLUMNS_GLSL}
+${HEIGHT_AXIS_GLSL}
 const uint WET_FLAG = 1u; // The volume fraction is not 0, and is not mist.
 const uint SUBMERGED_FLAG = 2u; // Every cell of the 19-point stencil is liquid.
 const int ATTACHED_SHIFT = 30; // A cell of the 19-point stencil is liquid.
@@ -32,17 +34,6 @@ mat3x4 decodeNormals(uvec4 words) {
 
 vec3 fetchNormal(usampler2D field, ivec3 cell) {
   return transpose(decodeNormals(uvec4(fetchWord(field, cell, GRID_SIZE))))[0];
-}
-
-// The unit vector of the axis nearest to gravity.
-vec3 getHeightAxis() {
-  vec3 steepness = abs(downDirection);
-  return vec3(steepness.y >= max(steepness.x, steepness.z) ? STEP_Y : steepness.x >= steepness.z ? STEP_X : STEP_Z);
-}
-
-// The side of a cell that faces along gravity on that axis.
-int getDownSide() {
-  return int(dot(getHeightAxis(), vec3(0.0, 2.0, 4.0) + step(0.0, downDirection)));
 }
 
 // The change of level over one cell along each axis, for a level surface: 1 along the height axis.

@@ -100,9 +100,8 @@ export class Workspace {
 
   private bindUniforms({ state, geometry, inputs, stir, revision, issuedStepCount }: BoundSimulation): void {
     const { uniforms } = this.context;
-    // A draw with other inputs, which is now discarded, may have shaded tiles that the state's masks do not record.
-    const isSuperseded =
-      (this.trialRevision ?? revision) !== revision || (this.synchronizedRevision ?? revision) !== revision;
+    // A trial step with other inputs may have shaded tiles that the state's masks do not record.
+    const isSuperseded = (this.trialRevision ?? revision) !== revision;
     if (isSuperseded || state !== this.boundState) this.context.drawnMaskSteps.clear();
     this.boundState = state;
     if (this.loadedInputs !== inputs) loadInputs(this.context, inputs);

@@ -53,6 +53,10 @@ ivec3 wrapCell(ivec3 cell, int size) {
   return clamp(cell + (period & belowMask) - (period & aboveMask), 0, size - 1);
 }
 
+bool isCellInTank(ivec3 cell) {
+  return (1.0 - periodicAxes) * vec3(cell - wrapCell(cell, GRID_SIZE)) == vec3(0.0);
+}
+
 // The first texel of a layer. Two layers share a slice, with their cells alternating along x.
 ivec2 getLayerTexel(int layer) {
   return GRID_SIZE * ivec2(layer & 6, layer >> 3) + ivec2(layer & 1, 0);

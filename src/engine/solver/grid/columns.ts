@@ -57,9 +57,9 @@ uvec4 selectWords(uvec4 whenFalse, uvec4 whenTrue, bvec4 condition) {
   return (whenFalse & ~mask) | (whenTrue & mask);
 }
 
-uint getCellWord(uvec4 words, int height) {
-  uvec2 pair = (height & 2) == 0 ? words.xy : words.zw;
-  return (height & 1) == 0 ? pair.x : pair.y;
+uint getCellWord(uvec4 words, int layerIndex) {
+  uvec2 pair = (layerIndex & 2) == 0 ? words.xy : words.zw;
+  return (layerIndex & 1) == 0 ? pair.x : pair.y;
 }
 
 uint fetchWord(usampler2D field, ivec3 cell, int size) {

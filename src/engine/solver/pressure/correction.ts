@@ -33,20 +33,20 @@ vec4 alignParents(ivec3 base, int size, vec4 column, vec4 outerColumn) {
 
 vec4 correctError(usampler2D system, usampler2D apertureWords, int size, ivec3 base, vec4 parents[PARENT_COUNT]) {
   vec4 own = 0.25 * alignParents(base, size, parents[0], parents[3]);
-  vec4 besideX = 0.25 * alignParents(base, size, parents[1], parents[4]);
-  vec4 besideZ = 0.25 * alignParents(base, size, parents[2], parents[5]);
+  vec4 nearParentX = 0.25 * alignParents(base, size, parents[1], parents[4]);
+  vec4 nearParentZ = 0.25 * alignParents(base, size, parents[2], parents[5]);
   bool isLowerPair = (base.y & 4) == 0;
   vec4 oppositeX = 0.25 * (isLowerPair ? parents[6].xxyy : parents[6].zzww);
   vec4 oppositeZ = 0.25 * (isLowerPair ? parents[7].xxyy : parents[7].zzww);
   vec4 diagonal = 0.25 * (isLowerPair ? parents[8].xxyy : parents[8].zzww);
 
   vec4 vertical = own.yyzz + own.xzyw;
-  vec4 error = vertical + besideX.yyzz + besideZ.yyzz;
-  vec4 siblingX = vertical + oppositeX + besideZ.yyzz;
-  vec4 siblingZ = vertical + besideX.yyzz + oppositeZ;
-  vec4 outerX = besideX.yyzz + besideX.xzyw + own.yyzz + diagonal;
-  vec4 outerZ = besideZ.yyzz + besideZ.xzyw + own.yyzz + diagonal;
-  vec2 ends = own.xw + own.yz + besideX.xw + besideZ.xw;
+  vec4 error = vertical + nearParentX.yyzz + nearParentZ.yyzz;
+  vec4 siblingX = vertical + oppositeX + nearParentZ.yyzz;
+  vec4 siblingZ = vertical + nearParentX.yyzz + oppositeZ;
+  vec4 outerX = nearParentX.yyzz + nearParentX.xzyw + own.yyzz + diagonal;
+  vec4 outerZ = nearParentZ.yyzz + nearParentZ.xzyw + own.yyzz + diagonal;
+  vec2 ends = own.xw + own.yz + nearParentX.xw + nearParentZ.xw;
   vec4 sideErrors[6];
   sideErrors[0] = (base.x & 1) == 0 ? outerX : siblingX;
   sideErrors[1] = (base.x & 1) == 0 ? siblingX : outerX;

@@ -11,7 +11,7 @@ import { COARSE_CORRECTION_FRAGMENT, PRESSURE_CORRECTION_FRAGMENT } from './corr
 /**
  * The next step sees this step's error twice: in the guess and in the leftover divergence. After a single cycle, keeping
  * only this share of the correction in the guess makes that stable for modes that the cycle over-corrects by up to a
- * half. After two cycles no mode is over-corrected, and the guess is extrapolated in time: one that lags makes waves grow.
+ * half. After two or more, little error is left, and the guess is extrapolated in time: one that lags makes waves grow.
  */
 const SINGLE_CYCLE_GAIN = 0.6;
 /**

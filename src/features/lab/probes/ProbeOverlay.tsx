@@ -14,13 +14,17 @@ import { MarkerView } from './MarkerView';
 import { getProbeLetter, selectVisibleReadings } from './probeSelectors';
 import { useArrowSelector, useFrame, useProjection } from './useProbeArrows';
 
-interface ProbeMarkerProps {
-  readonly probe: Probe;
-  readonly isSelected: boolean;
+interface ScaleProps {
+  readonly arrowScale: number;
   readonly referenceLength: number;
 }
 
-function ProbeMarker({ probe, isSelected, referenceLength }: ProbeMarkerProps): ReactElement {
+interface ProbeMarkerProps extends ScaleProps {
+  readonly probe: Probe;
+  readonly isSelected: boolean;
+}
+
+function ProbeMarker({ probe, isSelected, arrowScale, referenceLength }: ProbeMarkerProps): ReactElement {
   const probes = useControl((controls) => controls.probes);
   const projection = useProjection();
   const frame = useFrame();
@@ -32,7 +36,7 @@ function ProbeMarker({ probe, isSelected, referenceLength }: ProbeMarkerProps): 
       frame={{ ...frame, x: frame.x + railWidth, width: frame.width - 2 * railWidth }}
       letter={getProbeLetter(probe.id)}
       arrows={useReadout(useArrowSelector(probe))}
-      arrowScale={useArrowScale()}
+      arrowScale={arrowScale}
       referenceLength={referenceLength}
       isSelected={isSelected}
       isSecondary={!isSelected}
@@ -41,10 +45,9 @@ function ProbeMarker({ probe, isSelected, referenceLength }: ProbeMarkerProps): 
   );
 }
 
-function ScaleReference({ referenceLength }: { readonly referenceLength: number }): ReactElement | null {
+function ScaleReference({ arrowScale, referenceLength }: ScaleProps): ReactElement | null {
   const { t } = useTranslation();
   const frame = useFrame();
-  const arrowScale = useArrowScale();
   const hasReading = useReadout((readouts) => selectVisibleReadings(readouts).length > 0);
   if (!hasReading) return null;
   return (
@@ -57,23 +60,35 @@ function ScaleReference({ referenceLength }: { readonly referenceLength: number 
   );
 }
 
-/** The probes with their arrows, and the reference arrow that states the scale. */
-export function ProbeOverlay(): ReactElement {
+function ScaledMarkers(): ReactElement {
   const probes = useControl((controls) => controls.probes);
   const selectedProbeId = useControl((controls) => controls.selectedProbeId);
   const frame = useFrame();
+  const arrowScale = useArrowScale();
   const referenceLength = clampNumber(0.19 * Math.min(frame.width, frame.height), 32, 140);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <ReadoutDelayContext value={READOUT_DELAYS.firstMarker}>
-        <ScaleReference referenceLength={referenceLength} />
-      </ReadoutDelayContext>
+      <ScaleReference arrowScale={arrowScale} referenceLength={referenceLength} />
       {probes.map((probe, index) => (
         <ReadoutDelayContext key={probe.id} value={READOUT_DELAYS.firstMarker + index}>
-          <ProbeMarker probe={probe} isSelected={probe.id === selectedProbeId} referenceLength={referenceLength} />
+          <ProbeMarker
+            probe={probe}
+            isSelected={probe.id === selectedProbeId}
+            arrowScale={arrowScale}
+            referenceLength={referenceLength}
+          />
         </ReadoutDelayContext>
       ))}
     </View>
+  );
+}
+
+/** The probes with their arrows, and the reference arrow that states their common scale. */
+export function ProbeOverlay(): ReactElement {
+  return (
+    <ReadoutDelayContext value={READOUT_DELAYS.firstMarker}>
+      <ScaledMarkers />
+    </ReadoutDelayContext>
   );
 }
 
