@@ -8,7 +8,7 @@ interface DecayInput extends CaseSetup {
 }
 
 /** The decay rate of speed in 1/s, which is half that of kinetic energy. */
-export async function measureDecayRate(context: ValidationContext, input: DecayInput): Promise<number> {
+async function measureDecayRate(context: ValidationContext, input: DecayInput): Promise<number> {
   const [start, end] = await context.simulateCase(input);
   return Math.log(start.kineticEnergy / end.kineticEnergy) / (2 * (end.time - start.time));
 }

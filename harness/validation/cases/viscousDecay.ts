@@ -1,4 +1,4 @@
-import { DEFAULT_PHYSICS } from '../../../src/model/physics';
+import { DEFAULT_PHYSICS, DENSITY, TANK_SIZE } from '../../../src/model/physics';
 import type { WaveMode } from '../../../src/model/sceneDefinition';
 import { checkBetween, type Check } from '../../../src/validation/check';
 import {
@@ -7,7 +7,8 @@ import {
   FREE_SLIP,
   TAYLOR_GREEN_EIGENVALUE,
 } from '../../../src/validation/scenes';
-import { checkViscousDecay, measureDecayRate } from '../../../src/validation/viscousDecay';
+import type { Sample } from '../../../src/validation/simulationCase';
+import { checkViscousDecay } from '../../../src/validation/viscousDecay';
 import { defineCases, type CaseSetup, type ValidationContext } from '../validationCase';
 
 /** The lowest Stokes eigenvalue of a unit square with no-slip sides, in 1/m². */
@@ -28,9 +29,13 @@ function createOpenCell(depth: number, gravity: number): CaseSetup {
 }
 
 async function checkNumericalViscosity(context: ValidationContext, setup: CaseSetup): Promise<Check[]> {
-  const { viscosity } = DEFAULT_PHYSICS;
-  const rate = await measureDecayRate(context, { ...setup, viscosity, sampleTimes: [0, 3] });
-  // Below −viscosity, the kinetic energy would grow.
+  const { viscosity, gravity } = { ...DEFAULT_PHYSICS, ...setup };
+  // Standing waves exchange 0.1% of the kinetic energy with the surface's potential energy, which is more than is lost.
+  const computeEnergy = ({ kineticEnergy, volume, centerOfMass }: Sample): number =>
+    kineticEnergy - DENSITY * gravity[1] * volume * (centerOfMass[1] - volume / (2 * TANK_SIZE ** 2));
+  const [start, end] = await context.simulateCase({ ...setup, viscosity, sampleTimes: [0, 3] });
+  const rate = Math.log(computeEnergy(start) / computeEnergy(end)) / (2 * end.time);
+  // Below −viscosity, the energy would grow.
   return [checkBetween('Apparent ν minus set ν', rate / TAYLOR_GREEN_EIGENVALUE - viscosity, -viscosity, 1e-4, 'm²/s')];
 }
 

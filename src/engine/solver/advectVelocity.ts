@@ -9,6 +9,8 @@ export const ADVECTION_GLSL = guardGlsl(
   'ADVECTION_GLSL',
   /* glsl */ `
 ${FACES_GLSL}
+// Together with upwinding and a long step's gravity, twice this weight overshoots into a checkerboard.
+const float MAX_RIPPLE_WEIGHT = 0.015;
 
 // What estimateIncrement returned for the cell being advected.
 vec3 localIncrement = vec3(0.0);
@@ -67,7 +69,7 @@ mat4x3 fetchCorners(ivec3 cell, ivec3 a, ivec3 b, ivec3 minCodes, vec3 center, m
 vec3 weighRipple(vec3 second, uvec4 facesA, uvec4 facesB, uvec4 facesC) {
   bvec3 isOnSurface = equal(min(decodeFaceCodes(facesA), min(decodeFaceCodes(facesB), decodeFaceCodes(facesC))), ivec3(FACE_LIQUID));
   vec3 speed = rippleSpeed + abs(second);
-  return mix(vec3(0.0), min(speed * (readTimeStep() * (0.1 / CELL_SIZE)), 0.03) * second, isOnSurface);
+  return mix(vec3(0.0), min(speed * (readTimeStep() * (0.1 / CELL_SIZE)), MAX_RIPPLE_WEIGHT) * second, isOnSurface);
 }
 
 // Upwinding dissipates in proportion to the flow speed, but a cell-sized ripple moves at √(g·Δx) even in still liquid,
@@ -103,6 +105,11 @@ vec3 computeAdvection(ivec3 cell, uvec4 faces, uvec4 sides[6]) {
   vec3 departureChange = vec3(0.0);
   ${repeatForAxes((axis) => `departureChange += 0.125 * cellsPerSpeed * ${axis}Sums * (${axis}Sides[0] - ${axis}Sides[1]);`)}
 
+  // The half increment lags by a step, so a short wave on a current grows in proportion to g·dt²/Δx and to the Courant
+  // number. A second difference at the departure point, on surface faces only, offsets that.
+  float rippleCourant = rippleSpeed * cellsPerSpeed;
+  vec3 lagDamping = vec3(equal(decodeFaceCodes(faces), ivec3(FACE_LIQUID))) * (rippleCourant * rippleCourant);
+
   vec3 change = vec3(0.0);
   vec3 smallest = center;
   vec3 largest = center;
@@ -133,6 +140,7 @@ vec3 computeAdvection(ivec3 cell, uvec4 faces, uvec4 sides[6]) {
     vec3 backwardThird = second - (center - lower) + (lower - farLower);
     vec3 third = mix(backwardThird, forwardThird, lessThan(courant, vec3(0.0)));
     change += courant * (0.5 * (lower - upper + courant * second) + (1.0 - courant * courant) * third * (1.0 / 6.0));
+    change += lagDamping * abs(courant) * (second - courant * third);
     change += filterRipples(row, second - backwardThird, second, second + forwardThird);
     // A smooth extremum may lie between two samples, beyond them by up to 1/8 of the second difference.
     undershoot += max(second + min(min(forwardThird, -backwardThird), 0.0), 0.0);

@@ -57,11 +57,9 @@ vec4 correctError(usampler2D system, usampler2D apertureWords, int size, ivec3 b
 
   uvec4 sides[6];
   vec4 apertures[6];
-  uvec4 words = fetchColumnStencil(system, base, size, sides);
-  fetchSideApertures(apertureWords, base, size, apertures);
-  vec4 weightSum = sumLinkWeights(apertures);
-  vec4 liquidWeightSum = sumLiquidWeights(apertures, sides);
-  vec4 dirichlet = computeDirichlet(words, weightSum - liquidWeightSum, IS_FINE_LEVEL);
+  mat3x4 sums;
+  uvec4 words = fetchSystemStencil(system, apertureWords, base, size, sides, apertures, sums);
+  vec4 weightSum = sums[0], liquidWeightSum = sums[1], dirichlet = sums[2];
   error += decodeFirstError(words);
   vec4 residual = decodeResidual(words, weightSum, IS_FINE_LEVEL) - (liquidWeightSum + dirichlet) * error;
   ${unrollLoop(

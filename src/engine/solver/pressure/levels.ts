@@ -116,16 +116,20 @@ uvec4 encodeSystem(vec4 residual, vec4 surface, ivec4 fractionCode, vec4 weightS
   return words | encodeFirstError(maskLiquid(words, error));
 }
 
-// The sum of the link weights to liquid neighbours.
-vec4 sumLiquidWeights(vec4 apertures[6], uvec4 sides[6]) {
-  vec4 sum = vec4(0.0);
-  ${unrollLoop('side', 6, 'sum += maskLiquid(sides[side], getLinkWeight(apertures[side]));')}
-  return sum;
-}
-
 // Each air neighbour adds at least its link: it may be a separating cell, or hold a coarse level's surface.
 vec4 computeDirichlet(uvec4 words, vec4 airWeightSum, bool isFine) {
   return max(decodeDirichlet(words, isFine), airWeightSum);
+}
+
+// Returns a column's words. sums holds the weight of all its links, that of the links to liquid, and its Dirichlet part.
+uvec4 fetchSystemStencil(usampler2D system, usampler2D apertureWords, ivec3 base, int size, out uvec4 sides[6], out vec4 apertures[6], out mat3x4 sums) {
+  uvec4 words = fetchColumnStencil(system, base, size, sides);
+  fetchSideApertures(apertureWords, base, size, apertures);
+  vec4 weightSum = sumLinkWeights(apertures);
+  vec4 liquidWeightSum = vec4(0.0);
+  ${unrollLoop('side', 6, 'liquidWeightSum += maskLiquid(sides[side], getLinkWeight(apertures[side]));')}
+  sums = mat3x4(weightSum, liquidWeightSum, computeDirichlet(words, weightSum - liquidWeightSum, IS_FINE_LEVEL));
+  return words;
 }`,
   );
 }

@@ -23,11 +23,9 @@ vec4 sumIntoParent(vec4 values, int childIndex) {
 void addChild(ivec3 child, int childIndex) {
   uvec4 sides[6];
   vec4 apertures[6];
-  uvec4 words = fetchColumnStencil(levelSystem, child, LEVEL_SIZE, sides);
-  fetchSideApertures(levelApertures, child, LEVEL_SIZE, apertures);
-  vec4 weightSum = sumLinkWeights(apertures);
-  vec4 liquidWeightSum = sumLiquidWeights(apertures, sides);
-  vec4 dirichlet = computeDirichlet(words, weightSum - liquidWeightSum, IS_FINE_LEVEL);
+  mat3x4 sums;
+  uvec4 words = fetchSystemStencil(levelSystem, levelApertures, child, LEVEL_SIZE, sides, apertures, sums);
+  vec4 weightSum = sums[0], liquidWeightSum = sums[1], dirichlet = sums[2];
   vec4 residual = decodeResidual(words, weightSum, IS_FINE_LEVEL) / computeResidualShare(weightSum, IS_FINE_LEVEL);
   residual -= (liquidWeightSum + dirichlet) * decodeFirstError(words);
   ${unrollLoop('side', 6, 'residual += getLinkWeight(apertures[side]) * decodeFirstError(sides[side]);')}
