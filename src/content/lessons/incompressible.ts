@@ -1,4 +1,4 @@
-import { DEFAULT_PHYSICS, EARTH_GRAVITY } from '../../model/physics';
+import { DEFAULT_PHYSICS, EARTH_GRAVITY, MAX_TIME_STEP } from '../../model/physics';
 import { createRange } from '../../model/series';
 import { computeLength, type Vec3 } from '../../model/vector';
 import { findSample, getLastSample, readTerm } from './history';
@@ -54,7 +54,11 @@ export const INCOMPRESSIBLE_LESSON = {
     slowSpeed: 0.1,
   },
   valueDimension: 'fraction',
-  graph: { x: { dimension: 'time', min: 0, max: STOP_TIME }, y: { dimension: 'fraction', min: 0, max: 1 } },
+  // The last sample can be one step after STOP_TIME.
+  graph: {
+    x: { dimension: 'time', min: 0, max: STOP_TIME + MAX_TIME_STEP },
+    y: { dimension: 'fraction', min: 0, max: 1 },
+  },
   constants: { columnHeight: [COLUMN_HEIGHT, 'length'] },
   deriveResults: (pressureOn, pressureOff) => {
     const sample = findSample(pressureOff, READING_TIME);

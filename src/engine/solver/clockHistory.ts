@@ -2,7 +2,7 @@ import type { ClockReading } from '../../model/measurements';
 import { MAX_TIME_STEP } from '../../model/physics';
 import { MAX_STEPS_PER_FRAME } from '../simulationTypes';
 
-const HISTORY_LENGTH = 2 * MAX_STEPS_PER_FRAME + 1;
+const HISTORY_LENGTH = 3 * MAX_STEPS_PER_FRAME + 1;
 
 /** JavaScript's view of the GPU's clock, which lags by at most one frame. Time is summed in double precision. */
 export class ClockHistory {
@@ -37,15 +37,15 @@ export class ClockHistory {
   }
 
   /**
-   * The mean dt of the 16 steps that end 16 steps before `stepCount`. They are known wherever the frames ended, so
-   * choices based on them repeat.
+   * The longest dt of the 32 steps that end 16 steps before `stepCount`. They are known wherever the frames ended, so
+   * choices based on them repeat. Their mean would be far too short once a fast drop has landed.
    */
   getLaggedTimeStep(stepCount: number): number {
-    let sum = 0;
-    for (let step = stepCount - 2 * MAX_STEPS_PER_FRAME + 1; step <= stepCount - MAX_STEPS_PER_FRAME; step++) {
-      sum += step > 0 ? (this.durations[step % HISTORY_LENGTH] ?? 0) : MAX_TIME_STEP;
+    let longest = 0;
+    for (let step = stepCount - 3 * MAX_STEPS_PER_FRAME + 1; step <= stepCount - MAX_STEPS_PER_FRAME; step++) {
+      longest = Math.max(longest, step > 0 ? (this.durations[step % HISTORY_LENGTH] ?? 0) : MAX_TIME_STEP);
     }
-    return sum / MAX_STEPS_PER_FRAME;
+    return longest;
   }
 
   /** An upper bound of the time after `stepCount` steps; exact when that step has been read back. */
