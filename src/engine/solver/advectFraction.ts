@@ -15,6 +15,7 @@ ${SOURCES_GLSL}
 const float SMALLEST_FRACTION = 1e-5;
 out uvec4 fractionWords;
 
+// The displacement in cells per m/s, which shadeTexel sets.
 float cellsPerSpeed = 0.0;
 
 // The area of the unit square behind a line whose normal has the components a and b, both positive. offset is the line's
@@ -95,7 +96,7 @@ vec4 computeFlux(int axisIndex, mat3x4 velocity, mat2x4 lower, mat2x4 upper, uve
   }
 #endif
 
-  // Mist moves one whole cell per step. Carried by the flow it would diffuse through the air, and no tile could be skipped.
+  // Mist falls one whole cell per step. Carried by the flow it would diffuse through the air, and no tile could be skipped.
   bool isFallingForward = downDirection[axisIndex] > 0.0;
   vec4 mist = isFallingForward ? decodeFlags(lowerWords, MIST_SHIFT) * lower[0] : -decodeFlags(upperWords, MIST_SHIFT) * upper[0];
   return (1.0 - decodeFlags(words, MIST_SHIFT)) * flux + getHeightAxis()[axisIndex] * mist;

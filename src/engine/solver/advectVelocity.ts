@@ -20,8 +20,8 @@ mat2x3 weighIncrement(uvec4 faces) {
   return mat2x3(decodeHalfIncrement(faces), maskFaces(decodeFaceCodes(faces), FACE_INTERIOR));
 }
 
-// Only interior faces store a half increment. The others borrow it, up to what gravity can add, or a body in free fall
-// would be sheared. Borrowing more would slow a spreading front, whose velocity is extrapolated as a constant. The bound
+// Only interior faces store a half increment. The others copy it, up to what gravity can add, or a body in free fall
+// would be sheared. A wider bound would slow a spreading front, whose velocity is extrapolated as a constant. The bound
 // has both signs: a one-sided one makes waves grow.
 vec3 estimateIncrement(uvec4 faces, uvec4 sides[6]) {
   mat2x3 own = weighIncrement(faces);
@@ -36,8 +36,8 @@ vec3 estimateIncrement(uvec4 faces, uvec4 sides[6]) {
 vec3 getMidpointVelocity(uvec4 faces, ivec3 cell, ivec3 offset, ivec3 minCodes, vec3 fallback) {
   ivec3 codes = decodeFaceCodes(faces);
   // FACE_SOLID ^ 1 is FACE_LIQUID, so this selects every status but FACE_SOLID.
-  vec3 borrowed = mix(vec3(0.0), localIncrement, not(findFaces(codes ^ 1, FACE_LIQUID)));
-  vec3 velocity = mix(fallback, uintBitsToFloat(faces.xyz) + borrowed, greaterThanEqual(vec3(codes), vec3(minCodes)));
+  vec3 increment = mix(vec3(0.0), localIncrement, not(findFaces(codes ^ 1, FACE_LIQUID)));
+  vec3 velocity = mix(fallback, uintBitsToFloat(faces.xyz) + increment, greaterThanEqual(vec3(codes), vec3(minCodes)));
   return mix(velocity, applyUpperWalls(velocity, cell + offset), greaterThan(offset, ivec3(0)));
 }
 

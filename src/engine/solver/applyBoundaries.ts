@@ -28,7 +28,7 @@ void shadeTexel(ivec3 cell) {
   uvec4 projected = fetchCell(stageField, cell);
   ivec3 projectedCodes = decodeFaceCodes(projected);
   faces = projected;
-  bvec3 isLiquid = greaterThanEqual(projectedCodes, ivec3(FACE_LIQUID));
+  bvec3 isLiquid = findFaces(projectedCodes, FACE_LIQUID);
   if (all(isLiquid)) return;
   // Neighbours along the surface count least: they would shift its velocity profile sideways.
   vec3 normal = fetchNormal(nextNormalField, cell);
@@ -54,7 +54,7 @@ void shadeTexel(ivec3 cell) {
   faces.w |= projected.w & (31u << INCREMENT_EXPONENT_SHIFT);
 }`;
 
-/** Sets the faces on walls and solids, and extends the liquid's velocity one cell into the air. */
+/** Marks the faces on walls and solids, and extends the liquid's velocity one cell into the air. */
 export function createBoundaryConditions(context: SolverContext): DrawTiles {
   return context.createTilePass('applyBoundaries', 'nextCells', FRAGMENT);
 }

@@ -14,11 +14,12 @@ out uvec4 faces;
 
 // Row 0 is the increment in m/s. Row 1 is 1 where it is known: between two liquid cells, and on closed faces.
 mat2x3 predictIncrement(ivec3 cell) {
-  ivec3 codes = fetchFaceCodes(velocityField, cell);
+  uvec4 previousFaces = fetchCell(velocityField, cell);
+  ivec3 codes = decodeFaceCodes(previousFaces);
   vec3 isInside = max(vec3(lessThan(cell, ivec3(GRID_SIZE))), periodicAxes);
   float scale = 2.0 * readTimeStep() / max(readPreviousTimeStep(), 1e-9);
   vec3 isKnown = maskFaces(codes, FACE_INTERIOR) + vec3(equal(codes, ivec3(FACE_SOLID)));
-  return mat2x3(isInside * scale * decodeHalfIncrement(fetchCell(velocityField, cell)), isKnown);
+  return mat2x3(isInside * scale * decodeHalfIncrement(previousFaces), isKnown);
 }
 
 mat2x3 linkToIncrement(ivec3 neighbor, vec3 center) {

@@ -12,13 +12,17 @@ const uint NONZERO_CELLS = 0xff0000u;
 const uint FIRST_CELL = 0x10101u;
 out uvec4 occupancy;
 
+uint mergeBits(uvec4 bits) {
+  return bits.x | bits.y | bits.z | bits.w;
+}
+
 // The tiles that the cells of a row give a velocity to: the last of the block toward −x, the block's two, and the first
 // of the next. A wet cell's upper face belongs to the next cell, and the liquid's velocity extends one cell further.
 uint findRowTiles(uint row) {
   uint liquid = (row & LIQUID_CELLS) << 4;
   uint cells = ((row & WET_CELLS) >> 4) | liquid | (liquid >> 1) | (liquid << 1);
   uvec4 tiles = min((cells | (cells << 1)) & uvec4(0xf, 0xf0, 0xf00, 0xf000), 1u) << COLUMN_OFFSETS;
-  return tiles.x | tiles.y | tiles.z | tiles.w;
+  return mergeBits(tiles);
 }
 
 // The same rule along y, for the rows of four layers.
@@ -26,10 +30,6 @@ uint findTileGrid(uvec4 rows) {
   uvec4 liquid = rows & LIQUID_CELLS;
   uint grid = findRowTiles(liquid.x) | (findRowTiles(rows.x | rows.y | liquid.z) << 4);
   return grid | (findRowTiles(liquid.x | rows.y | rows.z | rows.w) << 8) | (findRowTiles(liquid.z | rows.w) << 12);
-}
-
-uint mergeRows(uvec4 rows) {
-  return rows.x | rows.y | rows.z | rows.w;
 }
 
 // Mist leaves a block only by falling.
@@ -54,15 +54,15 @@ void main() {
     own |= rows;
     back |= rows & (z == 0 ? ~0u : 0u);
     front |= rows & (z == BLOCK_SIZE.z - 1 ? ~0u : z == BLOCK_SIZE.z - 2 ? LIQUID_CELLS : 0u);
-    liquidRows |= min(mergeRows(rows) & LIQUID_CELLS, 1u) << z;
+    liquidRows |= min(mergeBits(rows) & LIQUID_CELLS, 1u) << z;
   }
 
   uint grid = findTileGrid(own);
-  uint cells = mergeRows(own);
+  uint cells = mergeBits(own);
   uint mask = getCellTiles(grid) | ((cells & NONZERO_CELLS) != 0u ? REACHABLE_TILE : 0u) | (liquidRows != 0u ? LIQUID_TILE : 0u);
   uint exitSides = encodeExitSide(0, cells & FIRST_CELL) | encodeExitSide(1, cells & (FIRST_CELL << (BLOCK_SIZE.x - 1)));
   exitSides |= encodeExitSide(2, own.x) | encodeExitSide(3, own.w);
-  exitSides |= encodeExitSide(4, mergeRows(back)) | encodeExitSide(5, mergeRows(front));
+  exitSides |= encodeExitSide(4, mergeBits(back)) | encodeExitSide(5, mergeBits(front));
   occupancy = uvec4(
     exitSides | (mask << 8) | (grid << 16),
     findTileGrid(back & LIQUID_CELLS) | (findTileGrid(front) << 16),

@@ -17,7 +17,7 @@ ivec3 getBlockOrigin(ivec2 texel) {
   return BLOCK_SIZE * ivec3(texel.x % BLOCK_COUNT.x, texel.x / BLOCK_COUNT.x, texel.y % BLOCK_COUNT.z);
 }
 
-// Cell 0 to 255 of a block. The first 64 are the bases of its columns.
+// Cell 0 to 255 of a block.
 ivec3 getBlockCell(ivec3 origin, int index) {
   return origin + ivec3(index & 7, index >> 6, (index >> 3) & 7);
 }

@@ -69,7 +69,7 @@ uvec4 encodeMidpointFaces(vec3 velocity, vec3 halfIncrement, ivec3 codes) {
   int exponent = clamp((floatBitsToInt(smallestUnit) >> 23) + 1 - INCREMENT_EXPONENT_BIAS, 1, 31);
   float unit = decodeIncrementUnit(exponent);
   vec3 mantissa = clamp(floor(halfIncrement * (1.0 / unit) + 0.5), -252.0, 252.0);
-  bvec3 isInterior = greaterThanEqual(codes, ivec3(FACE_INTERIOR));
+  bvec3 isInterior = findFaces(codes, FACE_INTERIOR);
   ivec3 mantissaCodes = selectCodes(codes, ivec3(mantissa) + ZERO_INCREMENT_CODE, isInterior);
   uvec4 faces = encodeFaces(velocity + mantissa * unit, mantissaCodes);
   return uvec4(faces.xyz, faces.w | (uint(exponent) << INCREMENT_EXPONENT_SHIFT));

@@ -26,14 +26,9 @@ vec3 applyUpperWalls(vec3 velocity, ivec3 cell) {
   return mix(velocity, outflowWalls[1] * max(velocity, 0.0) - getInflowSpeeds(1), bvec3(isWall));
 }
 
-// The sum of the values of the walls that a cell touches.
-float sumWallValues(ivec3 cell, vec3 lowerValues, vec3 upperValues) {
-  return dot(vec3(equal(cell, ivec3(0))), lowerValues) + dot(vec3(equal(cell, ivec3(GRID_SIZE - 1))), upperValues);
-}
-
 // The cells on an outflow wall are held at hydrostatic pressure.
 bool isOutflowCell(ivec3 cell) {
-  return sumWallValues(cell, outflowWalls[0], outflowWalls[1]) > 0.0;
+  return dot(vec3(equal(cell, ivec3(0))), outflowWalls[0]) + dot(vec3(equal(cell, ivec3(GRID_SIZE - 1))), outflowWalls[1]) > 0.0;
 }`,
 );
 
